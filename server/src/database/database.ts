@@ -1,0 +1,71 @@
+import Sqlite from 'better-sqlite3';
+
+/** Named parameters (`@name`) as an object, or positional ones (`?`) as an array. */
+type Parameters = object;
+
+/** A better-sqlite3 connection that prepares each SQL string once. */
+export class Database {
+  readonly connection: Sqlite.Database;
+  readonly #statements = new Map<string, Sqlite.Statement<[Parameters]>>();
+  readonly #transaction: Sqlite.Transaction<(callback: () => unknown) => unknown>;
+
+  constructor(connection: Sqlite.Database) {
+    this.connection = connection;
+    this.#transaction = connection.transaction(callback => callback());
+  }
+
+  #prepare(sql: string): Sqlite.Statement<[Parameters]> {
+    let statement = this.#statements.get(sql);
+    if (!statement) {
+      statement = this.connection.prepare<[Parameters]>(sql);
+      this.#statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  /** Returns the first row, or `undefined` when there is none. */
+  findRow<Row>(sql: string, parameters: Parameters = []): Row | undefined {
+    return this.#prepare(sql).get(parameters) as Row | undefined;
+  }
+
+  /** Returns the first row of a statement that always has one, such as an aggregate. */
+  getRow<Row>(sql: string, parameters: Parameters = []): Row {
+    const row = this.findRow<Row>(sql, parameters);
+    if (row === undefined) {
+      throw new Error(`Expected a row from sql=${sql}`);
+    }
+    return row;
+  }
+
+  listRows<Row>(sql: string, parameters: Parameters = []): Row[] {
+    return this.#prepare(sql).all(parameters) as Row[];
+  }
+
+  run(sql: string, parameters: Parameters = []): Sqlite.RunResult {
+    return this.#prepare(sql).run(parameters);
+  }
+
+  runInTransaction<Result>(callback: () => Result): Result {
+    return this.#transaction.immediate(callback) as Result;
+  }
+
+  close(): void {
+    this.connection.close();
+  }
+}
+
+export function openDatabase(filePath: string): Database {
+  const connection = new Sqlite(filePath);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  return new Database(connection);
+}
+
+/** The row type of `Entity`, with its `Booleans` stored as 0 or 1 and its `Json` fields as text. */
+export type StoredRow<Entity, Booleans extends keyof Entity = never, Json extends keyof Entity = never> = Omit<
+  Entity,
+  Booleans | Json
+> &
+  Record<Booleans, number> &
+  Record<Json, string>;

@@ -1,0 +1,31 @@
+import type {Logger} from 'pino';
+import type {Database} from './database/database.ts';
+import type {Mailer} from './gateways/mailer.ts';
+import type {SmsGateway} from './gateways/smsGateway.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Settings {
+  /** The origin of links sent to customers and staff, without a trailing slash. */
+  publicUrl: string;
+  secretKey: string;
+  dataDirectory: string;
+  registrationMode: 'first-business' | 'open';
+  /** Express's `trust proxy` setting. */
+  trustProxy?: string | number;
+  /** Hosts that a connection may use although they are private, loopback or plain HTTP. */
+  allowedPrivateHosts: string[];
+}
+
+/** What an entry point hands to `createApp`. */
+export interface Dependencies {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  settings: Settings;
+  /** `null` when the channel is not configured. */
+  mailer: Mailer | null;
+  smsGateway: SmsGateway | null;
+}

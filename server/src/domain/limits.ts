@@ -1,0 +1,22 @@
+/** Input limits, shared by the server's request schemas and the app's forms. */
+export const LIMITS = {
+  nameLength: 200,
+  textLength: 5000,
+  minPasswordLength: 10,
+  maxPasswordLength: 200,
+  decimalCount: 4,
+  taxRateDecimalCount: 6,
+  maxTaxRate: 0.3,
+  maxPrice: 1_000_000,
+  maxQty: 1_000_000,
+  maxWastePercent: 100,
+  maxDocumentTotal: 1_000_000_000,
+  linesPerDocument: 500,
+  roomsPerLine: 100,
+  rectanglesPerRoom: 50,
+  maxLengthInches: 12_000,
+  imagesPerProduct: 12,
+  pageSize: 1000,
+  uploadBytes: 20 * 1024 * 1024,
+  imagePixels: 50_000_000,
+} as const;

@@ -1,0 +1,52 @@
+import type {z} from 'zod';
+import type {AuthenticatedUser, BusinessContext, RequestContext} from '../context.ts';
+import type {Role} from '../domain/permissions.ts';
+import {getPartitionName} from '../domain/protocol.ts';
+import {ApiError, createNotFoundError} from '../http/apiError.ts';
+import {getRecordVersion} from './changes.ts';
+
+/** A kind of record that the API returns. Routes and the change feed both read through it. */
+export interface Collection<Entity extends {id: string} = {id: string}> {
+  name: string;
+  /** The schema in openapi.json: the widest view. */
+  schema: z.ZodType;
+  /** The allowlist of fields for each role. A role without a view cannot read the collection. */
+  views: Partial<Record<Role, z.ZodType>>;
+  findRecord(context: BusinessContext, id: string): Entity | undefined;
+  isVisible?(record: Entity, user: AuthenticatedUser): boolean;
+  /** Present when each location has its own partition. */
+  getLocationId?(recordId: string): string;
+  /**
+   * A SQL condition on `changes.record_id` that is true for open records. When present, a device
+   * receives only open records and those changed in the 90 days before its first pull.
+   */
+  openCondition?: string;
+}
+
+export function getRecordPartition(collection: Collection, recordId: string): string {
+  return getPartitionName(collection.name, collection.getLocationId?.(recordId));
+}
+
+export function isAtUserLocation(record: {locationId: string}, user: AuthenticatedUser): boolean {
+  return user.locationIds.includes(record.locationId);
+}
+
+/** Returns the record with the fields of the caller's view, or `undefined` when it is hidden from the caller. */
+export function findVisibleRecord(context: RequestContext, collection: Collection, id: string, version?: number): unknown {
+  const view = collection.views[context.user.role];
+  const record = view && collection.findRecord(context, id);
+  if (!view || !record || collection.isVisible?.(record, context.user) === false) {
+    return undefined;
+  }
+  return view.parse({...record, version: version ?? getRecordVersion(context, getRecordPartition(collection, id), id)});
+}
+
+export function getVisibleRecord(context: RequestContext, collection: Collection, id: string): unknown {
+  const record = findVisibleRecord(context, collection, id);
+  if (record !== undefined) {
+    return record;
+  }
+  throw collection.findRecord(context, id)
+    ? new ApiError(403, 'forbidden', `userId=${context.user.id} may not read ${collection.name} id=${id}`)
+    : createNotFoundError(collection.name, id);
+}

@@ -1,0 +1,81 @@
+import express, {type Express, type Request, type RequestHandler, type Response} from 'express';
+import multer from 'multer';
+import type {z} from 'zod';
+import {createRequestContext, type AuthenticatedUser, type Runtime} from '../context.ts';
+import {LIMITS} from '../domain/limits.ts';
+import {authenticateAccessToken} from '../modules/sessions/service.ts';
+import {assertPermission} from './access.ts';
+import {ApiError} from './apiError.ts';
+import {createRateLimiters} from './rateLimits.ts';
+import {CustomResponse, type AuthenticatedRoute, type Route, type RouteInput} from './route.ts';
+
+const BODY_LIMIT = '1mb';
+
+const BODY_PARSERS: Record<NonNullable<Route['bodyEncoding']>, RequestHandler> = {
+  json: express.json({limit: BODY_LIMIT}),
+  form: express.urlencoded({limit: BODY_LIMIT}),
+  raw: express.raw({limit: BODY_LIMIT, type: () => true}),
+  multipart: multer({limits: {fileSize: LIMITS.uploadBytes, files: 1, fields: 20}}).single('file'),
+};
+
+export function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (result.success) {
+    return result.data;
+  }
+  const fieldErrors = result.error.issues.slice(0, 20).map(issue => [issue.path.join('.') || 'body', issue.message]);
+  const detail = fieldErrors.map(fieldError => fieldError.join(': ')).join('; ');
+  throw new ApiError(422, 'validation_failed', detail, {errors: Object.fromEntries(fieldErrors)});
+}
+
+function readInput(route: Route, request: Request): RouteInput {
+  return {
+    params: request.params,
+    query: route.query && parseInput(route.query, request.query),
+    body: route.body && parseInput(route.body, request.body ?? {}),
+    request,
+  };
+}
+
+function sendResult(route: Route, response: Response, result: unknown): void {
+  const {body, headers, status} = result instanceof CustomResponse ? result : new CustomResponse(result, {});
+  response.status(status ?? route.status ?? 200);
+  if (typeof route.response === 'string') {
+    response.type(route.response).set(headers).send(body);
+  } else {
+    response.set(headers).json(body);
+  }
+}
+
+/** Runs before the body parser, so that an upload without permission is never buffered. */
+function createAuthorizer(runtime: Runtime, route: AuthenticatedRoute): RequestHandler {
+  return async (request, response, next) => {
+    const user = await authenticateAccessToken(runtime, request.get('authorization')?.replace(/^Bearer /i, '') ?? '');
+    assertPermission(user, route.permission);
+    response.locals.user = user;
+    next();
+  };
+}
+
+function createHandler(runtime: Runtime, route: Route): RequestHandler {
+  return async (request, response) => {
+    const input = readInput(route, request);
+    const result =
+      route.permission === 'public'
+        ? route.handle(runtime, input)
+        : route.handle(createRequestContext(runtime, response.locals.user as AuthenticatedUser), input);
+    sendResult(route, response, await result);
+  };
+}
+
+export function mountRoutes(app: Express, runtime: Runtime): void {
+  const rateLimiters = createRateLimiters();
+  for (const route of runtime.modules.flatMap(serverModule => serverModule.routes ?? [])) {
+    app[route.method](route.path, [
+      ...(route.permission === 'public' ? [] : [createAuthorizer(runtime, route)]),
+      ...(route.rateLimit ? [rateLimiters[route.rateLimit]] : []),
+      ...(route.method === 'get' ? [] : [BODY_PARSERS[route.bodyEncoding ?? 'json']]),
+      createHandler(runtime, route),
+    ]);
+  }
+}

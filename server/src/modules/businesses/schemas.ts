@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {emailSchema, nameSchema, passwordSchema, recordSchema, taxRateSchema, type Unversioned} from '../../http/schemas.ts';
+import {timeZoneSchema} from '../locations/schemas.ts';
+import {deviceNameSchema} from '../sessions/schemas.ts';
+
+export const businessSchema = recordSchema
+  .extend({
+    name: z.string(),
+    currency: z.string(),
+    ownerId: z.string(),
+    color: z.string(),
+    logoUrl: z.string().nullable(),
+    terms: z.string(),
+    paymentInstructions: z.string(),
+    quoteExpiryDays: z.number(),
+    depositPercent: z.number(),
+    wastePresets: z.array(z.object({name: z.string(), percent: z.number()})),
+  })
+  .meta({id: 'Business'});
+export type Business = Unversioned<typeof businessSchema>;
+
+export const businessBrandingSchema = businessSchema.pick({id: true, version: true, name: true, currency: true, color: true, logoUrl: true});
+
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
+export const registerBusinessSchema = z.object({
+  businessName: nameSchema,
+  locationName: nameSchema,
+  name: nameSchema,
+  email: emailSchema,
+  password: passwordSchema,
+  timeZone: timeZoneSchema,
+  currency: currencySchema.default('USD'),
+  taxRate: taxRateSchema.default(0),
+  deviceName: deviceNameSchema,
+});
+export type RegisterBusinessInput = z.infer<typeof registerBusinessSchema>;

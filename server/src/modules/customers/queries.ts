@@ -1,0 +1,44 @@
+import type {BusinessContext} from '../../context.ts';
+import type {StoredRow} from '../../database/database.ts';
+import {recordChange} from '../../feed/changes.ts';
+import type {ListPosition} from '../../http/recordRoutes.ts';
+import {parseRowidCursor, type PageQuery} from '../../http/schemas.ts';
+import type {Customer} from './schemas.ts';
+
+export function findCustomer(context: BusinessContext, id: string): Customer | undefined {
+  const row = context.database.findRow<StoredRow<Customer, 'taxExempt'>>(
+    `SELECT id, name, phone, email, address, notes, tax_exempt AS taxExempt, created_at AS createdAt
+     FROM customers WHERE id = ? AND business_id = ?`,
+    [id, context.businessId],
+  );
+  return row && {...row, taxExempt: row.taxExempt === 1};
+}
+
+export function listCustomerPositions(context: BusinessContext, query: PageQuery): ListPosition[] {
+  return context.database.listRows(
+    'SELECT id, rowid AS cursor FROM customers WHERE business_id = ? AND rowid < ? ORDER BY rowid DESC LIMIT ?',
+    [context.businessId, parseRowidCursor(query.cursor), query.limit],
+  );
+}
+
+function buildParameters(context: BusinessContext, customer: Customer): object {
+  return {...customer, taxExempt: Number(customer.taxExempt), businessId: context.businessId};
+}
+
+export function insertCustomer(context: BusinessContext, customer: Customer): void {
+  context.database.run(
+    `INSERT INTO customers (id, business_id, name, phone, email, address, notes, tax_exempt, created_at)
+     VALUES (@id, @businessId, @name, @phone, @email, @address, @notes, @taxExempt, @createdAt)`,
+    buildParameters(context, customer),
+  );
+  recordChange(context, 'customers', customer.id);
+}
+
+export function saveCustomer(context: BusinessContext, customer: Customer): void {
+  context.database.run(
+    `UPDATE customers SET name = @name, phone = @phone, email = @email, address = @address, notes = @notes, tax_exempt = @taxExempt
+     WHERE id = @id AND business_id = @businessId`,
+    buildParameters(context, customer),
+  );
+  recordChange(context, 'customers', customer.id);
+}

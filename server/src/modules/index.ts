@@ -1,0 +1,37 @@
+import type {ServerModule} from '../module.ts';
+import {businessesModule} from './businesses/routes.ts';
+import {commEntriesModule} from './commEntries/routes.ts';
+import {customersModule} from './customers/routes.ts';
+import {healthModule} from './health/routes.ts';
+import {imagesModule} from './images/routes.ts';
+import {invitesModule} from './invites/routes.ts';
+import {locationsModule} from './locations/routes.ts';
+import {messagesModule} from './messages/jobs.ts';
+import {ordersModule} from './orders/routes.ts';
+import {productsModule} from './products/routes.ts';
+import {quotesModule} from './quotes/routes.ts';
+import {reservationsModule} from './reservations/routes.ts';
+import {sessionsModule} from './sessions/routes.ts';
+import {stockModule} from './stock/routes.ts';
+import {syncModule} from './sync/routes.ts';
+import {usersModule} from './users/routes.ts';
+
+/** A first sync sends collections in this order, so the catalog comes before the documents. */
+export const serverModules: readonly ServerModule[] = [
+  healthModule,
+  sessionsModule,
+  syncModule,
+  businessesModule,
+  locationsModule,
+  usersModule,
+  invitesModule,
+  productsModule,
+  imagesModule,
+  stockModule,
+  customersModule,
+  commEntriesModule,
+  messagesModule,
+  quotesModule,
+  ordersModule,
+  reservationsModule,
+];

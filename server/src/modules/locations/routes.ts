@@ -1,0 +1,41 @@
+import type {Collection} from '../../feed/collection.ts';
+import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
+import {newestFirstQuerySchema} from '../../http/schemas.ts';
+import type {ServerModule} from '../../module.ts';
+import {findLocation, listLocationPositions} from './queries.ts';
+import {createLocationSchema, locationSchema, type Location} from './schemas.ts';
+import {createLocation} from './service.ts';
+
+const collection: Collection<Location> = {
+  name: 'locations',
+  schema: locationSchema,
+  views: {admin: locationSchema, sales: locationSchema, inventory: locationSchema, installer: locationSchema},
+  findRecord: findLocation,
+};
+
+export const locationsModule: ServerModule = {
+  collections: [collection],
+  routes: [
+    defineListRoute({
+      path: '/locations',
+      operationId: 'listLocations',
+      summary: 'List locations',
+      permission: 'account.use',
+      collection,
+      query: newestFirstQuerySchema,
+      listPositions: (context, {query}) => listLocationPositions(context, query),
+    }),
+    defineGetRoute({path: '/locations/:id', operationId: 'getLocation', summary: 'Read a location', permission: 'account.use', collection}),
+    defineCommandRoute({
+      method: 'post',
+      path: '/locations',
+      operationId: 'createLocation',
+      summary: 'Add a location',
+      status: 201,
+      permission: 'business.manage',
+      collection,
+      body: createLocationSchema,
+      execute: (context, {body}) => createLocation(context, body),
+    }),
+  ],
+};

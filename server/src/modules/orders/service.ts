@@ -1,0 +1,60 @@
+import {v7 as createId} from 'uuid';
+import type {BusinessContext, RequestContext} from '../../context.ts';
+import {canAdvanceFulfillment, type Fulfillment} from '../../domain/fulfillment.ts';
+import {clampOccurredAt} from '../../domain/time.ts';
+import {assertLocationAccess} from '../../http/access.ts';
+import {ApiError, requireRecord} from '../../http/apiError.ts';
+import {insertContent} from '../documents/queries.ts';
+import type {SalesDocumentInput} from '../documents/schemas.ts';
+import {buildNewDocumentContent} from '../documents/service.ts';
+import {releaseOrderReservations} from '../reservations/ledger.ts';
+import {findOrder} from './collection.ts';
+import {insertOrder, updateFulfillment} from './queries.ts';
+import type {Order} from './schemas.ts';
+
+export function getOrder(context: BusinessContext, id: string): Order {
+  return requireRecord(findOrder(context, id), 'orders', id);
+}
+
+/** Returns an order at one of the caller's locations. */
+export function getAssignedOrder(context: RequestContext, id: string): Order {
+  const order = getOrder(context, id);
+  assertLocationAccess(context.user, order.locationId);
+  return order;
+}
+
+export function assertNotCancelled(order: Order): void {
+  if (order.fulfillment === 'cancelled') {
+    throw new ApiError(409, 'invalid_transition', `number=${order.number} has fulfillment=cancelled`);
+  }
+}
+
+/** Moves the order to `fulfillment` unless it has already reached or passed that step. */
+export function advanceFulfillment(context: RequestContext, order: Order, fulfillment: Fulfillment, at = context.now): void {
+  if (canAdvanceFulfillment(order.fulfillment, fulfillment)) {
+    updateFulfillment(context, order.id, {fulfillment, at, by: context.user.id});
+  }
+}
+
+export function createOrder(context: RequestContext, input: SalesDocumentInput): string {
+  const content = buildNewDocumentContent(context, input);
+  const {id = createId(), customerId, locationId} = input;
+  insertOrder(context, {
+    id,
+    customerId,
+    locationId,
+    quoteId: null,
+    salespersonId: context.user.id,
+    contentId: insertContent(context, content),
+    createdAt: clampOccurredAt(input.occurredAt, context.now),
+  });
+  return id;
+}
+
+/** A second cancellation changes nothing. */
+export function cancelOrder(context: RequestContext, id: string, occurredAt?: string): string {
+  const order = getAssignedOrder(context, id);
+  releaseOrderReservations(context, id);
+  advanceFulfillment(context, order, 'cancelled', clampOccurredAt(occurredAt, context.now));
+  return id;
+}
