@@ -27,7 +27,9 @@ const environmentSchema = z
 export type Config = z.infer<typeof environmentSchema>;
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
   if (!result.success) {
     throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }

@@ -41,7 +41,9 @@ const app = createApp({
     dataDirectory: config.DATA_DIRECTORY,
     registrationMode: config.REGISTRATION_MODE,
     trustProxy: config.TRUST_PROXY,
-    allowedPrivateHosts: config.ALLOWED_PRIVATE_HOSTS.split(',').map(host => host.trim()).filter(Boolean),
+    allowedPrivateHosts: config.ALLOWED_PRIVATE_HOSTS.split(',')
+      .map(host => host.trim())
+      .filter(Boolean),
   },
 });
 const httpServer = createServer(app.requestHandler);

@@ -4,7 +4,9 @@ function notifyChangeListeners(context: BusinessContext): RecordChange[] {
   const handledChanges: RecordChange[] = [];
   // A listener may record further changes, which the next iteration handles.
   while (context.changes.length > 0) {
-    const uniqueChanges = new Map(context.changes.splice(0).map(change => [change.collectionName + change.recordId, change]));
+    const uniqueChanges = new Map(
+      context.changes.splice(0).map(change => [change.collectionName + change.recordId, change]),
+    );
     for (const change of uniqueChanges.values()) {
       for (const serverModule of context.runtime.modules) {
         serverModule.changeListeners?.[change.collectionName]?.(context, change.recordId);

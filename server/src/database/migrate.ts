@@ -12,7 +12,9 @@ function listAppliedMigrations(database: Database): string[] {
 
 function backUpBeforeMigration(database: Database, migrationName: string): void {
   if (!database.connection.memory) {
-    database.run('VACUUM INTO ?', [`${database.connection.name}.before-${path.parse(migrationName).name}-${Date.now()}`]);
+    database.run('VACUUM INTO ?', [
+      `${database.connection.name}.before-${path.parse(migrationName).name}-${Date.now()}`,
+    ]);
   }
 }
 

@@ -93,7 +93,13 @@ export function measureLine<Line extends DraftLine>(line: Line): Line & BilledQu
   return {...line, ...calculateBilledQuantity(cutArea, wastePercent, null), requestedQty, rollDirection};
 }
 
-export function extractTerms({discountPercent, discountAmount, taxRate, jobSiteAddress, notes}: DocumentTerms): DocumentTerms {
+export function extractTerms({
+  discountPercent,
+  discountAmount,
+  taxRate,
+  jobSiteAddress,
+  notes,
+}: DocumentTerms): DocumentTerms {
   return {discountPercent, discountAmount, taxRate, jobSiteAddress, notes};
 }
 

@@ -4,7 +4,11 @@ const LOCALE = 'en-US';
 const quantityFormat = new Intl.NumberFormat(LOCALE, {maximumFractionDigits: 4});
 const currencyFormats = new Map<string, Intl.NumberFormat>();
 
-function getCurrencyFormat(currency: string, minimumFractionDigits: number, maximumFractionDigits: number): Intl.NumberFormat {
+function getCurrencyFormat(
+  currency: string,
+  minimumFractionDigits: number,
+  maximumFractionDigits: number,
+): Intl.NumberFormat {
   const key = `${currency} ${maximumFractionDigits}`;
   const format =
     currencyFormats.get(key) ??

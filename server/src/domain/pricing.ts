@@ -62,8 +62,13 @@ function allocateCents(values: readonly Big[], printedSum: Big): number[] {
     const amount = value.round(2, Big.roundDown);
     return {index, amount, remainder: value.minus(amount)};
   });
-  const remainingCents = printedSum.minus(sumValues(shares.map(share => share.amount))).times(100).toNumber();
-  const byRemainder = [...shares].sort((left, right) => right.remainder.cmp(left.remainder) || left.index - right.index);
+  const remainingCents = printedSum
+    .minus(sumValues(shares.map(share => share.amount)))
+    .times(100)
+    .toNumber();
+  const byRemainder = [...shares].sort(
+    (left, right) => right.remainder.cmp(left.remainder) || left.index - right.index,
+  );
   for (const share of byRemainder.slice(0, remainingCents)) {
     share.amount = share.amount.plus(CENT);
   }

@@ -2,7 +2,12 @@ import type {BusinessContext} from '../context.ts';
 import {getPartitionName} from '../domain/protocol.ts';
 
 /** Gives the record a new version in the change feed. Call it whenever any part of the record changes. */
-export function recordChange(context: BusinessContext, collectionName: string, recordId: string, locationId?: string): void {
+export function recordChange(
+  context: BusinessContext,
+  collectionName: string,
+  recordId: string,
+  locationId?: string,
+): void {
   context.database.run(
     'INSERT OR REPLACE INTO changes (business_id, partition_name, record_id, changed_at) VALUES (?, ?, ?, ?)',
     [context.businessId, getPartitionName(collectionName, locationId), recordId, context.now],

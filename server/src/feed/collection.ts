@@ -32,7 +32,12 @@ export function isAtUserLocation(record: {locationId: string}, user: Authenticat
 }
 
 /** Returns the record with the fields of the caller's view, or `undefined` when it is hidden from the caller. */
-export function findVisibleRecord(context: RequestContext, collection: Collection, id: string, version?: number): unknown {
+export function findVisibleRecord(
+  context: RequestContext,
+  collection: Collection,
+  id: string,
+  version?: number,
+): unknown {
   const view = collection.views[context.user.role];
   const record = view && collection.findRecord(context, id);
   if (!view || !record || collection.isVisible?.(record, context.user) === false) {

@@ -40,7 +40,9 @@ function describeRoute(route: Route): RouteConfig {
     operationId: route.operationId,
     summary: route.summary,
     description:
-      permission === 'public' ? 'No access token.' : `Roles: ${ROLES.filter(role => hasPermission(role, permission)).join(', ')}.`,
+      permission === 'public'
+        ? 'No access token.'
+        : `Roles: ${ROLES.filter(role => hasPermission(role, permission)).join(', ')}.`,
     security: permission === 'public' ? [] : [{accessToken: []}],
     request: describeRequest(route),
     responses: {

@@ -10,7 +10,11 @@ function getAddressKey(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
-function createLimiter(limit: number, keyGenerator: (request: Request) => string, skipSuccessfulRequests = false): RequestHandler {
+function createLimiter(
+  limit: number,
+  keyGenerator: (request: Request) => string,
+  skipSuccessfulRequests = false,
+): RequestHandler {
   return rateLimit({
     windowMs: WINDOW_MS,
     limit,
@@ -18,7 +22,8 @@ function createLimiter(limit: number, keyGenerator: (request: Request) => string
     skipSuccessfulRequests,
     standardHeaders: true,
     legacyHeaders: false,
-    handler: (_request, _response, next) => next(new ApiError(429, 'rate_limited', `Exceeded limit=${limit} per 15 minutes`)),
+    handler: (_request, _response, next) =>
+      next(new ApiError(429, 'rate_limited', `Exceeded limit=${limit} per 15 minutes`)),
   });
 }
 

@@ -13,7 +13,8 @@ interface CollectionRoute {
   collection: Collection;
 }
 
-interface CommandRoute<Path extends string, Body, Prepared> extends RouteDeclaration<Path, unknown, Body>, CollectionRoute {
+interface CommandRoute<Path extends string, Body, Prepared>
+  extends RouteDeclaration<Path, unknown, Body>, CollectionRoute {
   /** Asynchronous work before the transaction, such as decoding an upload. */
   prepare?(context: RequestContext, input: RouteInput<Path, unknown, Body>): Promise<Prepared>;
   /** Runs inside the transaction and returns the id of the record to answer with. */
@@ -38,7 +39,9 @@ export function createRecordResponse(context: RequestContext, collection: Collec
 }
 
 /** Declares a write: one transaction, idempotent by `Idempotency-Key`, answered with the current record. */
-export function defineCommandRoute<Path extends string, Body, Prepared>(route: CommandRoute<Path, Body, Prepared>): Route {
+export function defineCommandRoute<Path extends string, Body, Prepared>(
+  route: CommandRoute<Path, Body, Prepared>,
+): Route {
   return defineRoute<Path, unknown, Body>({
     ...route,
     response: route.collection.schema,

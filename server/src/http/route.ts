@@ -47,15 +47,21 @@ export class CustomResponse {
 /** The schema of a JSON response, or the media type of any other. */
 type ResponseDeclaration = z.ZodType | string;
 
-export interface AuthenticatedRoute<Path extends string = string, Query = unknown, Body = unknown>
-  extends RouteDeclaration<Path, Query, Body> {
+export interface AuthenticatedRoute<
+  Path extends string = string,
+  Query = unknown,
+  Body = unknown,
+> extends RouteDeclaration<Path, Query, Body> {
   permission: Permission;
   response: ResponseDeclaration;
   handle(context: RequestContext, input: RouteInput<Path, Query, Body>): unknown;
 }
 
-export interface PublicRoute<Path extends string = string, Query = unknown, Body = unknown>
-  extends RouteDeclaration<Path, Query, Body> {
+export interface PublicRoute<Path extends string = string, Query = unknown, Body = unknown> extends RouteDeclaration<
+  Path,
+  Query,
+  Body
+> {
   permission: 'public';
   response: ResponseDeclaration;
   handle(runtime: Runtime, input: RouteInput<Path, Query, Body>): unknown;

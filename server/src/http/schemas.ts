@@ -3,7 +3,9 @@ import {hasAtMostDecimals} from '../domain/decimal.ts';
 import {LIMITS} from '../domain/limits.ts';
 
 function createDecimalSchema(decimalCount: number): z.ZodNumber {
-  return z.number().refine(value => hasAtMostDecimals(value, decimalCount), `Expected at most ${decimalCount} decimals`);
+  return z
+    .number()
+    .refine(value => hasAtMostDecimals(value, decimalCount), `Expected at most ${decimalCount} decimals`);
 }
 
 export const decimalSchema = createDecimalSchema(LIMITS.decimalCount);
@@ -40,7 +42,10 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 /** The query of a list ordered by descending rowid, which is newest first. */
 export const newestFirstQuerySchema = pageQuerySchema.extend({
-  cursor: z.string().regex(/^\d{1,15}$/).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
 });
 
 export function parseRowidCursor(cursor: string | undefined): number {

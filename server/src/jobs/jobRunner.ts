@@ -30,11 +30,10 @@ function findDueJob(runtime: Runtime, type: string): PendingJob | undefined {
 
 function scheduleRetry(runtime: Runtime, job: PendingJob, lastError: string): void {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 4 ** job.attemptCount, MAX_RETRY_DELAY_MS);
-  runtime.database.run('UPDATE background_jobs SET attempt_count = attempt_count + 1, run_at = ?, last_error = ? WHERE id = ?', [
-    new Date(runtime.clock.now().getTime() + delayMs).toISOString(),
-    lastError,
-    job.id,
-  ]);
+  runtime.database.run(
+    'UPDATE background_jobs SET attempt_count = attempt_count + 1, run_at = ?, last_error = ? WHERE id = ?',
+    [new Date(runtime.clock.now().getTime() + delayMs).toISOString(), lastError, job.id],
+  );
 }
 
 function finishJob(runtime: Runtime, handler: JobHandler, job: PendingJob, lastError: string | null): void {

@@ -31,7 +31,7 @@ export const serverModules: readonly ServerModule[] = [
   customersModule,
   commEntriesModule,
   messagesModule,
-  quotesModule,
   ordersModule,
+  quotesModule,
   reservationsModule,
 ];

@@ -10,7 +10,12 @@ import {registerBusiness} from './service.ts';
 const collection: Collection<Business> = {
   name: 'businesses',
   schema: businessSchema,
-  views: {admin: businessSchema, sales: businessSchema, inventory: businessBrandingSchema, installer: businessBrandingSchema},
+  views: {
+    admin: businessSchema,
+    sales: businessSchema,
+    inventory: businessBrandingSchema,
+    installer: businessBrandingSchema,
+  },
   findRecord: (context, id) => (id === context.businessId ? getBusiness(context) : undefined),
 };
 

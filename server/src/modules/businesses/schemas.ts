@@ -1,5 +1,12 @@
 import {z} from 'zod';
-import {emailSchema, nameSchema, passwordSchema, recordSchema, taxRateSchema, type Unversioned} from '../../http/schemas.ts';
+import {
+  emailSchema,
+  nameSchema,
+  passwordSchema,
+  recordSchema,
+  taxRateSchema,
+  type Unversioned,
+} from '../../http/schemas.ts';
 import {timeZoneSchema} from '../locations/schemas.ts';
 import {deviceNameSchema} from '../sessions/schemas.ts';
 
@@ -19,7 +26,14 @@ export const businessSchema = recordSchema
   .meta({id: 'Business'});
 export type Business = Unversioned<typeof businessSchema>;
 
-export const businessBrandingSchema = businessSchema.pick({id: true, version: true, name: true, currency: true, color: true, logoUrl: true});
+export const businessBrandingSchema = businessSchema.pick({
+  id: true,
+  version: true,
+  name: true,
+  currency: true,
+  color: true,
+  logoUrl: true,
+});
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 

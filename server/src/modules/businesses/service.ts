@@ -37,9 +37,27 @@ export async function registerBusiness(runtime: Runtime, input: RegisterBusiness
   const ownerId = createId();
   runTransaction(context, () => {
     assertRegistrationOpen(runtime);
-    insertBusiness(context, {...DEFAULT_SETTINGS, id: context.businessId, name: input.businessName, currency: input.currency, ownerId});
-    const locationId = createLocation(context, {name: input.locationName, address: '', taxRate: input.taxRate, timeZone: input.timeZone});
-    createUser(context, {id: ownerId, email: input.email, name: input.name, role: 'admin', locationIds: [locationId], passwordHash});
+    insertBusiness(context, {
+      ...DEFAULT_SETTINGS,
+      id: context.businessId,
+      name: input.businessName,
+      currency: input.currency,
+      ownerId,
+    });
+    const locationId = createLocation(context, {
+      name: input.locationName,
+      address: '',
+      taxRate: input.taxRate,
+      timeZone: input.timeZone,
+    });
+    createUser(context, {
+      id: ownerId,
+      email: input.email,
+      name: input.name,
+      role: 'admin',
+      locationIds: [locationId],
+      passwordHash,
+    });
   });
   return startSession(runtime, ownerId, input.deviceName);
 }

@@ -24,7 +24,8 @@ export const commEntriesModule: ServerModule = {
       permission: 'customers.manage',
       collection,
       query: newestFirstQuerySchema,
-      listPositions: (context, {params, query}) => listCommEntryPositions(context, getCustomer(context, params.id).id, query),
+      listPositions: (context, {params, query}) =>
+        listCommEntryPositions(context, getCustomer(context, params.id).id, query),
     }),
     defineCommandRoute({
       method: 'post',

@@ -25,7 +25,13 @@ export const customersModule: ServerModule = {
       query: newestFirstQuerySchema,
       listPositions: (context, {query}) => listCustomerPositions(context, query),
     }),
-    defineGetRoute({path: '/customers/:id', operationId: 'getCustomer', summary: 'Read a customer', permission: 'customers.manage', collection}),
+    defineGetRoute({
+      path: '/customers/:id',
+      operationId: 'getCustomer',
+      summary: 'Read a customer',
+      permission: 'customers.manage',
+      collection,
+    }),
     defineCommandRoute({
       method: 'post',
       path: '/customers',

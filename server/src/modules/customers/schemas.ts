@@ -39,5 +39,7 @@ export const createCustomerSchema = customerFieldsSchema
   .meta({id: 'CreateCustomerInput'});
 export type CreateCustomerInput = z.infer<typeof createCustomerSchema>;
 
-export const updateCustomerSchema = customerFieldsSchema.extend({base: baseValuesSchema}).meta({id: 'UpdateCustomerInput'});
+export const updateCustomerSchema = customerFieldsSchema
+  .extend({base: baseValuesSchema})
+  .meta({id: 'UpdateCustomerInput'});
 export type UpdateCustomerInput = z.infer<typeof updateCustomerSchema>;

@@ -59,7 +59,11 @@ export function getContent({database}: BusinessContext, contentId: number): Stor
   return {...header, lines: rows.map(row => ({...row, taxable: row.taxable === 1, rooms: JSON.parse(row.rooms)}))};
 }
 
-export function listDocumentPositions(context: RequestContext, table: 'quotes' | 'orders', query: DocumentQuery): ListPosition[] {
+export function listDocumentPositions(
+  context: RequestContext,
+  table: 'quotes' | 'orders',
+  query: DocumentQuery,
+): ListPosition[] {
   const conditions = [
     'business_id = @businessId',
     'rowid < @cursor',
@@ -71,6 +75,11 @@ export function listDocumentPositions(context: RequestContext, table: 'quotes' |
   ];
   return context.database.listRows(
     `SELECT id, rowid AS cursor FROM ${table} WHERE +${conditions.filter(Boolean).join(' AND ')} ORDER BY rowid DESC LIMIT @limit`,
-    {...query, businessId: context.businessId, locationIds: JSON.stringify(context.user.locationIds), cursor: parseRowidCursor(query.cursor)},
+    {
+      ...query,
+      businessId: context.businessId,
+      locationIds: JSON.stringify(context.user.locationIds),
+      cursor: parseRowidCursor(query.cursor),
+    },
   );
 }

@@ -51,7 +51,9 @@ export const lineWithoutCostSchema = z.object({
   amount: z.number(),
 });
 
-export const lineSchema = lineWithoutCostSchema.extend({cost: z.number().nullable().optional()}).meta({id: 'DocumentLine'});
+export const lineSchema = lineWithoutCostSchema
+  .extend({cost: z.number().nullable().optional()})
+  .meta({id: 'DocumentLine'});
 
 /** The fields that quotes and orders share, without `lines`. */
 export const salesDocumentSchema = recordSchema.extend({

@@ -1,6 +1,11 @@
 import {v7 as createId} from 'uuid';
 import type {BusinessContext, RequestContext} from '../../context.ts';
-import {getDefaultTaxRate, priceContent, takeProductSnapshot, type ProductSnapshot} from '../../domain/documentContent.ts';
+import {
+  getDefaultTaxRate,
+  priceContent,
+  takeProductSnapshot,
+  type ProductSnapshot,
+} from '../../domain/documentContent.ts';
 import {LIMITS} from '../../domain/limits.ts';
 import {calculateRoomArea} from '../../domain/measurements.ts';
 import {createFieldError} from '../../http/apiError.ts';
@@ -14,7 +19,18 @@ function createOneOffSnapshot({name, unitPrice}: LineInput, lineIndex: number): 
   if (name === undefined || unitPrice === undefined) {
     throw createFieldError(`lines.${lineIndex}`, 'A line without productId requires name and unitPrice');
   }
-  return {productId: null, sku: null, name, kind: 'service', unit: 'unit', coveragePerBox: null, rollWidth: null, listPrice: unitPrice, unitPrice, taxable: true};
+  return {
+    productId: null,
+    sku: null,
+    name,
+    kind: 'service',
+    unit: 'unit',
+    coveragePerBox: null,
+    rollWidth: null,
+    listPrice: unitPrice,
+    unitPrice,
+    taxable: true,
+  };
 }
 
 /** The input's values win over the catalog's: a line keeps what the customer saw, also for an archived product. */
@@ -41,7 +57,10 @@ function assertValidContent(content: StoredContent): void {
     throw createFieldError('discountAmount', 'Expected either discountPercent or discountAmount, not both');
   }
   if ((content.discountAmount ?? 0) > content.subtotal) {
-    throw createFieldError('discountAmount', `discountAmount=${content.discountAmount} exceeds subtotal=${content.subtotal}`);
+    throw createFieldError(
+      'discountAmount',
+      `discountAmount=${content.discountAmount} exceeds subtotal=${content.subtotal}`,
+    );
   }
   if (content.subtotal > LIMITS.maxDocumentTotal) {
     throw createFieldError('lines', `subtotal=${content.subtotal} exceeds ${LIMITS.maxDocumentTotal}`);

@@ -22,12 +22,22 @@ export function insertInvite(context: BusinessContext, invite: StoredInvite, tok
   context.database.run(
     `INSERT INTO invites (id, business_id, email, role, location_ids, token_hash, status, created_at, expires_at)
      VALUES (@id, @businessId, @email, @role, @locationIds, @tokenHash, @status, @now, @expiresAt)`,
-    {...invite, locationIds: JSON.stringify(invite.locationIds), tokenHash, businessId: context.businessId, now: context.now},
+    {
+      ...invite,
+      locationIds: JSON.stringify(invite.locationIds),
+      tokenHash,
+      businessId: context.businessId,
+      now: context.now,
+    },
   );
   recordChange(context, 'invites', invite.id);
 }
 
 export function updateInviteStatus(context: BusinessContext, id: string, status: Invite['status']): void {
-  context.database.run('UPDATE invites SET status = ? WHERE id = ? AND business_id = ?', [status, id, context.businessId]);
+  context.database.run('UPDATE invites SET status = ? WHERE id = ? AND business_id = ?', [
+    status,
+    id,
+    context.businessId,
+  ]);
   recordChange(context, 'invites', id);
 }

@@ -16,7 +16,12 @@ export const inviteSchema = recordSchema
 export type Invite = Unversioned<typeof inviteSchema>;
 
 export const createInviteSchema = z
-  .object({id: idSchema.optional(), email: emailSchema, role: roleSchema, locationIds: z.array(idSchema).min(1).max(200)})
+  .object({
+    id: idSchema.optional(),
+    email: emailSchema,
+    role: roleSchema,
+    locationIds: z.array(idSchema).min(1).max(200),
+  })
   .meta({id: 'CreateInviteInput'});
 export type CreateInviteInput = z.infer<typeof createInviteSchema>;
 

@@ -25,7 +25,13 @@ export const locationsModule: ServerModule = {
       query: newestFirstQuerySchema,
       listPositions: (context, {query}) => listLocationPositions(context, query),
     }),
-    defineGetRoute({path: '/locations/:id', operationId: 'getLocation', summary: 'Read a location', permission: 'account.use', collection}),
+    defineGetRoute({
+      path: '/locations/:id',
+      operationId: 'getLocation',
+      summary: 'Read a location',
+      permission: 'account.use',
+      collection,
+    }),
     defineCommandRoute({
       method: 'post',
       path: '/locations',

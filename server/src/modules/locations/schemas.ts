@@ -17,6 +17,12 @@ export const locationSchema = recordSchema
 export type Location = Unversioned<typeof locationSchema>;
 
 export const createLocationSchema = z
-  .object({id: idSchema.optional(), name: nameSchema, address: textSchema.default(''), taxRate: taxRateSchema, timeZone: timeZoneSchema})
+  .object({
+    id: idSchema.optional(),
+    name: nameSchema,
+    address: textSchema.default(''),
+    taxRate: taxRateSchema,
+    timeZone: timeZoneSchema,
+  })
   .meta({id: 'CreateLocationInput'});
 export type CreateLocationInput = z.infer<typeof createLocationSchema>;

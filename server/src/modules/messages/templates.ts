@@ -12,8 +12,10 @@ export function renderEmailHtml(content: MessageContent, business: Business, pub
   const buttonStyle = `display:inline-block;padding:14px 24px;border-radius:14px;background:${business.color};color:#FFFFFF;font-weight:700;text-decoration:none`;
   return html`<!doctype html>
     <html lang="en">
-      <body style="margin:0;padding:24px;background:#F8FAFC;color:#0F172A;font:16px/24px Inter,Helvetica,Arial,sans-serif">
-        <div style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF">
+      <body
+        style="margin:0;padding:24px;background:#F8FAFC;color:#0F172A;font:16px/24px Inter,Helvetica,Arial,sans-serif">
+        <div
+          style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF">
           ${business.logoUrl && html`<img src="${publicUrl + business.logoUrl}" alt="" height="48" />`}
           <p style="margin:0 0 20px;color:${business.color};font-weight:800">${business.name}</p>
           <h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${subject}</h1>

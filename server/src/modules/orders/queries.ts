@@ -3,7 +3,9 @@ import {recordChange} from '../../feed/changes.ts';
 import {allocateDocumentNumber} from '../documents/queries.ts';
 import type {Order, OrderEvent} from './schemas.ts';
 
-type NewOrder = Pick<Order, 'id' | 'quoteId' | 'customerId' | 'locationId' | 'salespersonId' | 'createdAt'> & {contentId: number};
+type NewOrder = Pick<Order, 'id' | 'quoteId' | 'customerId' | 'locationId' | 'salespersonId' | 'createdAt'> & {
+  contentId: number;
+};
 export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'externalId'>;
 
 export function findOrderHeader(context: BusinessContext, id: string): OrderHeader | undefined {
@@ -33,7 +35,10 @@ export function insertOrder(context: BusinessContext, order: NewOrder): void {
 
 export function updateFulfillment(context: BusinessContext, orderId: string, event: OrderEvent): void {
   const parameters = {...event, orderId, businessId: context.businessId};
-  context.database.run('UPDATE orders SET fulfillment = @fulfillment WHERE id = @orderId AND business_id = @businessId', parameters);
+  context.database.run(
+    'UPDATE orders SET fulfillment = @fulfillment WHERE id = @orderId AND business_id = @businessId',
+    parameters,
+  );
   context.database.run(
     'INSERT INTO order_events (order_id, fulfillment, occurred_at, user_id) VALUES (@orderId, @fulfillment, @at, @by)',
     parameters,

@@ -19,7 +19,13 @@ export const ordersModule: ServerModule = {
       query: documentQuerySchema,
       listPositions: (context, {query}) => listDocumentPositions(context, 'orders', query),
     }),
-    defineGetRoute({path: '/orders/:id', operationId: 'getOrder', summary: 'Read an order', permission: 'sales.manage', collection}),
+    defineGetRoute({
+      path: '/orders/:id',
+      operationId: 'getOrder',
+      summary: 'Read an order',
+      permission: 'sales.manage',
+      collection,
+    }),
     defineCommandRoute({
       method: 'post',
       path: '/orders',

@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {FULFILLMENT_STATUSES} from '../../domain/fulfillment.ts';
 import type {Unversioned} from '../../http/schemas.ts';
-import {lineSchema, lineWithoutCostSchema, salesDocumentInputSchema, salesDocumentSchema} from '../documents/schemas.ts';
+import {
+  lineSchema,
+  lineWithoutCostSchema,
+  salesDocumentInputSchema,
+  salesDocumentSchema,
+} from '../documents/schemas.ts';
 
 const fulfillmentSchema = z.enum(FULFILLMENT_STATUSES).meta({id: 'Fulfillment'});
 
@@ -14,7 +19,9 @@ const lineProgressShape = {
 const orderLineSchema = z.object({...lineSchema.shape, ...lineProgressShape}).meta({id: 'OrderLine'});
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-const orderEventSchema = z.object({fulfillment: fulfillmentSchema, at: z.string(), by: z.string()}).meta({id: 'OrderEvent'});
+const orderEventSchema = z
+  .object({fulfillment: fulfillmentSchema, at: z.string(), by: z.string()})
+  .meta({id: 'OrderEvent'});
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 
 export const orderWithoutCostSchema = salesDocumentSchema.extend({

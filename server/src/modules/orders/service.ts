@@ -30,7 +30,12 @@ export function assertNotCancelled(order: Order): void {
 }
 
 /** Moves the order to `fulfillment` unless it has already reached or passed that step. */
-export function advanceFulfillment(context: RequestContext, order: Order, fulfillment: Fulfillment, at = context.now): void {
+export function advanceFulfillment(
+  context: RequestContext,
+  order: Order,
+  fulfillment: Fulfillment,
+  at = context.now,
+): void {
   if (canAdvanceFulfillment(order.fulfillment, fulfillment)) {
     updateFulfillment(context, order.id, {fulfillment, at, by: context.user.id});
   }

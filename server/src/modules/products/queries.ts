@@ -15,7 +15,13 @@ const SELECT_PRODUCTS = `
 type ProductRow = StoredRow<Product, 'taxable' | 'archived', 'specs' | 'imageUrls'>;
 
 function parseProductRow(row: ProductRow): Product {
-  return {...row, taxable: row.taxable === 1, archived: row.archived === 1, specs: JSON.parse(row.specs), imageUrls: JSON.parse(row.imageUrls)};
+  return {
+    ...row,
+    taxable: row.taxable === 1,
+    archived: row.archived === 1,
+    specs: JSON.parse(row.specs),
+    imageUrls: JSON.parse(row.imageUrls),
+  };
 }
 
 export function findProduct(context: BusinessContext, id: string): Product | undefined {
@@ -36,7 +42,14 @@ export function listProductPositions(context: BusinessContext, query: ProductQue
     `SELECT id, id || name AS cursor FROM products
      WHERE business_id = ? AND archived = ? AND (name, id) > (?, ?) ${'AND instr(search_text, ?) '.repeat(terms.length)}
      ORDER BY name, id LIMIT ?`,
-    [context.businessId, Number(query.archived === 'true'), cursor.slice(UUID_LENGTH), cursor.slice(0, UUID_LENGTH), ...terms, limit],
+    [
+      context.businessId,
+      Number(query.archived === 'true'),
+      cursor.slice(UUID_LENGTH),
+      cursor.slice(0, UUID_LENGTH),
+      ...terms,
+      limit,
+    ],
   );
 }
 

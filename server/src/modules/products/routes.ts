@@ -3,7 +3,14 @@ import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/re
 import type {ServerModule} from '../../module.ts';
 import {storeUploadedImage} from '../images/storage.ts';
 import {findProduct, listProductPositions} from './queries.ts';
-import {createProductSchema, productQuerySchema, productSchema, productWithoutCostSchema, updateProductSchema, type Product} from './schemas.ts';
+import {
+  createProductSchema,
+  productQuerySchema,
+  productSchema,
+  productWithoutCostSchema,
+  updateProductSchema,
+  type Product,
+} from './schemas.ts';
 import {addProductImage, createProduct, removeProductImage, updateProduct} from './service.ts';
 
 const collection: Collection<Product> = {
@@ -25,7 +32,13 @@ export const productsModule: ServerModule = {
       query: productQuerySchema,
       listPositions: (context, {query}) => listProductPositions(context, query),
     }),
-    defineGetRoute({path: '/products/:id', operationId: 'getProduct', summary: 'Read a product', permission: 'catalog.read', collection}),
+    defineGetRoute({
+      path: '/products/:id',
+      operationId: 'getProduct',
+      summary: 'Read a product',
+      permission: 'catalog.read',
+      collection,
+    }),
     defineCommandRoute({
       method: 'post',
       path: '/products',

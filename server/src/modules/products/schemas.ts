@@ -32,7 +32,9 @@ export const productWithoutCostSchema = recordSchema.extend({
   externalId: z.string().nullable(),
 });
 
-export const productSchema = productWithoutCostSchema.extend({cost: z.number().nullable().optional()}).meta({id: 'Product'});
+export const productSchema = productWithoutCostSchema
+  .extend({cost: z.number().nullable().optional()})
+  .meta({id: 'Product'});
 export type Product = Required<Unversioned<typeof productSchema>>;
 
 const requiredFieldsSchema = z.object({

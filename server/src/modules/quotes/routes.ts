@@ -4,7 +4,14 @@ import type {ServerModule} from '../../module.ts';
 import {listDocumentPositions} from '../documents/queries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection} from '../orders/collection.ts';
-import {convertQuoteSchema, createQuoteSchema, duplicateQuoteSchema, quoteSchema, quoteWithoutCostSchema, type Quote} from './schemas.ts';
+import {
+  convertQuoteSchema,
+  createQuoteSchema,
+  duplicateQuoteSchema,
+  quoteSchema,
+  quoteWithoutCostSchema,
+  type Quote,
+} from './schemas.ts';
 import {convertQuote, createQuote, duplicateQuote, findQuote} from './service.ts';
 
 const collection: Collection<Quote> = {
@@ -28,7 +35,13 @@ export const quotesModule: ServerModule = {
       query: documentQuerySchema,
       listPositions: (context, {query}) => listDocumentPositions(context, 'quotes', query),
     }),
-    defineGetRoute({path: '/quotes/:id', operationId: 'getQuote', summary: 'Read a quote', permission: 'sales.manage', collection}),
+    defineGetRoute({
+      path: '/quotes/:id',
+      operationId: 'getQuote',
+      summary: 'Read a quote',
+      permission: 'sales.manage',
+      collection,
+    }),
     defineCommandRoute({
       method: 'post',
       path: '/quotes',

@@ -11,7 +11,14 @@ import {buildNewDocumentContent} from '../documents/service.ts';
 import {getLocation} from '../locations/service.ts';
 import {insertOrder} from '../orders/queries.ts';
 import {getProduct} from '../products/service.ts';
-import {findQuoteHeader, findRevisionContentId, insertQuoteHeader, insertRevision, saveQuoteHeader, type QuoteHeader} from './queries.ts';
+import {
+  findQuoteHeader,
+  findRevisionContentId,
+  insertQuoteHeader,
+  insertRevision,
+  saveQuoteHeader,
+  type QuoteHeader,
+} from './queries.ts';
 import type {ConvertQuoteInput, CreateQuoteInput, Quote} from './schemas.ts';
 
 function getRevisionContentId(context: BusinessContext, quoteId: string, revision: number): number {
@@ -38,9 +45,20 @@ export function createQuote(context: RequestContext, input: CreateQuoteInput): s
   const {id = createId(), customerId, locationId} = input;
   const createdAt = clampOccurredAt(input.occurredAt, context.now);
   const expiresAt =
-    input.expiresAt ?? calculateQuoteExpiry(createdAt, getBusiness(context).quoteExpiryDays, getLocation(context, locationId).timeZone);
+    input.expiresAt ??
+    calculateQuoteExpiry(createdAt, getBusiness(context).quoteExpiryDays, getLocation(context, locationId).timeZone);
   const number = allocateDocumentNumber(context, 'Q');
-  insertQuoteHeader(context, {id, number, customerId, locationId, salespersonId: context.user.id, status: 'draft', revision: 1, createdAt, expiresAt});
+  insertQuoteHeader(context, {
+    id,
+    number,
+    customerId,
+    locationId,
+    salespersonId: context.user.id,
+    status: 'draft',
+    revision: 1,
+    createdAt,
+    expiresAt,
+  });
   insertRevision(context, id, 1, insertContent(context, content));
   return id;
 }

@@ -25,7 +25,10 @@ function listShortages(context: RequestContext, order: Order, lines: StockLine[]
 
 function createShortageError(shortages: Shortage[]): ApiError {
   const detail = shortages
-    .map(({productId, requiredQty, available}) => `requiredQty=${requiredQty} exceeds available=${available} for productId=${productId}`)
+    .map(
+      ({productId, requiredQty, available}) =>
+        `requiredQty=${requiredQty} exceeds available=${available} for productId=${productId}`,
+    )
     .join('; ');
   return new ApiError(409, 'insufficient_stock', detail, {shortages});
 }
@@ -37,7 +40,9 @@ function getCoveredQty(context: RequestContext, order: Order, line: StockLine): 
   if (available >= requiredQty) {
     return requiredQty;
   }
-  return line.coveragePerBox === null ? available : new Big(available).minus(new Big(available).mod(line.coveragePerBox)).toNumber();
+  return line.coveragePerBox === null
+    ? available
+    : new Big(available).minus(new Big(available).mod(line.coveragePerBox)).toNumber();
 }
 
 export function reserveOrder(context: RequestContext, orderId: string, input: ReserveOrderInput): string {
@@ -55,7 +60,14 @@ export function reserveOrder(context: RequestContext, orderId: string, input: Re
   for (const line of lines) {
     const qty = input.allowNegative ? getUnreservedQty(line) : getCoveredQty(context, order, line);
     if (qty > 0) {
-      addReservation(context, {orderId, lineId: line.id, productId: line.productId, locationId: order.locationId, lot: null, qty});
+      addReservation(context, {
+        orderId,
+        lineId: line.id,
+        productId: line.productId,
+        locationId: order.locationId,
+        lot: null,
+        qty,
+      });
       hasReserved = true;
     }
   }

@@ -31,7 +31,10 @@ export function insertRefreshToken(database: Database, tokenHash: string, sessio
   ]);
 }
 
-export function findSessionByToken(database: Database, tokenHash: string): (Session & {tokenGeneration: number}) | undefined {
+export function findSessionByToken(
+  database: Database,
+  tokenHash: string,
+): (Session & {tokenGeneration: number}) | undefined {
   return database.findRow(
     `SELECT sessions.id, user_id AS userId, sessions.generation, last_used_at AS lastUsedAt,
        refresh_tokens.generation AS tokenGeneration

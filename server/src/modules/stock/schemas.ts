@@ -45,15 +45,24 @@ export const adjustStockSchema = actionSchema
     id: idSchema.optional(),
     productId: idSchema,
     locationId: idSchema,
-    delta: decimalSchema.min(-LIMITS.maxQty).max(LIMITS.maxQty).refine(delta => delta !== 0, 'Expected a value other than 0'),
+    delta: decimalSchema
+      .min(-LIMITS.maxQty)
+      .max(LIMITS.maxQty)
+      .refine(delta => delta !== 0, 'Expected a value other than 0'),
     note: textSchema.min(1),
     lot: nameSchema.nullable().optional(),
   })
   .meta({id: 'AdjustStockInput'});
 export type AdjustStockInput = z.infer<typeof adjustStockSchema>;
 
-export const stockQuerySchema = pageQuerySchema.extend({productId: idSchema.optional(), locationId: idSchema.optional()});
+export const stockQuerySchema = pageQuerySchema.extend({
+  productId: idSchema.optional(),
+  locationId: idSchema.optional(),
+});
 export type StockQuery = z.infer<typeof stockQuerySchema>;
 
-export const movementQuerySchema = newestFirstQuerySchema.extend({productId: idSchema, locationId: idSchema.optional()});
+export const movementQuerySchema = newestFirstQuerySchema.extend({
+  productId: idSchema,
+  locationId: idSchema.optional(),
+});
 export type MovementQuery = z.infer<typeof movementQuerySchema>;

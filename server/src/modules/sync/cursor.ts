@@ -18,7 +18,11 @@ export function createInitialCursor(context: RequestContext): Cursor {
   const {role, locationIds} = context.user;
   // An Admin reads every location, so adding one changes nothing that the device already holds.
   const scopeParts = [getDatabaseEpoch(context), role, ...(role === 'admin' ? [] : locationIds.toSorted())];
-  return {scope: hashToken(scopeParts.join()).slice(0, 10), historyStart: addDaysToDate(context.now, -HISTORY_DAY_COUNT), version: 0};
+  return {
+    scope: hashToken(scopeParts.join()).slice(0, 10),
+    historyStart: addDaysToDate(context.now, -HISTORY_DAY_COUNT),
+    version: 0,
+  };
 }
 
 export function parseCursor(text: string | undefined): Cursor | undefined {

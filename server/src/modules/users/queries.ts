@@ -30,7 +30,9 @@ export function findUser(context: BusinessContext, id: string): User | undefined
 }
 
 export function listUsers(context: BusinessContext): User[] {
-  return context.database.listRows<UserRow>(`${SELECT_USERS} WHERE business_id = ?`, [context.businessId]).map(parseUserRow);
+  return context.database
+    .listRows<UserRow>(`${SELECT_USERS} WHERE business_id = ?`, [context.businessId])
+    .map(parseUserRow);
 }
 
 export function findCredentials(database: Database, email: string): {userId: string; passwordHash: string} | undefined {

@@ -14,6 +14,12 @@ const collection: Collection<User> = {
 export const usersModule: ServerModule = {
   collections: [collection],
   routes: [
-    defineGetRoute({path: '/users/:id', operationId: 'getUser', summary: 'Read a team member', permission: 'account.use', collection}),
+    defineGetRoute({
+      path: '/users/:id',
+      operationId: 'getUser',
+      summary: 'Read a team member',
+      permission: 'account.use',
+      collection,
+    }),
   ],
 };

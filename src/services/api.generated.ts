@@ -1,0 +1,1005 @@
+import { baseApi as api } from "./baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    refreshSession: build.mutation<
+      RefreshSessionApiResponse,
+      RefreshSessionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/logout`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    pullChanges: build.mutation<PullChangesApiResponse, PullChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/sync/pull`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    registerBusiness: build.mutation<
+      RegisterBusinessApiResponse,
+      RegisterBusinessApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/register-business`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
+      query: () => ({ url: `/business` }),
+    }),
+    listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
+      query: (queryArg) => ({
+        url: `/locations`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createLocation: build.mutation<
+      CreateLocationApiResponse,
+      CreateLocationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/locations`,
+        method: "POST",
+        body: queryArg.createLocationInput,
+      }),
+    }),
+    getLocation: build.query<GetLocationApiResponse, GetLocationApiArg>({
+      query: (queryArg) => ({ url: `/locations/${queryArg.id}` }),
+    }),
+    getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+      query: (queryArg) => ({ url: `/users/${queryArg.id}` }),
+    }),
+    createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites`,
+        method: "POST",
+        body: queryArg.createInviteInput,
+      }),
+    }),
+    acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/accept-invite`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: (queryArg) => ({
+        url: `/products`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          search: queryArg.search,
+          archived: queryArg.archived,
+        },
+      }),
+    }),
+    createProduct: build.mutation<
+      CreateProductApiResponse,
+      CreateProductApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products`,
+        method: "POST",
+        body: queryArg.createProductInput,
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: (queryArg) => ({ url: `/products/${queryArg.id}` }),
+    }),
+    updateProduct: build.mutation<
+      UpdateProductApiResponse,
+      UpdateProductApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateProductInput,
+      }),
+    }),
+    addProductImage: build.mutation<
+      AddProductImageApiResponse,
+      AddProductImageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${queryArg.id}/images`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    removeProductImage: build.mutation<
+      RemoveProductImageApiResponse,
+      RemoveProductImageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${queryArg.id}/images/${queryArg.fileName}`,
+        method: "DELETE",
+      }),
+    }),
+    getImage: build.query<GetImageApiResponse, GetImageApiArg>({
+      query: (queryArg) => ({ url: `/images/${queryArg.fileName}` }),
+    }),
+    listStockLevels: build.query<
+      ListStockLevelsApiResponse,
+      ListStockLevelsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stock`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          productId: queryArg.productId,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    listStockMovements: build.query<
+      ListStockMovementsApiResponse,
+      ListStockMovementsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stock/movements`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          productId: queryArg.productId,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
+      query: (queryArg) => ({
+        url: `/stock/movements`,
+        method: "POST",
+        body: queryArg.adjustStockInput,
+      }),
+    }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: (queryArg) => ({
+        url: `/customers`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createCustomer: build.mutation<
+      CreateCustomerApiResponse,
+      CreateCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers`,
+        method: "POST",
+        body: queryArg.createCustomerInput,
+      }),
+    }),
+    getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+      query: (queryArg) => ({ url: `/customers/${queryArg.id}` }),
+    }),
+    updateCustomer: build.mutation<
+      UpdateCustomerApiResponse,
+      UpdateCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateCustomerInput,
+      }),
+    }),
+    listCommEntries: build.query<
+      ListCommEntriesApiResponse,
+      ListCommEntriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${queryArg.id}/comm-entries`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createCommEntry: build.mutation<
+      CreateCommEntryApiResponse,
+      CreateCommEntryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${queryArg.id}/comm-entries`,
+        method: "POST",
+        body: queryArg.createCommEntryInput,
+      }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+          customerId: queryArg.customerId,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        method: "POST",
+        body: queryArg.createOrderInput,
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.id}` }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/cancel`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+          customerId: queryArg.customerId,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes`,
+        method: "POST",
+        body: queryArg.createQuoteInput,
+      }),
+    }),
+    getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+      query: (queryArg) => ({ url: `/quotes/${queryArg.id}` }),
+    }),
+    convertQuote: build.mutation<ConvertQuoteApiResponse, ConvertQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/convert`,
+        method: "POST",
+        body: queryArg.convertQuoteInput,
+      }),
+    }),
+    duplicateQuote: build.mutation<
+      DuplicateQuoteApiResponse,
+      DuplicateQuoteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/duplicate`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    reserveOrder: build.mutation<ReserveOrderApiResponse, ReserveOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/reserve`,
+        method: "POST",
+        body: queryArg.reserveOrderInput,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type LogInApiResponse = /** status 200 Success */ SessionTokens;
+export type LogInApiArg = {
+  body: {
+    email: string;
+    password: string;
+    deviceName?: string;
+  };
+};
+export type RefreshSessionApiResponse = /** status 200 Success */ SessionTokens;
+export type RefreshSessionApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type LogOutApiResponse = /** status 200 Success */ {};
+export type LogOutApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type PullChangesApiResponse = /** status 200 Success */ PullResponse;
+export type PullChangesApiArg = {
+  body: {
+    cursors: {
+      [key: string]: string;
+    };
+  };
+};
+export type RegisterBusinessApiResponse =
+  /** status 201 Success */ SessionTokens;
+export type RegisterBusinessApiArg = {
+  body: {
+    businessName: string;
+    locationName: string;
+    name: string;
+    email: string;
+    password: string;
+    timeZone: string;
+    currency?: string;
+    taxRate?: number;
+    deviceName?: string;
+  };
+};
+export type GetBusinessApiResponse = /** status 200 Success */ Business;
+export type GetBusinessApiArg = void;
+export type ListLocationsApiResponse = /** status 200 Success */ {
+  items: Location[];
+  nextCursor: string | null;
+};
+export type ListLocationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateLocationApiResponse = /** status 201 Success */ Location;
+export type CreateLocationApiArg = {
+  createLocationInput: CreateLocationInput;
+};
+export type GetLocationApiResponse = /** status 200 Success */ Location;
+export type GetLocationApiArg = {
+  id: string;
+};
+export type GetUserApiResponse = /** status 200 Success */ User;
+export type GetUserApiArg = {
+  id: string;
+};
+export type CreateInviteApiResponse = /** status 201 Success */ Invite;
+export type CreateInviteApiArg = {
+  createInviteInput: CreateInviteInput;
+};
+export type AcceptInviteApiResponse = /** status 200 Success */ SessionTokens;
+export type AcceptInviteApiArg = {
+  body: {
+    token: string;
+    name: string;
+    password: string;
+    deviceName?: string;
+  };
+};
+export type ListProductsApiResponse = /** status 200 Success */ {
+  items: Product[];
+  nextCursor: string | null;
+};
+export type ListProductsApiArg = {
+  limit?: number;
+  cursor?: string;
+  search?: string;
+  archived?: "true" | "false";
+};
+export type CreateProductApiResponse = /** status 201 Success */ Product;
+export type CreateProductApiArg = {
+  createProductInput: CreateProductInput;
+};
+export type GetProductApiResponse = /** status 200 Success */ Product;
+export type GetProductApiArg = {
+  id: string;
+};
+export type UpdateProductApiResponse = /** status 200 Success */ Product;
+export type UpdateProductApiArg = {
+  id: string;
+  updateProductInput: UpdateProductInput;
+};
+export type AddProductImageApiResponse = /** status 200 Success */ Product;
+export type AddProductImageApiArg = {
+  id: string;
+  body: {
+    file: Blob;
+  };
+};
+export type RemoveProductImageApiResponse = /** status 200 Success */ Product;
+export type RemoveProductImageApiArg = {
+  id: string;
+  fileName: string;
+};
+export type GetImageApiResponse = /** status 200 Success */ Blob;
+export type GetImageApiArg = {
+  fileName: string;
+};
+export type ListStockLevelsApiResponse = /** status 200 Success */ {
+  items: StockLevel[];
+  nextCursor: string | null;
+};
+export type ListStockLevelsApiArg = {
+  limit?: number;
+  cursor?: string;
+  productId?: string;
+  locationId?: string;
+};
+export type ListStockMovementsApiResponse = /** status 200 Success */ {
+  items: StockMovement[];
+  nextCursor: string | null;
+};
+export type ListStockMovementsApiArg = {
+  limit?: number;
+  cursor?: string;
+  productId: string;
+  locationId?: string;
+};
+export type AdjustStockApiResponse = /** status 201 Success */ StockMovement;
+export type AdjustStockApiArg = {
+  adjustStockInput: AdjustStockInput;
+};
+export type ListCustomersApiResponse = /** status 200 Success */ {
+  items: Customer[];
+  nextCursor: string | null;
+};
+export type ListCustomersApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateCustomerApiResponse = /** status 201 Success */ Customer;
+export type CreateCustomerApiArg = {
+  createCustomerInput: CreateCustomerInput;
+};
+export type GetCustomerApiResponse = /** status 200 Success */ Customer;
+export type GetCustomerApiArg = {
+  id: string;
+};
+export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
+export type UpdateCustomerApiArg = {
+  id: string;
+  updateCustomerInput: UpdateCustomerInput;
+};
+export type ListCommEntriesApiResponse = /** status 200 Success */ {
+  items: CommEntry[];
+  nextCursor: string | null;
+};
+export type ListCommEntriesApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string;
+};
+export type CreateCommEntryApiResponse = /** status 201 Success */ CommEntry;
+export type CreateCommEntryApiArg = {
+  id: string;
+  createCommEntryInput: CreateCommEntryInput;
+};
+export type ListOrdersApiResponse = /** status 200 Success */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListOrdersApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+  customerId?: string;
+  search?: string;
+};
+export type CreateOrderApiResponse = /** status 201 Success */ Order;
+export type CreateOrderApiArg = {
+  createOrderInput: CreateOrderInput;
+};
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type CancelOrderApiResponse = /** status 200 Success */ Order;
+export type CancelOrderApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
+export type ListQuotesApiResponse = /** status 200 Success */ {
+  items: Quote[];
+  nextCursor: string | null;
+};
+export type ListQuotesApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+  customerId?: string;
+  search?: string;
+};
+export type CreateQuoteApiResponse = /** status 201 Success */ Quote;
+export type CreateQuoteApiArg = {
+  createQuoteInput: CreateQuoteInput;
+};
+export type GetQuoteApiResponse = /** status 200 Success */ Quote;
+export type GetQuoteApiArg = {
+  id: string;
+};
+export type ConvertQuoteApiResponse = /** status 200 Success */ Order;
+export type ConvertQuoteApiArg = {
+  id: string;
+  convertQuoteInput: ConvertQuoteInput;
+};
+export type DuplicateQuoteApiResponse = /** status 201 Success */ Quote;
+export type DuplicateQuoteApiArg = {
+  id: string;
+  body: {
+    id?: string;
+  };
+};
+export type ReserveOrderApiResponse = /** status 200 Success */ Order;
+export type ReserveOrderApiArg = {
+  id: string;
+  reserveOrderInput: ReserveOrderInput;
+};
+export type Problem = {
+  status: number;
+  code: string;
+  detail: string;
+  errors?: {
+    [key: string]: string;
+  };
+  [key: string]: unknown | null;
+};
+export type Role = "admin" | "sales" | "inventory" | "installer";
+export type SessionTokens = {
+  accessToken: string;
+  refreshToken: string;
+  user: {
+    id: string;
+    businessId: string;
+    email: string;
+    name: string;
+    role: Role;
+    locationIds: string[];
+    isActive: boolean;
+  };
+};
+export type PartitionPage = {
+  records: {
+    id: string;
+    version: number;
+    [key: string]: unknown | null;
+  }[];
+  deletedIds: string[];
+  isReset: boolean;
+  version: number;
+};
+export type PullResponse = {
+  cursors: {
+    [key: string]: string;
+  };
+  hasMore: boolean;
+  incompletePartitions: string[];
+  changes: {
+    [key: string]: PartitionPage;
+  };
+};
+export type Business = {
+  id: string;
+  version: number;
+  name: string;
+  currency: string;
+  ownerId: string;
+  color: string;
+  logoUrl: string | null;
+  terms: string;
+  paymentInstructions: string;
+  quoteExpiryDays: number;
+  depositPercent: number;
+  wastePresets: {
+    name: string;
+    percent: number;
+  }[];
+};
+export type Location = {
+  id: string;
+  version: number;
+  businessId: string;
+  name: string;
+  address: string;
+  taxRate: number;
+  timeZone: string;
+  createdAt: string;
+};
+export type CreateLocationInput = {
+  id?: string;
+  name: string;
+  address?: string;
+  taxRate: number;
+  timeZone: string;
+};
+export type User = {
+  id: string;
+  version: number;
+  businessId: string;
+  email: string;
+  name: string;
+  role: Role;
+  locationIds: string[];
+  isActive: boolean;
+};
+export type Invite = {
+  id: string;
+  version: number;
+  email: string;
+  role: Role;
+  locationIds: string[];
+  status: "pending" | "accepted" | "revoked";
+  expiresAt: string;
+  link: string;
+};
+export type CreateInviteInput = {
+  id?: string;
+  email: string;
+  role: Role;
+  locationIds: string[];
+};
+export type Product = {
+  id: string;
+  version: number;
+  sku: string;
+  name: string;
+  manufacturer: string;
+  collection: string | null;
+  category: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  price: number;
+  coveragePerBox: number | null;
+  rollWidth: number | null;
+  taxable: boolean;
+  barcode: string | null;
+  specs: {
+    [key: string]: string;
+  };
+  imageUrls: string[];
+  archived: boolean;
+  externalId: string | null;
+  cost?: number | null;
+};
+export type CreateProductInput = {
+  sku: string;
+  name: string;
+  manufacturer: string;
+  category: string;
+  unit: "sqft" | "unit";
+  price: number;
+  collection?: string | null;
+  kind?: "goods" | "service";
+  cost?: number | null;
+  coveragePerBox?: number | null;
+  rollWidth?: number | null;
+  taxable?: boolean;
+  barcode?: string | null;
+  specs?: {
+    [key: string]: string;
+  };
+  archived?: boolean;
+  externalId?: string | null;
+  id?: string;
+};
+export type UpdateProductInput = {
+  sku?: string;
+  name?: string;
+  manufacturer?: string;
+  category?: string;
+  unit?: "sqft" | "unit";
+  price?: number;
+  collection?: string | null;
+  kind?: "goods" | "service";
+  cost?: number | null;
+  coveragePerBox?: number | null;
+  rollWidth?: number | null;
+  taxable?: boolean;
+  barcode?: string | null;
+  specs?: {
+    [key: string]: string;
+  };
+  archived?: boolean;
+  externalId?: string | null;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
+export type StockLevel = {
+  id: string;
+  version: number;
+  productId: string;
+  locationId: string;
+  onHand: number;
+  reserved: number;
+  available: number;
+  incoming: number;
+  reorderPoint: number | null;
+};
+export type StockMovement = {
+  id: string;
+  version: number;
+  productId: string;
+  locationId: string;
+  delta: number;
+  reason: "sale" | "transfer" | "receipt" | "adjust" | "return";
+  refId: string | null;
+  lot: string | null;
+  note: string;
+  at: string;
+  by: string | null;
+};
+export type AdjustStockInput = {
+  occurredAt?: string;
+  id?: string;
+  productId: string;
+  locationId: string;
+  delta: number;
+  note: string;
+  lot?: string | null;
+};
+export type Customer = {
+  id: string;
+  version: number;
+  name: string;
+  phone: string | null;
+  email: string | null;
+  address: string | null;
+  notes: string;
+  taxExempt: boolean;
+  createdAt: string;
+};
+export type CreateCustomerInput = {
+  name: string;
+  phone?: string | null;
+  email?: string | null;
+  address?: string | null;
+  notes?: string;
+  taxExempt?: boolean;
+  id?: string;
+  occurredAt?: string;
+};
+export type UpdateCustomerInput = {
+  name?: string;
+  phone?: string | null;
+  email?: string | null;
+  address?: string | null;
+  notes?: string;
+  taxExempt?: boolean;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
+export type CommEntry = {
+  id: string;
+  version: number;
+  customerId: string;
+  channel: "email" | "sms" | "call" | "note";
+  summary: string;
+  deliveryStatus: ("queued" | "sent" | "failed" | "shared" | null) | null;
+  at: string;
+  by: string | null;
+};
+export type CreateCommEntryInput = {
+  occurredAt?: string;
+  id?: string;
+  channel?: "email" | "sms" | "call" | "note";
+  summary: string;
+};
+export type Fulfillment =
+  "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
+export type OrderEvent = {
+  fulfillment: Fulfillment;
+  at: string;
+  by: string;
+};
+export type Room = {
+  id: string;
+  name: string;
+  rectangles: {
+    lengthInches: number;
+    widthInches: number;
+    isSubtracted: boolean;
+  }[];
+};
+export type OrderLine = {
+  id: string;
+  productId: string | null;
+  sku: string | null;
+  name: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  requestedQty: number;
+  wastePercent: number;
+  rooms: Room[];
+  coveragePerBox: number | null;
+  rollWidth: number | null;
+  rollDirection: ("length" | "width" | null) | null;
+  boxes: number | null;
+  qty: number;
+  unitPrice: number;
+  listPrice: number;
+  taxable: boolean;
+  amount: number;
+  cost?: number | null;
+  reservedQty: number;
+  deliveredQty: number;
+  reservations: {
+    lot: string | null;
+    qty: number;
+  }[];
+};
+export type Order = {
+  id: string;
+  version: number;
+  number: string;
+  customerId: string;
+  locationId: string;
+  salespersonId: string;
+  createdAt: string;
+  discountPercent: number | null;
+  discountAmount: number | null;
+  taxRate: number;
+  jobSiteAddress: string | null;
+  notes: string;
+  subtotal: number;
+  discount: number;
+  tax: number;
+  total: number;
+  quoteId: string | null;
+  fulfillment: Fulfillment;
+  timeline: OrderEvent[];
+  externalId: string | null;
+  lines: OrderLine[];
+};
+export type LineInput = {
+  id?: string;
+  productId?: string | null;
+  name?: string;
+  kind?: "goods" | "service";
+  unit?: "sqft" | "unit";
+  wastePercent?: number;
+  rooms?: Room[];
+  coveragePerBox?: number | null;
+  rollWidth?: number | null;
+  rollDirection?: ("length" | "width" | null) | null;
+  unitPrice?: number;
+  listPrice?: number;
+  taxable?: boolean;
+  requestedQty: number;
+};
+export type CreateOrderInput = {
+  lines: LineInput[];
+  discountPercent?: number | null;
+  discountAmount?: number | null;
+  taxRate?: number;
+  jobSiteAddress?: string | null;
+  notes?: string;
+  id?: string;
+  customerId: string;
+  locationId: string;
+  occurredAt?: string;
+};
+export type DocumentLine = {
+  id: string;
+  productId: string | null;
+  sku: string | null;
+  name: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  requestedQty: number;
+  wastePercent: number;
+  rooms: Room[];
+  coveragePerBox: number | null;
+  rollWidth: number | null;
+  rollDirection: ("length" | "width" | null) | null;
+  boxes: number | null;
+  qty: number;
+  unitPrice: number;
+  listPrice: number;
+  taxable: boolean;
+  amount: number;
+  cost?: number | null;
+};
+export type Quote = {
+  id: string;
+  version: number;
+  number: string;
+  customerId: string;
+  locationId: string;
+  salespersonId: string;
+  createdAt: string;
+  discountPercent: number | null;
+  discountAmount: number | null;
+  taxRate: number;
+  jobSiteAddress: string | null;
+  notes: string;
+  subtotal: number;
+  discount: number;
+  tax: number;
+  total: number;
+  status: "draft" | "sent" | "accepted" | "declined" | "expired" | "converted";
+  revision: number;
+  expiresAt: string;
+  lines: DocumentLine[];
+};
+export type CreateQuoteInput = {
+  lines: LineInput[];
+  discountPercent?: number | null;
+  discountAmount?: number | null;
+  taxRate?: number;
+  jobSiteAddress?: string | null;
+  notes?: string;
+  id?: string;
+  customerId: string;
+  locationId: string;
+  occurredAt?: string;
+  expiresAt?: string;
+};
+export type ConvertQuoteInput = {
+  occurredAt?: string;
+  revision?: number;
+};
+export type ReserveOrderInput = {
+  allowPartial?: boolean;
+  allowNegative?: boolean;
+};
+export const {
+  useGetHealthQuery,
+  useLogInMutation,
+  useRefreshSessionMutation,
+  useLogOutMutation,
+  usePullChangesMutation,
+  useRegisterBusinessMutation,
+  useGetBusinessQuery,
+  useListLocationsQuery,
+  useCreateLocationMutation,
+  useGetLocationQuery,
+  useGetUserQuery,
+  useCreateInviteMutation,
+  useAcceptInviteMutation,
+  useListProductsQuery,
+  useCreateProductMutation,
+  useGetProductQuery,
+  useUpdateProductMutation,
+  useAddProductImageMutation,
+  useRemoveProductImageMutation,
+  useGetImageQuery,
+  useListStockLevelsQuery,
+  useListStockMovementsQuery,
+  useAdjustStockMutation,
+  useListCustomersQuery,
+  useCreateCustomerMutation,
+  useGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useListCommEntriesQuery,
+  useCreateCommEntryMutation,
+  useListOrdersQuery,
+  useCreateOrderMutation,
+  useGetOrderQuery,
+  useCancelOrderMutation,
+  useListQuotesQuery,
+  useCreateQuoteMutation,
+  useGetQuoteQuery,
+  useConvertQuoteMutation,
+  useDuplicateQuoteMutation,
+  useReserveOrderMutation,
+} = injectedRtkApi;
