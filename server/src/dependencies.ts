@@ -1,5 +1,6 @@
 import type {Logger} from 'pino';
 import type {Database} from './database/database.ts';
+import type {OutboundOptions} from './gateways/guardedHttp.ts';
 import type {Mailer} from './gateways/mailer.ts';
 import type {SmsGateway} from './gateways/smsGateway.ts';
 
@@ -28,4 +29,6 @@ export interface Dependencies {
   /** `null` when the channel is not configured. */
   mailer: Mailer | null;
   smsGateway: SmsGateway | null;
+  /** The resolver and timeout of calls to connections. */
+  outboundOptions?: OutboundOptions;
 }

@@ -232,6 +232,31 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.createCommEntryInput,
       }),
     }),
+    listIntegrations: build.query<
+      ListIntegrationsApiResponse,
+      ListIntegrationsApiArg
+    >({
+      query: () => ({ url: `/integrations` }),
+    }),
+    saveIntegration: build.mutation<
+      SaveIntegrationApiResponse,
+      SaveIntegrationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}`,
+        method: "PUT",
+        body: queryArg.saveIntegrationInput,
+      }),
+    }),
+    disconnectIntegration: build.mutation<
+      DisconnectIntegrationApiResponse,
+      DisconnectIntegrationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}`,
+        method: "DELETE",
+      }),
+    }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
       query: (queryArg) => ({
         url: `/orders`,
@@ -490,6 +515,21 @@ export type CreateCommEntryApiResponse = /** status 201 Success */ CommEntry;
 export type CreateCommEntryApiArg = {
   id: string;
   createCommEntryInput: CreateCommEntryInput;
+};
+export type ListIntegrationsApiResponse = /** status 200 Success */ {
+  items: Integration[];
+};
+export type ListIntegrationsApiArg = void;
+export type SaveIntegrationApiResponse =
+  /** status 200 Success */ SavedIntegration;
+export type SaveIntegrationApiArg = {
+  kind: string;
+  saveIntegrationInput: SaveIntegrationInput;
+};
+export type DisconnectIntegrationApiResponse =
+  /** status 200 Success */ Integration;
+export type DisconnectIntegrationApiArg = {
+  kind: string;
 };
 export type ListOrdersApiResponse = /** status 200 Success */ {
   items: Order[];
@@ -804,6 +844,59 @@ export type CreateCommEntryInput = {
   channel?: "email" | "sms" | "call" | "note";
   summary: string;
 };
+export type IntegrationKind = "payment" | "pos" | "accounting";
+export type Integration = {
+  kind: IntegrationKind;
+  status: "off" | "connected" | "error";
+  url: string | null;
+  webhookUrl: string | null;
+  lastSyncAt: string | null;
+  lastError: string | null;
+  lastErrorCode:
+    | (
+        | "address_refused"
+        | "unreachable"
+        | "timeout"
+        | "unauthorized"
+        | "rate_limited"
+        | "server_error"
+        | "rejected"
+        | "redirected"
+        | "malformed_response"
+        | null
+      )
+    | null;
+};
+export type SavedIntegration = {
+  kind: IntegrationKind;
+  status: "off" | "connected" | "error";
+  url: string | null;
+  webhookUrl: string | null;
+  lastSyncAt: string | null;
+  lastError: string | null;
+  lastErrorCode:
+    | (
+        | "address_refused"
+        | "unreachable"
+        | "timeout"
+        | "unauthorized"
+        | "rate_limited"
+        | "server_error"
+        | "rejected"
+        | "redirected"
+        | "malformed_response"
+        | null
+      )
+    | null;
+  webhookSecret?: string;
+};
+export type SaveIntegrationInput = {
+  url?: string | null;
+  /** POS and accounting. Omit it to keep the stored key while the origin of `url` is unchanged. */
+  apiKey?: string;
+  /** Payment. Keeps the current webhook secret instead of issuing one. */
+  keepSecret?: boolean;
+};
 export type Fulfillment =
   "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
 export type OrderEvent = {
@@ -992,6 +1085,9 @@ export const {
   useUpdateCustomerMutation,
   useListCommEntriesQuery,
   useCreateCommEntryMutation,
+  useListIntegrationsQuery,
+  useSaveIntegrationMutation,
+  useDisconnectIntegrationMutation,
   useListOrdersQuery,
   useCreateOrderMutation,
   useGetOrderQuery,

@@ -4,6 +4,7 @@ import {commEntriesModule} from './commEntries/routes.ts';
 import {customersModule} from './customers/routes.ts';
 import {healthModule} from './health/routes.ts';
 import {imagesModule} from './images/routes.ts';
+import {integrationsModule} from './integrations/routes.ts';
 import {invitesModule} from './invites/routes.ts';
 import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
@@ -30,6 +31,7 @@ export const serverModules: readonly ServerModule[] = [
   stockModule,
   customersModule,
   commEntriesModule,
+  integrationsModule,
   messagesModule,
   ordersModule,
   quotesModule,
