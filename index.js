@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
+import 'expo';
+import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import {App} from './App';
+import {name as appName} from './app.json';
+import {nativeDevice} from './src/device/nativeDevice';
+
+function Root() {
+  return <App device={nativeDevice} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
