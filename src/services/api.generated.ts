@@ -210,6 +210,103 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateCustomerInput,
       }),
     }),
+    listAppointments: build.query<
+      ListAppointmentsApiResponse,
+      ListAppointmentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+          customerId: queryArg.customerId,
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    createAppointment: build.mutation<
+      CreateAppointmentApiResponse,
+      CreateAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments`,
+        method: "POST",
+        body: queryArg.createAppointmentInput,
+      }),
+    }),
+    getAppointment: build.query<
+      GetAppointmentApiResponse,
+      GetAppointmentApiArg
+    >({
+      query: (queryArg) => ({ url: `/appointments/${queryArg.id}` }),
+    }),
+    updateAppointment: build.mutation<
+      UpdateAppointmentApiResponse,
+      UpdateAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateAppointmentInput,
+      }),
+    }),
+    cancelAppointment: build.mutation<
+      CancelAppointmentApiResponse,
+      CancelAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/cancel`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    startJob: build.mutation<StartJobApiResponse, StartJobApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/start`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    completeJob: build.mutation<CompleteJobApiResponse, CompleteJobApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/complete`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    reportJobProblem: build.mutation<
+      ReportJobProblemApiResponse,
+      ReportJobProblemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/problem`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    addJobNote: build.mutation<AddJobNoteApiResponse, AddJobNoteApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/notes`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    addJobPhoto: build.mutation<AddJobPhotoApiResponse, AddJobPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/photos`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    signOffJob: build.mutation<SignOffJobApiResponse, SignOffJobApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.id}/sign-off`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
     listCommEntries: build.query<
       ListCommEntriesApiResponse,
       ListCommEntriesApiArg
@@ -255,6 +352,40 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/integrations/${queryArg.kind}`,
         method: "DELETE",
+      }),
+    }),
+    listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
+      query: (queryArg) => ({
+        url: `/leads`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    createLead: build.mutation<CreateLeadApiResponse, CreateLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads`,
+        method: "POST",
+        body: queryArg.createLeadInput,
+      }),
+    }),
+    getLead: build.query<GetLeadApiResponse, GetLeadApiArg>({
+      query: (queryArg) => ({ url: `/leads/${queryArg.id}` }),
+    }),
+    updateLead: build.mutation<UpdateLeadApiResponse, UpdateLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateLeadInput,
+      }),
+    }),
+    moveLead: build.mutation<MoveLeadApiResponse, MoveLeadApiArg>({
+      query: (queryArg) => ({
+        url: `/leads/${queryArg.id}/move`,
+        method: "POST",
+        body: queryArg.moveLeadInput,
       }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
@@ -330,6 +461,46 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders/${queryArg.id}/reserve`,
         method: "POST",
         body: queryArg.reserveOrderInput,
+      }),
+    }),
+    listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        method: "POST",
+        body: queryArg.createTaskInput,
+      }),
+    }),
+    getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+      query: (queryArg) => ({ url: `/tasks/${queryArg.id}` }),
+    }),
+    updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateTaskInput,
+      }),
+    }),
+    completeTask: build.mutation<CompleteTaskApiResponse, CompleteTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${queryArg.id}/complete`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    reopenTask: build.mutation<ReopenTaskApiResponse, ReopenTaskApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${queryArg.id}/reopen`,
+        method: "POST",
+        body: queryArg.body,
       }),
     }),
   }),
@@ -502,6 +673,106 @@ export type UpdateCustomerApiArg = {
   id: string;
   updateCustomerInput: UpdateCustomerInput;
 };
+export type ListAppointmentsApiResponse = /** status 200 Success */ {
+  items: Appointment[];
+  nextCursor: string | null;
+};
+export type ListAppointmentsApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+  customerId?: string;
+  from?: string;
+  to?: string;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Success */ Appointment;
+export type CreateAppointmentApiArg = {
+  createAppointmentInput: CreateAppointmentInput;
+};
+export type GetAppointmentApiResponse = /** status 200 Success */ Appointment;
+export type GetAppointmentApiArg = {
+  id: string;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 Success */ Appointment;
+export type UpdateAppointmentApiArg = {
+  id: string;
+  updateAppointmentInput: UpdateAppointmentInput;
+};
+export type CancelAppointmentApiResponse =
+  /** status 200 Success */ Appointment;
+export type CancelAppointmentApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    id?: string;
+  };
+};
+export type StartJobApiResponse = /** status 200 Success */ Appointment;
+export type StartJobApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    id?: string;
+  };
+};
+export type CompleteJobApiResponse = /** status 200 Success */ Appointment;
+export type CompleteJobApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    id?: string;
+  };
+};
+export type ReportJobProblemApiResponse = /** status 200 Success */ Appointment;
+export type ReportJobProblemApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    id?: string;
+    reason: string;
+  };
+};
+export type AddJobNoteApiResponse =
+  | /** status 200 Success */ Appointment
+  | {
+      id: string;
+    };
+export type AddJobNoteApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    id?: string;
+    text: string;
+  };
+};
+export type AddJobPhotoApiResponse =
+  | /** status 200 Success */ Appointment
+  | {
+      id: string;
+    };
+export type AddJobPhotoApiArg = {
+  id: string;
+  body: {
+    file: Blob;
+  } & {
+    occurredAt?: string;
+    id?: string;
+  };
+};
+export type SignOffJobApiResponse =
+  | /** status 200 Success */ Appointment
+  | {
+      id: string;
+    };
+export type SignOffJobApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+    signature: Signature;
+  };
+};
 export type ListCommEntriesApiResponse = /** status 200 Success */ {
   items: CommEntry[];
   nextCursor: string | null;
@@ -530,6 +801,33 @@ export type DisconnectIntegrationApiResponse =
   /** status 200 Success */ Integration;
 export type DisconnectIntegrationApiArg = {
   kind: string;
+};
+export type ListLeadsApiResponse = /** status 200 Success */ {
+  items: Lead[];
+  nextCursor: string | null;
+};
+export type ListLeadsApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+};
+export type CreateLeadApiResponse = /** status 201 Success */ Lead;
+export type CreateLeadApiArg = {
+  createLeadInput: CreateLeadInput;
+};
+export type GetLeadApiResponse = /** status 200 Success */ Lead;
+export type GetLeadApiArg = {
+  id: string;
+};
+export type UpdateLeadApiResponse = /** status 200 Success */ Lead;
+export type UpdateLeadApiArg = {
+  id: string;
+  updateLeadInput: UpdateLeadInput;
+};
+export type MoveLeadApiResponse = /** status 200 Success */ Lead;
+export type MoveLeadApiArg = {
+  id: string;
+  moveLeadInput: MoveLeadInput;
 };
 export type ListOrdersApiResponse = /** status 200 Success */ {
   items: Order[];
@@ -592,6 +890,41 @@ export type ReserveOrderApiResponse = /** status 200 Success */ Order;
 export type ReserveOrderApiArg = {
   id: string;
   reserveOrderInput: ReserveOrderInput;
+};
+export type ListTasksApiResponse = /** status 200 Success */ {
+  items: Task[];
+  nextCursor: string | null;
+};
+export type ListTasksApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateTaskApiResponse = /** status 201 Success */ Task;
+export type CreateTaskApiArg = {
+  createTaskInput: CreateTaskInput;
+};
+export type GetTaskApiResponse = /** status 200 Success */ Task;
+export type GetTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskApiResponse = /** status 200 Success */ Task;
+export type UpdateTaskApiArg = {
+  id: string;
+  updateTaskInput: UpdateTaskInput;
+};
+export type CompleteTaskApiResponse = /** status 200 Success */ Task;
+export type CompleteTaskApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
+export type ReopenTaskApiResponse = /** status 200 Success */ Task;
+export type ReopenTaskApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
 };
 export type Problem = {
   status: number;
@@ -828,6 +1161,101 @@ export type UpdateCustomerInput = {
     [key: string]: unknown | null;
   };
 };
+export type AppointmentType = "consultation" | "measurement" | "installation";
+export type AppointmentStatus =
+  "scheduled" | "in_progress" | "done" | "problem" | "cancelled";
+export type Room = {
+  id: string;
+  name: string;
+  rectangles: {
+    lengthInches: number;
+    widthInches: number;
+    isSubtracted: boolean;
+  }[];
+};
+export type JobMaterial = {
+  id: string;
+  name: string;
+  sku: string | null;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  qty: number;
+  boxes: number | null;
+  rooms: Room[];
+  lots: string[];
+  imageUrl: string | null;
+  isUnreserved: boolean;
+};
+export type JobEvent = {
+  id: string;
+  kind: "note" | "in_progress" | "done" | "problem" | "cancelled";
+  text: string;
+  at: string;
+  by: string;
+};
+export type JobPhoto = {
+  id: string;
+  url: string;
+  at: string;
+  by: string;
+};
+export type Signature = {
+  signerName: string;
+  path: string;
+};
+export type Appointment = {
+  id: string;
+  version: number;
+  type: AppointmentType;
+  status: AppointmentStatus;
+  locationId: string;
+  customerId: string;
+  customerName: string;
+  customerPhone: string | null;
+  orderId: string | null;
+  orderNumber: string | null;
+  isOrderCancelled: boolean;
+  address: string;
+  start: string;
+  end: string;
+  assigneeIds: string[];
+  notes: string;
+  materials: JobMaterial[];
+  events: JobEvent[];
+  photos: JobPhoto[];
+  photoUrls: string[];
+  signOff: {
+    signature: Signature;
+    at: string;
+  } | null;
+  createdBy: string;
+  createdAt: string;
+};
+export type CreateAppointmentInput = {
+  type: AppointmentType;
+  orderId?: string | null;
+  address: string;
+  start: string;
+  end: string;
+  assigneeIds: string[];
+  notes?: string;
+  id?: string;
+  customerId: string;
+  locationId: string;
+  occurredAt?: string;
+};
+export type UpdateAppointmentInput = {
+  type?: AppointmentType;
+  orderId?: string | null;
+  address?: string;
+  start?: string;
+  end?: string;
+  assigneeIds?: string[];
+  notes?: string;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
 export type CommEntry = {
   id: string;
   version: number;
@@ -897,21 +1325,60 @@ export type SaveIntegrationInput = {
   /** Payment. Keeps the current webhook secret instead of issuing one. */
   keepSecret?: boolean;
 };
+export type LeadStage =
+  | "consultation"
+  | "measured"
+  | "quoted"
+  | "won"
+  | "installed"
+  | "completed"
+  | "lost";
+export type Lead = {
+  id: string;
+  version: number;
+  customerId: string;
+  locationId: string;
+  salespersonId: string;
+  stage: LeadStage;
+  source: string;
+  value: number;
+  notes: string;
+  lostReason: string | null;
+  quoteId: string | null;
+  orderId: string | null;
+  productId: string | null;
+  stageChangedAt: string;
+  createdAt: string;
+  updatedAt: string;
+};
+export type CreateLeadInput = {
+  source: string;
+  value?: number;
+  notes?: string;
+  occurredAt?: string;
+  id?: string;
+  customerId: string;
+  locationId: string;
+};
+export type UpdateLeadInput = {
+  source?: string;
+  value?: number;
+  notes?: string;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
+export type MoveLeadInput = {
+  occurredAt?: string;
+  stage: LeadStage;
+  lostReason?: string;
+};
 export type Fulfillment =
   "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
 export type OrderEvent = {
   fulfillment: Fulfillment;
   at: string;
   by: string;
-};
-export type Room = {
-  id: string;
-  name: string;
-  rectangles: {
-    lengthInches: number;
-    widthInches: number;
-    isSubtracted: boolean;
-  }[];
 };
 export type OrderLine = {
   id: string;
@@ -1055,6 +1522,44 @@ export type ReserveOrderInput = {
   allowPartial?: boolean;
   allowNegative?: boolean;
 };
+export type Task = {
+  id: string;
+  version: number;
+  title: string;
+  locationId: string;
+  assigneeId: string | null;
+  dueDate: string | null;
+  customerId: string | null;
+  customerName: string | null;
+  orderId: string | null;
+  appointmentId: string | null;
+  completedAt: string | null;
+  archived: boolean;
+  createdBy: string;
+  createdAt: string;
+};
+export type CreateTaskInput = {
+  title: string;
+  assigneeId?: string | null;
+  dueDate?: string | null;
+  customerId?: string | null;
+  orderId?: string | null;
+  occurredAt?: string;
+  id?: string;
+  locationId: string;
+  appointmentId?: string | null;
+};
+export type UpdateTaskInput = {
+  title?: string;
+  assigneeId?: string | null;
+  dueDate?: string | null;
+  customerId?: string | null;
+  orderId?: string | null;
+  archived?: boolean;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
 export const {
   useGetHealthQuery,
   useLogInMutation,
@@ -1083,11 +1588,27 @@ export const {
   useCreateCustomerMutation,
   useGetCustomerQuery,
   useUpdateCustomerMutation,
+  useListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useCancelAppointmentMutation,
+  useStartJobMutation,
+  useCompleteJobMutation,
+  useReportJobProblemMutation,
+  useAddJobNoteMutation,
+  useAddJobPhotoMutation,
+  useSignOffJobMutation,
   useListCommEntriesQuery,
   useCreateCommEntryMutation,
   useListIntegrationsQuery,
   useSaveIntegrationMutation,
   useDisconnectIntegrationMutation,
+  useListLeadsQuery,
+  useCreateLeadMutation,
+  useGetLeadQuery,
+  useUpdateLeadMutation,
+  useMoveLeadMutation,
   useListOrdersQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
@@ -1098,4 +1619,10 @@ export const {
   useConvertQuoteMutation,
   useDuplicateQuoteMutation,
   useReserveOrderMutation,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useCompleteTaskMutation,
+  useReopenTaskMutation,
 } = injectedRtkApi;

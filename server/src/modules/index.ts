@@ -1,4 +1,5 @@
 import type {ServerModule} from '../module.ts';
+import {appointmentsModule} from './appointments/routes.ts';
 import {businessesModule} from './businesses/routes.ts';
 import {commEntriesModule} from './commEntries/routes.ts';
 import {customersModule} from './customers/routes.ts';
@@ -6,6 +7,7 @@ import {healthModule} from './health/routes.ts';
 import {imagesModule} from './images/routes.ts';
 import {integrationsModule} from './integrations/routes.ts';
 import {invitesModule} from './invites/routes.ts';
+import {leadsModule} from './leads/routes.ts';
 import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
 import {ordersModule} from './orders/routes.ts';
@@ -15,6 +17,7 @@ import {reservationsModule} from './reservations/routes.ts';
 import {sessionsModule} from './sessions/routes.ts';
 import {stockModule} from './stock/routes.ts';
 import {syncModule} from './sync/routes.ts';
+import {tasksModule} from './tasks/routes.ts';
 import {usersModule} from './users/routes.ts';
 
 /** A first sync sends collections in this order, so the catalog comes before the documents. */
@@ -30,10 +33,13 @@ export const serverModules: readonly ServerModule[] = [
   imagesModule,
   stockModule,
   customersModule,
+  appointmentsModule,
   commEntriesModule,
   integrationsModule,
+  leadsModule,
   messagesModule,
   ordersModule,
   quotesModule,
   reservationsModule,
+  tasksModule,
 ];
