@@ -53,6 +53,7 @@ function buildContentSecurityPolicy({script, allowsExternalRedirect}: PublicPage
     "default-src 'none'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
+    "connect-src 'self'",
     "img-src 'self' data:",
     "style-src 'unsafe-inline'",
     script && `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,

@@ -1,5 +1,10 @@
 import type {BusinessContext, RequestContext} from '../../context.ts';
+import type {Database} from '../../database/database.ts';
+import {parseShortReference} from '../../domain/reference.ts';
 import {recordChange} from '../../feed/changes.ts';
+import type {ListPosition} from '../../http/recordRoutes.ts';
+import {listDocumentPositions} from '../documents/queries.ts';
+import type {DocumentQuery} from '../documents/schemas.ts';
 import type {Quote} from './schemas.ts';
 
 /** A row of `quotes`. Its `status` is the stored one, never `expired`. */
@@ -7,6 +12,24 @@ export type QuoteHeader = Pick<
   Quote,
   'id' | 'number' | 'customerId' | 'locationId' | 'salespersonId' | 'status' | 'revision' | 'createdAt' | 'expiresAt'
 >;
+
+interface NewRevision {
+  id: string;
+  quoteId: string;
+  revision: number;
+  customerId: string;
+  contentId: number;
+  authorId: string;
+  createdAt: string;
+}
+
+export interface Revision
+  extends NewRevision, Pick<Quote, 'sentAt' | 'sentChannel' | 'viewedAt' | 'acceptance' | 'decline'> {
+  total: number;
+  linkTokenHash: string | null;
+}
+
+type RevisionRow = Omit<Revision, 'acceptance' | 'decline'> & {acceptance: string | null; decline: string | null};
 
 export function findQuoteHeader(context: BusinessContext, id: string): QuoteHeader | undefined {
   return context.database.findRow(
@@ -17,11 +40,16 @@ export function findQuoteHeader(context: BusinessContext, id: string): QuoteHead
   );
 }
 
-export function findRevisionContentId(context: BusinessContext, quoteId: string, revision: number): number | undefined {
-  return context.database.findRow<{contentId: number}>(
-    'SELECT content_id AS contentId FROM quote_revisions WHERE quote_id = ? AND revision = ?',
-    [quoteId, revision],
-  )?.contentId;
+/** A search that is the reference of a quote finds that quote. Any other matches numbers and customer names. */
+export function listQuotePositions(context: RequestContext, query: DocumentQuery): ListPosition[] {
+  const idSuffix = parseShortReference(query.search ?? '');
+  const referencedPosition =
+    idSuffix &&
+    context.database.findRow<ListPosition>(
+      'SELECT id, rowid AS cursor FROM quotes WHERE business_id = ? AND substr(id, -10) = ?',
+      [context.businessId, idSuffix],
+    );
+  return referencedPosition ? [referencedPosition] : listDocumentPositions(context, 'quotes', query);
 }
 
 export function insertQuoteHeader(context: BusinessContext, header: QuoteHeader): void {
@@ -35,15 +63,60 @@ export function insertQuoteHeader(context: BusinessContext, header: QuoteHeader)
 
 export function saveQuoteHeader(context: BusinessContext, header: QuoteHeader): void {
   context.database.run(
-    'UPDATE quotes SET status = @status, revision = @revision, expires_at = @expiresAt WHERE id = @id AND business_id = @businessId',
+    `UPDATE quotes SET status = @status, revision = @revision, customer_id = @customerId, expires_at = @expiresAt
+     WHERE id = @id AND business_id = @businessId`,
     {...header, businessId: context.businessId},
   );
   recordChange(context, 'quotes', header.id);
 }
 
-export function insertRevision(context: RequestContext, quoteId: string, revision: number, contentId: number): void {
+export function listRevisions(context: BusinessContext, quoteId: string): Revision[] {
+  const rows = context.database.listRows<RevisionRow>(
+    `SELECT quote_revisions.id, quote_id AS quoteId, revision, customer_id AS customerId, content_id AS contentId,
+       author_id AS authorId, created_at AS createdAt, link_token_hash AS linkTokenHash, sent_at AS sentAt,
+       sent_channel AS sentChannel, viewed_at AS viewedAt, acceptance, decline, total / 1e4 AS total
+     FROM quote_revisions JOIN document_contents ON document_contents.id = content_id
+     WHERE quote_id = ? ORDER BY revision`,
+    [quoteId],
+  );
+  return rows.map(row => ({
+    ...row,
+    acceptance: row.acceptance && JSON.parse(row.acceptance),
+    decline: row.decline && JSON.parse(row.decline),
+  }));
+}
+
+export function insertRevision(context: BusinessContext, revision: NewRevision): void {
   context.database.run(
-    'INSERT INTO quote_revisions (quote_id, revision, content_id, author_id, created_at) VALUES (?, ?, ?, ?, ?)',
-    [quoteId, revision, contentId, context.user.id, context.now],
+    `INSERT INTO quote_revisions (quote_id, revision, id, customer_id, content_id, author_id, created_at)
+     VALUES (@quoteId, @revision, @id, @customerId, @contentId, @authorId, @createdAt)`,
+    revision,
+  );
+}
+
+/** Saves what happened to a revision. Its content never changes. */
+export function saveRevision(context: BusinessContext, revision: Revision): void {
+  context.database.run(
+    `UPDATE quote_revisions SET link_token_hash = @linkTokenHash, sent_at = @sentAt, sent_channel = @sentChannel,
+       viewed_at = @viewedAt, acceptance = @acceptance, decline = @decline
+     WHERE id = @id`,
+    {
+      ...revision,
+      acceptance: revision.acceptance && JSON.stringify(revision.acceptance),
+      decline: revision.decline && JSON.stringify(revision.decline),
+    },
+  );
+  recordChange(context, 'quotes', revision.quoteId);
+}
+
+/** Not scoped to a business: the token alone authorizes the customer's page. */
+export function findLinkTarget(
+  database: Database,
+  tokenHash: string,
+): {businessId: string; quoteId: string; revision: number} | undefined {
+  return database.findRow(
+    `SELECT business_id AS businessId, quote_id AS quoteId, quote_revisions.revision
+     FROM quote_revisions JOIN quotes ON quotes.id = quote_id WHERE link_token_hash = ?`,
+    [tokenHash],
   );
 }

@@ -1,27 +1,24 @@
-import {isAtUserLocation, type Collection} from '../../feed/collection.ts';
+import {requireRecord} from '../../http/apiError.ts';
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
+import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {listDocumentPositions} from '../documents/queries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection} from '../orders/collection.ts';
+import {findQuote, quoteCollection as collection} from './collection.ts';
+import {acceptQuote, declineQuote} from './decisions.ts';
+import {listQuotePositions} from './queries.ts';
 import {
+  acceptQuoteSchema,
   convertQuoteSchema,
   createQuoteSchema,
+  declineQuoteSchema,
   duplicateQuoteSchema,
-  quoteSchema,
-  quoteWithoutCostSchema,
-  type Quote,
+  quoteAtRevisionSchema,
+  reviseQuoteSchema,
+  sendQuoteSchema,
 } from './schemas.ts';
-import {convertQuote, createQuote, duplicateQuote, findQuote} from './service.ts';
-
-const collection: Collection<Quote> = {
-  name: 'quotes',
-  schema: quoteSchema,
-  views: {admin: quoteSchema, sales: quoteWithoutCostSchema},
-  findRecord: findQuote,
-  isVisible: isAtUserLocation,
-  openCondition: `EXISTS (SELECT 1 FROM quotes WHERE id = record_id AND status != 'converted' AND expires_at >= @historyStart)`,
-};
+import {sendQuote} from './sending.ts';
+import {convertQuote, createQuote, duplicateQuote, getAssignedQuoteHeader, reviseQuote} from './service.ts';
 
 export const quotesModule: ServerModule = {
   collections: [collection],
@@ -33,7 +30,7 @@ export const quotesModule: ServerModule = {
       permission: 'sales.manage',
       collection,
       query: documentQuerySchema,
-      listPositions: (context, {query}) => listDocumentPositions(context, 'quotes', query),
+      listPositions: (context, {query}) => listQuotePositions(context, query),
     }),
     defineGetRoute({
       path: '/quotes/:id',
@@ -73,6 +70,60 @@ export const quotesModule: ServerModule = {
       collection,
       body: duplicateQuoteSchema,
       execute: (context, {params, body}) => duplicateQuote(context, params.id, body.id),
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/quotes/:id/revisions',
+      operationId: 'reviseQuote',
+      summary: 'Save a new revision of a quote',
+      permission: 'sales.manage',
+      collection,
+      body: reviseQuoteSchema,
+      execute: (context, {params, body}) => reviseQuote(context, params.id, body),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/quotes/:id/revisions/:revision',
+      operationId: 'getQuoteRevision',
+      summary: 'Read a quote as it was at a revision',
+      permission: 'sales.manage',
+      response: quoteAtRevisionSchema,
+      handle(context, {params}) {
+        const {id} = getAssignedQuoteHeader(context, params.id);
+        const quote = findQuote(context, id, Number(params.revision));
+        return quoteAtRevisionSchema.parse(requireRecord(quote, 'quoteRevisions', `${id}:${params.revision}`));
+      },
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/quotes/:id/send',
+      operationId: 'sendQuote',
+      summary: 'Send the link to a quote by email or SMS',
+      rateLimit: 'outgoingMessage',
+      permission: 'sales.manage',
+      collection,
+      body: sendQuoteSchema,
+      execute: (context, {params, body}) => sendQuote(context, params.id, body),
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/quotes/:id/accept',
+      operationId: 'acceptQuote',
+      summary: 'Record a signature given on site',
+      permission: 'sales.manage',
+      collection,
+      body: acceptQuoteSchema,
+      execute: (context, {params, body}) => acceptQuote(context, params.id, body),
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/quotes/:id/decline',
+      operationId: 'declineQuote',
+      summary: 'Record that the customer declined',
+      permission: 'sales.manage',
+      collection,
+      body: declineQuoteSchema,
+      execute: (context, {params, body}) => declineQuote(context, params.id, body),
     }),
   ],
 };
