@@ -21,7 +21,7 @@ input, textarea { width: 100%; padding: 12px 14px; border: 1px solid #5B6B82; bo
 .error { color: #BE123C; font-weight: 600; }
 .button {
   display: block; width: 100%; padding: 14px 20px; border: 1px solid transparent; border-radius: 14px; cursor: pointer;
-  background: var(--brand); color: var(--on-brand); font: inherit; font-weight: 700; text-align: center; text-decoration: none;
+  background: var(--brand); color: #FFFFFF; font: inherit; font-weight: 700; text-align: center; text-decoration: none;
 }
 .button.secondary { border-color: #E2E8F0; background: #FFFFFF; color: inherit; }
 .button:active { opacity: .8; }

@@ -1,6 +1,6 @@
 import {html, SafeHtml} from '../html.ts';
 import {SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX, type Signature} from '../signature.ts';
-import {getBrandVariables, renderBrand, type Branding} from './branding.ts';
+import {renderBrand, type Branding} from './branding.ts';
 import {DOCUMENT_STYLES, PRINT_STYLES} from './styles.ts';
 
 export interface LabeledValue {
@@ -152,7 +152,7 @@ export interface HtmlPage {
 
 export function renderHtmlPage({branding, title, styles, body}: HtmlPage): string {
   return html`<!doctype html>
-    <html lang="en" style="${getBrandVariables(branding)}">
+    <html lang="en" style="--brand: ${branding.color}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

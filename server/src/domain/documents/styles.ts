@@ -16,12 +16,12 @@ h1 { font-size: 1.9em; line-height: 1.2; font-weight: 800; }
   padding-bottom: 1.4em; border-bottom: 3px solid var(--brand);
 }
 .document-title { flex: none; text-align: right; }
-.document-title h1 { color: var(--brand-text); }
+.document-title h1 { color: var(--brand); }
 .brand { display: flex; align-items: center; gap: .9em; }
 .brand-name { font-size: 1.25em; line-height: 1.25; font-weight: 800; }
 .logo { max-width: 9em; max-height: 4em; border-radius: .4em; }
 .monogram {
-  flex: none; width: 2.2em; height: 2.2em; border-radius: .6em; background: var(--brand); color: var(--on-brand);
+  flex: none; width: 2.2em; height: 2.2em; border-radius: .6em; background: var(--brand); color: #FFFFFF;
   font-size: 1.5em; font-weight: 800; line-height: 2.2em; text-align: center;
 }
 .summary { display: flex; flex-wrap: wrap; gap: 1.2em 2em; padding: 1.5em 0; }

@@ -12,7 +12,7 @@ import {getDocumentSource, type LinkState, type QuoteLink} from './service.ts';
 const STYLES = `
 #signature-pad { display: block; width: 100%; border: 1px dashed #5B6B82; border-radius: 12px; background: #F8FAFC; touch-action: none; cursor: crosshair; }
 .pad-header { display: flex; align-items: center; justify-content: space-between; }
-.text-button, summary { padding: 10px 0 10px 16px; border: 0; background: none; color: var(--brand-text); font: inherit; font-weight: 700; cursor: pointer; }
+.text-button, summary { padding: 10px 0 10px 16px; border: 0; background: none; color: var(--brand); font: inherit; font-weight: 700; cursor: pointer; }
 details.card { padding-block: 10px; }
 summary { padding-left: 0; color: inherit; }
 details form { padding: 8px 0 14px; }
