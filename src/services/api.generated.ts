@@ -417,6 +417,36 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    getQuotePage: build.query<GetQuotePageApiResponse, GetQuotePageApiArg>({
+      query: (queryArg) => ({ url: `/q/${queryArg.token}` }),
+    }),
+    markQuoteViewed: build.mutation<
+      MarkQuoteViewedApiResponse,
+      MarkQuoteViewedApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/q/${queryArg.token}/view`,
+        method: "POST",
+      }),
+    }),
+    acceptQuoteByLink: build.mutation<
+      AcceptQuoteByLinkApiResponse,
+      AcceptQuoteByLinkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/q/${queryArg.token}/accept`,
+        method: "POST",
+      }),
+    }),
+    declineQuoteByLink: build.mutation<
+      DeclineQuoteByLinkApiResponse,
+      DeclineQuoteByLinkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/q/${queryArg.token}/decline`,
+        method: "POST",
+      }),
+    }),
     listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
       query: (queryArg) => ({
         url: `/quotes`,
@@ -454,6 +484,42 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/quotes/${queryArg.id}/duplicate`,
         method: "POST",
         body: queryArg.body,
+      }),
+    }),
+    reviseQuote: build.mutation<ReviseQuoteApiResponse, ReviseQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/revisions`,
+        method: "POST",
+        body: queryArg.reviseQuoteInput,
+      }),
+    }),
+    getQuoteRevision: build.query<
+      GetQuoteRevisionApiResponse,
+      GetQuoteRevisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/revisions/${queryArg.revision}`,
+      }),
+    }),
+    sendQuote: build.mutation<SendQuoteApiResponse, SendQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/send`,
+        method: "POST",
+        body: queryArg.sendQuoteInput,
+      }),
+    }),
+    acceptQuote: build.mutation<AcceptQuoteApiResponse, AcceptQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/accept`,
+        method: "POST",
+        body: queryArg.acceptQuoteInput,
+      }),
+    }),
+    declineQuote: build.mutation<DeclineQuoteApiResponse, DeclineQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/decline`,
+        method: "POST",
+        body: queryArg.declineQuoteInput,
       }),
     }),
     reserveOrder: build.mutation<ReserveOrderApiResponse, ReserveOrderApiArg>({
@@ -855,6 +921,22 @@ export type CancelOrderApiArg = {
     occurredAt?: string;
   };
 };
+export type GetQuotePageApiResponse = /** status 200 Success */ string;
+export type GetQuotePageApiArg = {
+  token: string;
+};
+export type MarkQuoteViewedApiResponse = /** status 204 Success */ string;
+export type MarkQuoteViewedApiArg = {
+  token: string;
+};
+export type AcceptQuoteByLinkApiResponse = unknown;
+export type AcceptQuoteByLinkApiArg = {
+  token: string;
+};
+export type DeclineQuoteByLinkApiResponse = unknown;
+export type DeclineQuoteByLinkApiArg = {
+  token: string;
+};
 export type ListQuotesApiResponse = /** status 200 Success */ {
   items: Quote[];
   nextCursor: string | null;
@@ -885,6 +967,32 @@ export type DuplicateQuoteApiArg = {
   body: {
     id?: string;
   };
+};
+export type ReviseQuoteApiResponse = /** status 200 Success */ Quote;
+export type ReviseQuoteApiArg = {
+  id: string;
+  reviseQuoteInput: ReviseQuoteInput;
+};
+export type GetQuoteRevisionApiResponse =
+  /** status 200 Success */ QuoteAtRevision;
+export type GetQuoteRevisionApiArg = {
+  id: string;
+  revision: string;
+};
+export type SendQuoteApiResponse = /** status 200 Success */ Quote;
+export type SendQuoteApiArg = {
+  id: string;
+  sendQuoteInput: SendQuoteInput;
+};
+export type AcceptQuoteApiResponse = /** status 200 Success */ Quote;
+export type AcceptQuoteApiArg = {
+  id: string;
+  acceptQuoteInput: AcceptQuoteInput;
+};
+export type DeclineQuoteApiResponse = /** status 200 Success */ Quote;
+export type DeclineQuoteApiArg = {
+  id: string;
+  declineQuoteInput: DeclineQuoteInput;
 };
 export type ReserveOrderApiResponse = /** status 200 Success */ Order;
 export type ReserveOrderApiArg = {
@@ -1458,6 +1566,19 @@ export type CreateOrderInput = {
   locationId: string;
   occurredAt?: string;
 };
+export type QuoteRevision = {
+  id: string;
+  revision: number;
+  total: number;
+  authorId: string;
+  createdAt: string;
+  isSuperseded: boolean;
+};
+export type QuoteAcceptance = {
+  signature: Signature;
+  method: "onSite" | "link";
+  at: string;
+} | null;
 export type DocumentLine = {
   id: string;
   productId: string | null;
@@ -1498,7 +1619,18 @@ export type Quote = {
   total: number;
   status: "draft" | "sent" | "accepted" | "declined" | "expired" | "converted";
   revision: number;
+  revisionId: string;
+  revisions: QuoteRevision[];
   expiresAt: string;
+  link: string | null;
+  sentAt: string | null;
+  sentChannel: ("email" | "sms" | "shared" | null) | null;
+  viewedAt: string | null;
+  acceptance: QuoteAcceptance;
+  decline: {
+    reason: string;
+    at: string;
+  } | null;
   lines: DocumentLine[];
 };
 export type CreateQuoteInput = {
@@ -1516,7 +1648,88 @@ export type CreateQuoteInput = {
 };
 export type ConvertQuoteInput = {
   occurredAt?: string;
+  revisionId?: string;
   revision?: number;
+};
+export type ReviseQuoteInput = {
+  lines: LineInput[];
+  discountPercent?: number | null;
+  discountAmount?: number | null;
+  taxRate?: number;
+  jobSiteAddress?: string | null;
+  notes?: string;
+  revisionId?: string;
+  customerId?: string;
+  occurredAt?: string;
+};
+export type QuoteAtRevision = {
+  id: string;
+  number: string;
+  customerId: string;
+  locationId: string;
+  salespersonId: string;
+  createdAt: string;
+  discountPercent: number | null;
+  discountAmount: number | null;
+  taxRate: number;
+  jobSiteAddress: string | null;
+  notes: string;
+  subtotal: number;
+  discount: number;
+  tax: number;
+  total: number;
+  status: "draft" | "sent" | "accepted" | "declined" | "expired" | "converted";
+  revision: number;
+  revisionId: string;
+  revisions: QuoteRevision[];
+  expiresAt: string;
+  link: string | null;
+  sentAt: string | null;
+  sentChannel: ("email" | "sms" | "shared" | null) | null;
+  viewedAt: string | null;
+  acceptance: QuoteAcceptance;
+  decline: {
+    reason: string;
+    at: string;
+  } | null;
+  lines: {
+    id: string;
+    productId: string | null;
+    sku: string | null;
+    name: string;
+    kind: "goods" | "service";
+    unit: "sqft" | "unit";
+    requestedQty: number;
+    wastePercent: number;
+    rooms: Room[];
+    coveragePerBox: number | null;
+    rollWidth: number | null;
+    rollDirection: ("length" | "width" | null) | null;
+    boxes: number | null;
+    qty: number;
+    unitPrice: number;
+    listPrice: number;
+    taxable: boolean;
+    amount: number;
+  }[];
+};
+export type SendQuoteInput = {
+  channel: "email" | "sms";
+  message?: string;
+  contact?: {
+    email?: string;
+    phone?: string;
+  };
+};
+export type AcceptQuoteInput = {
+  occurredAt?: string;
+  revisionId?: string;
+  revision?: number;
+  signature: Signature;
+};
+export type DeclineQuoteInput = {
+  occurredAt?: string;
+  reason: string;
 };
 export type ReserveOrderInput = {
   allowPartial?: boolean;
@@ -1613,11 +1826,20 @@ export const {
   useCreateOrderMutation,
   useGetOrderQuery,
   useCancelOrderMutation,
+  useGetQuotePageQuery,
+  useMarkQuoteViewedMutation,
+  useAcceptQuoteByLinkMutation,
+  useDeclineQuoteByLinkMutation,
   useListQuotesQuery,
   useCreateQuoteMutation,
   useGetQuoteQuery,
   useConvertQuoteMutation,
   useDuplicateQuoteMutation,
+  useReviseQuoteMutation,
+  useGetQuoteRevisionQuery,
+  useSendQuoteMutation,
+  useAcceptQuoteMutation,
+  useDeclineQuoteMutation,
   useReserveOrderMutation,
   useListTasksQuery,
   useCreateTaskMutation,

@@ -12,6 +12,7 @@ import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
 import {ordersModule} from './orders/routes.ts';
 import {productsModule} from './products/routes.ts';
+import {quoteLinksModule} from './quoteLinks/routes.ts';
 import {quotesModule} from './quotes/routes.ts';
 import {reservationsModule} from './reservations/routes.ts';
 import {sessionsModule} from './sessions/routes.ts';
@@ -39,6 +40,7 @@ export const serverModules: readonly ServerModule[] = [
   leadsModule,
   messagesModule,
   ordersModule,
+  quoteLinksModule,
   quotesModule,
   reservationsModule,
   tasksModule,

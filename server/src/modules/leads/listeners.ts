@@ -5,7 +5,7 @@ import {canAdvanceLead, isOpenLeadStage, type LeadStep} from '../../domain/leads
 import {areInstallationsDone, getAppointmentHeader} from '../appointments/service.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getOrder} from '../orders/service.ts';
-import {findQuote} from '../quotes/service.ts';
+import {findQuote} from '../quotes/collection.ts';
 import {insertMilestone, listCustomerLeads, saveLead} from './queries.ts';
 import type {Lead} from './schemas.ts';
 
