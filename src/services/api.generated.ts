@@ -388,6 +388,44 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.moveLeadInput,
       }),
     }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getNotification: build.query<
+      GetNotificationApiResponse,
+      GetNotificationApiArg
+    >({
+      query: (queryArg) => ({ url: `/notifications/${queryArg.id}` }),
+    }),
+    readNotification: build.mutation<
+      ReadNotificationApiResponse,
+      ReadNotificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/${queryArg.id}/read`,
+        method: "POST",
+        body: queryArg.readNotificationInput,
+      }),
+    }),
+    savePushToken: build.mutation<
+      SavePushTokenApiResponse,
+      SavePushTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/push-token`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
       query: (queryArg) => ({
         url: `/orders`,
@@ -894,6 +932,32 @@ export type MoveLeadApiResponse = /** status 200 Success */ Lead;
 export type MoveLeadApiArg = {
   id: string;
   moveLeadInput: MoveLeadInput;
+};
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetNotificationApiResponse = /** status 200 Success */ Notification;
+export type GetNotificationApiArg = {
+  id: string;
+};
+export type ReadNotificationApiResponse =
+  /** status 200 Success */ Notification;
+export type ReadNotificationApiArg = {
+  id: string;
+  readNotificationInput: ReadNotificationInput;
+};
+export type SavePushTokenApiResponse = /** status 200 Success */ {
+  pushToken: string | null;
+};
+export type SavePushTokenApiArg = {
+  body: {
+    pushToken: string | null;
+  };
 };
 export type ListOrdersApiResponse = /** status 200 Success */ {
   items: Order[];
@@ -1481,6 +1545,42 @@ export type MoveLeadInput = {
   stage: LeadStage;
   lostReason?: string;
 };
+export type NotificationKind =
+  | "jobAssigned"
+  | "jobMoved"
+  | "jobCancelled"
+  | "jobUnassigned"
+  | "jobProblem"
+  | "quoteViewed"
+  | "quoteAccepted"
+  | "quoteDeclined"
+  | "quoteSuperseded"
+  | "paymentReceived"
+  | "transferArrived"
+  | "purchaseOrderArrived"
+  | "lowStock"
+  | "messageFailed";
+export type Notification = {
+  id: string;
+  version: number;
+  userId: string;
+  kind: NotificationKind;
+  locationId: string | null;
+  recordId: string | null;
+  details: {
+    name?: string;
+    number?: string;
+    amount?: number;
+    start?: string;
+    text?: string;
+  };
+  createdAt: string;
+  readAt: string | null;
+};
+export type ReadNotificationInput = {
+  occurredAt?: string;
+  includesEarlier?: boolean;
+};
 export type Fulfillment =
   "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
 export type OrderEvent = {
@@ -1822,6 +1922,10 @@ export const {
   useGetLeadQuery,
   useUpdateLeadMutation,
   useMoveLeadMutation,
+  useListNotificationsQuery,
+  useGetNotificationQuery,
+  useReadNotificationMutation,
+  useSavePushTokenMutation,
   useListOrdersQuery,
   useCreateOrderMutation,
   useGetOrderQuery,

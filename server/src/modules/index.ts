@@ -10,6 +10,7 @@ import {invitesModule} from './invites/routes.ts';
 import {leadsModule} from './leads/routes.ts';
 import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
+import {notificationsModule} from './notifications/routes.ts';
 import {ordersModule} from './orders/routes.ts';
 import {productsModule} from './products/routes.ts';
 import {quoteLinksModule} from './quoteLinks/routes.ts';
@@ -39,6 +40,7 @@ export const serverModules: readonly ServerModule[] = [
   integrationsModule,
   leadsModule,
   messagesModule,
+  notificationsModule,
   ordersModule,
   quoteLinksModule,
   quotesModule,

@@ -1,0 +1,46 @@
+import type {BusinessContext} from '../../context.ts';
+import type {NotificationKind} from '../../domain/notifications.ts';
+import {findCommEntry} from '../commEntries/queries.ts';
+import {getCustomer} from '../customers/service.ts';
+import {listRevisions, type Revision} from '../quotes/queries.ts';
+import {getQuoteHeader} from '../quotes/service.ts';
+import {hasEnteredState, notifyUsers} from './service.ts';
+
+export function notifyQuoteChange(context: BusinessContext, quoteId: string): void {
+  const quote = getQuoteHeader(context, quoteId);
+
+  function notifyOnce(
+    kind: NotificationKind,
+    revision: Revision,
+    state: string | null | undefined,
+    userIds: string[],
+  ): void {
+    if (hasEnteredState(context, revision.id, kind, state)) {
+      const {name} = getCustomer(context, revision.customerId);
+      const details = {name, number: quote.number, amount: revision.total, text: revision.decline?.reason};
+      notifyUsers(context, {kind, locationId: quote.locationId, recordId: quoteId, details}, user =>
+        userIds.includes(user.id),
+      );
+    }
+  }
+
+  for (const revision of listRevisions(context, quoteId)) {
+    const sellerIds = [quote.salespersonId, revision.authorId];
+    notifyOnce('quoteViewed', revision, revision.viewedAt, sellerIds);
+    notifyOnce('quoteAccepted', revision, revision.acceptance?.at, sellerIds);
+    notifyOnce('quoteDeclined', revision, revision.decline?.at, sellerIds);
+    notifyOnce('quoteSuperseded', revision, revision.revision > quote.revision ? 'superseded' : null, [
+      revision.authorId,
+    ]);
+  }
+}
+
+export function notifyFailedMessage(context: BusinessContext, commEntryId: string): void {
+  const entry = findCommEntry(context, commEntryId);
+  if (entry?.deliveryStatus === 'failed' && hasEnteredState(context, commEntryId, 'messageFailed', 'failed')) {
+    const details = {name: getCustomer(context, entry.customerId).name, text: entry.summary};
+    notifyUsers(context, {kind: 'messageFailed', locationId: null, recordId: entry.customerId, details}, user =>
+      entry.by === null ? user.role === 'admin' : user.id === entry.by,
+    );
+  }
+}
