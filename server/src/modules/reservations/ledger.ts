@@ -6,13 +6,13 @@ import {insertReservation, listOrderReservations, updateReservationQty, type Res
 
 export function addReservation(context: BusinessContext, reservation: Omit<Reservation, 'id'>): void {
   insertReservation(context, reservation);
-  addToStockLevel(context, reservation, {reserved: reservation.qty});
+  addToStockLevel(context, reservation, reservation.lot, {reserved: reservation.qty});
   recordChange(context, 'orders', reservation.orderId);
 }
 
 function reduceReservation(context: BusinessContext, reservation: Reservation, qty: number): void {
   updateReservationQty(context, reservation.id, subtractDecimals(reservation.qty, qty));
-  addToStockLevel(context, reservation, {reserved: -qty});
+  addToStockLevel(context, reservation, reservation.lot, {reserved: -qty});
   recordChange(context, 'orders', reservation.orderId);
 }
 

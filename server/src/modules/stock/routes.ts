@@ -1,17 +1,20 @@
 import type {Collection} from '../../feed/collection.ts';
 import {defineCommandRoute, defineListRoute} from '../../http/recordRoutes.ts';
 import type {ServerModule} from '../../module.ts';
-import {findMovement, findStockLevel, listMovementPositions, listStockPositions, parseStockId} from './queries.ts';
+import {findMovement, listMovementPositions} from './movementQueries.ts';
+import {findStockLevel, listStockPositions, parseStockId} from './queries.ts';
 import {
   adjustStockSchema,
+  countStockSchema,
   movementQuerySchema,
+  setReorderPointSchema,
   stockLevelSchema,
   stockMovementSchema,
   stockQuerySchema,
   type StockLevel,
   type StockMovement,
 } from './schemas.ts';
-import {adjustStock} from './service.ts';
+import {adjustStock, countStock, setReorderPoint} from './service.ts';
 
 const stockCollection: Collection<StockLevel> = {
   name: 'stock',
@@ -59,6 +62,26 @@ export const stockModule: ServerModule = {
       collection: movementCollection,
       body: adjustStockSchema,
       execute: (context, {body}) => adjustStock(context, body),
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/stock/counts',
+      operationId: 'countStock',
+      summary: 'Record a count and post its difference from the stock at that time',
+      permission: 'stock.manage',
+      collection: stockCollection,
+      body: countStockSchema,
+      execute: (context, {body}) => countStock(context, body),
+    }),
+    defineCommandRoute({
+      method: 'put',
+      path: '/stock/reorder-point',
+      operationId: 'setReorderPoint',
+      summary: "Set or clear a product's reorder point at a location",
+      permission: 'stock.manage',
+      collection: stockCollection,
+      body: setReorderPointSchema,
+      execute: (context, {body}) => setReorderPoint(context, body),
     }),
   ],
 };

@@ -12,6 +12,31 @@ import {
   type Unversioned,
 } from '../../http/schemas.ts';
 
+export const lotQtySchema = z.object({lot: z.string().nullable(), qty: z.number()}).meta({id: 'LotQty'});
+
+const stockLotSchema = z
+  .object({lot: z.string().nullable(), onHand: z.number(), reserved: z.number(), available: z.number()})
+  .meta({id: 'StockLot'});
+export type StockLot = z.infer<typeof stockLotSchema>;
+
+const stockReservationSchema = z
+  .object({orderId: z.string(), orderNumber: z.string(), lot: z.string().nullable(), qty: z.number()})
+  .meta({id: 'StockReservation'});
+export type StockReservation = z.infer<typeof stockReservationSchema>;
+
+/** The unreceived remainder of one purchase order or transfer. */
+const stockArrivalSchema = z
+  .object({
+    documentType: z.enum(['transfer', 'purchaseOrder']),
+    documentId: z.string(),
+    documentNumber: z.string(),
+    orderId: z.string().nullable(),
+    expectedAt: z.string().nullable(),
+    qty: z.number(),
+  })
+  .meta({id: 'StockArrival'});
+export type StockArrival = z.infer<typeof stockArrivalSchema>;
+
 export const stockLevelSchema = recordSchema
   .extend({
     productId: z.string(),
@@ -20,7 +45,13 @@ export const stockLevelSchema = recordSchema
     reserved: z.number(),
     available: z.number(),
     incoming: z.number(),
+    /** Sent from this location and not yet received. */
+    outgoing: z.number(),
     reorderPoint: z.number().nullable(),
+    lots: z.array(stockLotSchema),
+    reservations: z.array(stockReservationSchema),
+    /** Earliest first. */
+    arrivals: z.array(stockArrivalSchema),
   })
   .meta({id: 'StockLevel'});
 export type StockLevel = Unversioned<typeof stockLevelSchema>;
@@ -32,6 +63,8 @@ export const stockMovementSchema = recordSchema
     delta: z.number(),
     reason: z.enum(['sale', 'transfer', 'receipt', 'adjust', 'return']),
     refId: z.string().nullable(),
+    /** The number of the order, transfer or purchase order that `refId` names. */
+    refNumber: z.string().nullable(),
     lot: z.string().nullable(),
     note: z.string(),
     at: z.string(),
@@ -54,6 +87,25 @@ export const adjustStockSchema = actionSchema
   })
   .meta({id: 'AdjustStockInput'});
 export type AdjustStockInput = z.infer<typeof adjustStockSchema>;
+
+export const nonNegativeQtySchema = decimalSchema.min(0).max(LIMITS.maxQty);
+
+export const countStockSchema = actionSchema
+  .extend({
+    productId: idSchema,
+    locationId: idSchema,
+    qty: nonNegativeQtySchema,
+    note: textSchema.min(1),
+    /** Without a lot, the count covers every lot. */
+    lot: nameSchema.nullable().optional(),
+  })
+  .meta({id: 'CountStockInput'});
+export type CountStockInput = z.infer<typeof countStockSchema>;
+
+export const setReorderPointSchema = z
+  .object({productId: idSchema, locationId: idSchema, reorderPoint: nonNegativeQtySchema.nullable()})
+  .meta({id: 'SetReorderPointInput'});
+export type SetReorderPointInput = z.infer<typeof setReorderPointSchema>;
 
 export const stockQuerySchema = pageQuerySchema.extend({
   productId: idSchema.optional(),
