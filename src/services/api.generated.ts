@@ -178,6 +178,23 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.adjustStockInput,
       }),
     }),
+    countStock: build.mutation<CountStockApiResponse, CountStockApiArg>({
+      query: (queryArg) => ({
+        url: `/stock/counts`,
+        method: "POST",
+        body: queryArg.countStockInput,
+      }),
+    }),
+    setReorderPoint: build.mutation<
+      SetReorderPointApiResponse,
+      SetReorderPointApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/stock/reorder-point`,
+        method: "PUT",
+        body: queryArg.setReorderPointInput,
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -455,6 +472,85 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    listPurchaseOrders: build.query<
+      ListPurchaseOrdersApiResponse,
+      ListPurchaseOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    createPurchaseOrder: build.mutation<
+      CreatePurchaseOrderApiResponse,
+      CreatePurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders`,
+        method: "POST",
+        body: queryArg.createPurchaseOrderInput,
+      }),
+    }),
+    getPurchaseOrder: build.query<
+      GetPurchaseOrderApiResponse,
+      GetPurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({ url: `/purchase-orders/${queryArg.id}` }),
+    }),
+    updatePurchaseOrder: build.mutation<
+      UpdatePurchaseOrderApiResponse,
+      UpdatePurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updatePurchaseOrderInput,
+      }),
+    }),
+    sendPurchaseOrder: build.mutation<
+      SendPurchaseOrderApiResponse,
+      SendPurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders/${queryArg.id}/send`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    receivePurchaseOrder: build.mutation<
+      ReceivePurchaseOrderApiResponse,
+      ReceivePurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders/${queryArg.id}/receive`,
+        method: "POST",
+        body: queryArg.receivePurchaseOrderInput,
+      }),
+    }),
+    cancelPurchaseOrder: build.mutation<
+      CancelPurchaseOrderApiResponse,
+      CancelPurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders/${queryArg.id}/cancel`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    closePurchaseOrder: build.mutation<
+      ClosePurchaseOrderApiResponse,
+      ClosePurchaseOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchase-orders/${queryArg.id}/close`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
     getQuotePage: build.query<GetQuotePageApiResponse, GetQuotePageApiArg>({
       query: (queryArg) => ({ url: `/q/${queryArg.token}` }),
     }),
@@ -607,6 +703,92 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    listTransfers: build.query<ListTransfersApiResponse, ListTransfersApiArg>({
+      query: (queryArg) => ({
+        url: `/transfers`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    createTransfer: build.mutation<
+      CreateTransferApiResponse,
+      CreateTransferApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transfers`,
+        method: "POST",
+        body: queryArg.createTransferInput,
+      }),
+    }),
+    getTransfer: build.query<GetTransferApiResponse, GetTransferApiArg>({
+      query: (queryArg) => ({ url: `/transfers/${queryArg.id}` }),
+    }),
+    updateTransfer: build.mutation<
+      UpdateTransferApiResponse,
+      UpdateTransferApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transfers/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateTransferInput,
+      }),
+    }),
+    sendTransfer: build.mutation<SendTransferApiResponse, SendTransferApiArg>({
+      query: (queryArg) => ({
+        url: `/transfers/${queryArg.id}/send`,
+        method: "POST",
+        body: queryArg.sendTransferInput,
+      }),
+    }),
+    receiveTransfer: build.mutation<
+      ReceiveTransferApiResponse,
+      ReceiveTransferApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transfers/${queryArg.id}/receive`,
+        method: "POST",
+        body: queryArg.receiveTransferInput,
+      }),
+    }),
+    cancelTransfer: build.mutation<
+      CancelTransferApiResponse,
+      CancelTransferApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transfers/${queryArg.id}/cancel`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    listVendors: build.query<ListVendorsApiResponse, ListVendorsApiArg>({
+      query: (queryArg) => ({
+        url: `/vendors`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    createVendor: build.mutation<CreateVendorApiResponse, CreateVendorApiArg>({
+      query: (queryArg) => ({
+        url: `/vendors`,
+        method: "POST",
+        body: queryArg.createVendorInput,
+      }),
+    }),
+    getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
+      query: (queryArg) => ({ url: `/vendors/${queryArg.id}` }),
+    }),
+    updateVendor: build.mutation<UpdateVendorApiResponse, UpdateVendorApiArg>({
+      query: (queryArg) => ({
+        url: `/vendors/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateVendorInput,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -755,6 +937,14 @@ export type ListStockMovementsApiArg = {
 export type AdjustStockApiResponse = /** status 201 Success */ StockMovement;
 export type AdjustStockApiArg = {
   adjustStockInput: AdjustStockInput;
+};
+export type CountStockApiResponse = /** status 200 Success */ StockLevel;
+export type CountStockApiArg = {
+  countStockInput: CountStockInput;
+};
+export type SetReorderPointApiResponse = /** status 200 Success */ StockLevel;
+export type SetReorderPointApiArg = {
+  setReorderPointInput: SetReorderPointInput;
 };
 export type ListCustomersApiResponse = /** status 200 Success */ {
   items: Customer[];
@@ -985,6 +1175,61 @@ export type CancelOrderApiArg = {
     occurredAt?: string;
   };
 };
+export type ListPurchaseOrdersApiResponse = /** status 200 Success */ {
+  items: PurchaseOrder[];
+  nextCursor: string | null;
+};
+export type ListPurchaseOrdersApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+};
+export type CreatePurchaseOrderApiResponse =
+  /** status 201 Success */ PurchaseOrder;
+export type CreatePurchaseOrderApiArg = {
+  createPurchaseOrderInput: CreatePurchaseOrderInput;
+};
+export type GetPurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type GetPurchaseOrderApiArg = {
+  id: string;
+};
+export type UpdatePurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type UpdatePurchaseOrderApiArg = {
+  id: string;
+  updatePurchaseOrderInput: UpdatePurchaseOrderInput;
+};
+export type SendPurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type SendPurchaseOrderApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
+export type ReceivePurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type ReceivePurchaseOrderApiArg = {
+  id: string;
+  receivePurchaseOrderInput: ReceivePurchaseOrderInput;
+};
+export type CancelPurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type CancelPurchaseOrderApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
+export type ClosePurchaseOrderApiResponse =
+  /** status 200 Success */ PurchaseOrder;
+export type ClosePurchaseOrderApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
 export type GetQuotePageApiResponse = /** status 200 Success */ string;
 export type GetQuotePageApiArg = {
   token: string;
@@ -1097,6 +1342,66 @@ export type ReopenTaskApiArg = {
   body: {
     occurredAt?: string;
   };
+};
+export type ListTransfersApiResponse = /** status 200 Success */ {
+  items: Transfer[];
+  nextCursor: string | null;
+};
+export type ListTransfersApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+};
+export type CreateTransferApiResponse = /** status 201 Success */ Transfer;
+export type CreateTransferApiArg = {
+  createTransferInput: CreateTransferInput;
+};
+export type GetTransferApiResponse = /** status 200 Success */ Transfer;
+export type GetTransferApiArg = {
+  id: string;
+};
+export type UpdateTransferApiResponse = /** status 200 Success */ Transfer;
+export type UpdateTransferApiArg = {
+  id: string;
+  updateTransferInput: UpdateTransferInput;
+};
+export type SendTransferApiResponse = /** status 200 Success */ Transfer;
+export type SendTransferApiArg = {
+  id: string;
+  sendTransferInput: SendTransferInput;
+};
+export type ReceiveTransferApiResponse = /** status 200 Success */ Transfer;
+export type ReceiveTransferApiArg = {
+  id: string;
+  receiveTransferInput: ReceiveTransferInput;
+};
+export type CancelTransferApiResponse = /** status 200 Success */ Transfer;
+export type CancelTransferApiArg = {
+  id: string;
+  body: {
+    occurredAt?: string;
+  };
+};
+export type ListVendorsApiResponse = /** status 200 Success */ {
+  items: Vendor[];
+  nextCursor: string | null;
+};
+export type ListVendorsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateVendorApiResponse = /** status 201 Success */ Vendor;
+export type CreateVendorApiArg = {
+  createVendorInput: CreateVendorInput;
+};
+export type GetVendorApiResponse = /** status 200 Success */ Vendor;
+export type GetVendorApiArg = {
+  id: string;
+};
+export type UpdateVendorApiResponse = /** status 200 Success */ Vendor;
+export type UpdateVendorApiArg = {
+  id: string;
+  updateVendorInput: UpdateVendorInput;
 };
 export type Problem = {
   status: number;
@@ -1268,6 +1573,26 @@ export type UpdateProductInput = {
     [key: string]: unknown | null;
   };
 };
+export type StockLot = {
+  lot: string | null;
+  onHand: number;
+  reserved: number;
+  available: number;
+};
+export type StockReservation = {
+  orderId: string;
+  orderNumber: string;
+  lot: string | null;
+  qty: number;
+};
+export type StockArrival = {
+  documentType: "transfer" | "purchaseOrder";
+  documentId: string;
+  documentNumber: string;
+  orderId: string | null;
+  expectedAt: string | null;
+  qty: number;
+};
 export type StockLevel = {
   id: string;
   version: number;
@@ -1277,7 +1602,11 @@ export type StockLevel = {
   reserved: number;
   available: number;
   incoming: number;
+  outgoing: number;
   reorderPoint: number | null;
+  lots: StockLot[];
+  reservations: StockReservation[];
+  arrivals: StockArrival[];
 };
 export type StockMovement = {
   id: string;
@@ -1287,6 +1616,7 @@ export type StockMovement = {
   delta: number;
   reason: "sale" | "transfer" | "receipt" | "adjust" | "return";
   refId: string | null;
+  refNumber: string | null;
   lot: string | null;
   note: string;
   at: string;
@@ -1300,6 +1630,19 @@ export type AdjustStockInput = {
   delta: number;
   note: string;
   lot?: string | null;
+};
+export type CountStockInput = {
+  occurredAt?: string;
+  productId: string;
+  locationId: string;
+  qty: number;
+  note: string;
+  lot?: string | null;
+};
+export type SetReorderPointInput = {
+  productId: string;
+  locationId: string;
+  reorderPoint: number | null;
 };
 export type Customer = {
   id: string;
@@ -1666,6 +2009,76 @@ export type CreateOrderInput = {
   locationId: string;
   occurredAt?: string;
 };
+export type PurchaseOrderLine = {
+  id: string;
+  productId: string;
+  qtyOrdered: number;
+  qtyReceived: number;
+  unitCost?: number | null;
+};
+export type GoodsReceipt = {
+  productId: string;
+  qty: number;
+  lot: string | null;
+  at: string;
+  by: string;
+};
+export type PurchaseOrder = {
+  id: string;
+  version: number;
+  number: string;
+  orderId: string | null;
+  orderNumber: string | null;
+  isOrderCancelled: boolean;
+  expectedAt: string | null;
+  notes: string;
+  createdAt: string;
+  createdBy: string;
+  sentAt: string | null;
+  sentBy: string | null;
+  vendorId: string | null;
+  locationId: string;
+  status: "draft" | "sent" | "partial" | "received" | "cancelled";
+  lines: PurchaseOrderLine[];
+  receipts: GoodsReceipt[];
+  emailedTo?: string | null;
+};
+export type PurchaseOrderLineInput = {
+  id?: string;
+  productId: string;
+  qtyOrdered: number;
+  unitCost?: number | null;
+};
+export type CreatePurchaseOrderInput = {
+  expectedAt?: string | null;
+  notes?: string;
+  id?: string;
+  orderId?: string | null;
+  occurredAt?: string;
+  vendorId?: string | null;
+  locationId: string;
+  lines: PurchaseOrderLineInput[];
+};
+export type UpdatePurchaseOrderInput = {
+  expectedAt?: string | null;
+  notes?: string;
+  vendorId?: string | null;
+  lines?: PurchaseOrderLineInput[];
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
+export type ReceivePurchaseOrderInput = {
+  occurredAt?: string;
+  lines: {
+    lineId: string;
+    qty: number;
+    lot?: string | null;
+    baseQtyReceived?: number;
+  }[];
+  allowOverReceipt?: boolean;
+  allowChanged?: boolean;
+};
 export type QuoteRevision = {
   id: string;
   revision: number;
@@ -1834,6 +2247,7 @@ export type DeclineQuoteInput = {
 export type ReserveOrderInput = {
   allowPartial?: boolean;
   allowNegative?: boolean;
+  allowMixedLots?: boolean;
 };
 export type Task = {
   id: string;
@@ -1873,6 +2287,99 @@ export type UpdateTaskInput = {
     [key: string]: unknown | null;
   };
 };
+export type LotQty = {
+  lot: string | null;
+  qty: number;
+};
+export type TransferLine = {
+  id: string;
+  productId: string;
+  qty: number;
+  lot: string | null;
+  sentLots: LotQty[];
+  qtyReceived: number;
+};
+export type Transfer = {
+  id: string;
+  version: number;
+  number: string;
+  orderId: string | null;
+  orderNumber: string | null;
+  isOrderCancelled: boolean;
+  expectedAt: string | null;
+  notes: string;
+  createdAt: string;
+  createdBy: string;
+  sentAt: string | null;
+  sentBy: string | null;
+  fromLocationId: string;
+  toLocationId: string;
+  status: "draft" | "sent" | "received" | "cancelled";
+  lines: TransferLine[];
+  shortReason: string | null;
+  receivedAt: string | null;
+  receivedBy: string | null;
+};
+export type TransferLineInput = {
+  id?: string;
+  productId: string;
+  qty: number;
+  lot?: string | null;
+};
+export type CreateTransferInput = {
+  expectedAt?: string | null;
+  notes?: string;
+  id?: string;
+  orderId?: string | null;
+  occurredAt?: string;
+  fromLocationId: string;
+  toLocationId: string;
+  lines: TransferLineInput[];
+};
+export type UpdateTransferInput = {
+  expectedAt?: string | null;
+  notes?: string;
+  lines?: TransferLineInput[];
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
+export type SendTransferInput = {
+  allowNegative?: boolean;
+};
+export type ReceiveTransferInput = {
+  occurredAt?: string;
+  lines?: {
+    lineId: string;
+    qty: number;
+  }[];
+  shortReason?: string;
+  allowChanged?: boolean;
+};
+export type Vendor = {
+  id: string;
+  version: number;
+  name: string;
+  manufacturers: string[];
+  email?: string | null;
+  phone?: string | null;
+};
+export type CreateVendorInput = {
+  name: string;
+  email?: string | null;
+  phone?: string | null;
+  manufacturers?: string[];
+  id?: string;
+};
+export type UpdateVendorInput = {
+  name?: string;
+  email?: string | null;
+  phone?: string | null;
+  manufacturers?: string[];
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
 export const {
   useGetHealthQuery,
   useLogInMutation,
@@ -1897,6 +2404,8 @@ export const {
   useListStockLevelsQuery,
   useListStockMovementsQuery,
   useAdjustStockMutation,
+  useCountStockMutation,
+  useSetReorderPointMutation,
   useListCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
@@ -1930,6 +2439,14 @@ export const {
   useCreateOrderMutation,
   useGetOrderQuery,
   useCancelOrderMutation,
+  useListPurchaseOrdersQuery,
+  useCreatePurchaseOrderMutation,
+  useGetPurchaseOrderQuery,
+  useUpdatePurchaseOrderMutation,
+  useSendPurchaseOrderMutation,
+  useReceivePurchaseOrderMutation,
+  useCancelPurchaseOrderMutation,
+  useClosePurchaseOrderMutation,
   useGetQuotePageQuery,
   useMarkQuoteViewedMutation,
   useAcceptQuoteByLinkMutation,
@@ -1951,4 +2468,15 @@ export const {
   useUpdateTaskMutation,
   useCompleteTaskMutation,
   useReopenTaskMutation,
+  useListTransfersQuery,
+  useCreateTransferMutation,
+  useGetTransferQuery,
+  useUpdateTransferMutation,
+  useSendTransferMutation,
+  useReceiveTransferMutation,
+  useCancelTransferMutation,
+  useListVendorsQuery,
+  useCreateVendorMutation,
+  useGetVendorQuery,
+  useUpdateVendorMutation,
 } = injectedRtkApi;

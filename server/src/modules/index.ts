@@ -13,6 +13,7 @@ import {messagesModule} from './messages/jobs.ts';
 import {notificationsModule} from './notifications/routes.ts';
 import {ordersModule} from './orders/routes.ts';
 import {productsModule} from './products/routes.ts';
+import {purchaseOrdersModule} from './purchaseOrders/routes.ts';
 import {quoteLinksModule} from './quoteLinks/routes.ts';
 import {quotesModule} from './quotes/routes.ts';
 import {reservationsModule} from './reservations/routes.ts';
@@ -20,7 +21,9 @@ import {sessionsModule} from './sessions/routes.ts';
 import {stockModule} from './stock/routes.ts';
 import {syncModule} from './sync/routes.ts';
 import {tasksModule} from './tasks/routes.ts';
+import {transfersModule} from './transfers/routes.ts';
 import {usersModule} from './users/routes.ts';
+import {vendorsModule} from './vendors/routes.ts';
 
 /** A first sync sends collections in this order, so the catalog comes before the documents. */
 export const serverModules: readonly ServerModule[] = [
@@ -42,8 +45,11 @@ export const serverModules: readonly ServerModule[] = [
   messagesModule,
   notificationsModule,
   ordersModule,
+  purchaseOrdersModule,
   quoteLinksModule,
   quotesModule,
   reservationsModule,
   tasksModule,
+  transfersModule,
+  vendorsModule,
 ];
