@@ -14,6 +14,7 @@ CREATE TABLE orders (
   UNIQUE (business_id, number)
 ) STRICT;
 CREATE INDEX orders_by_location ON orders (location_id);
+CREATE INDEX orders_by_customer ON orders (customer_id);
 
 -- The fulfillment steps after the order was placed.
 CREATE TABLE order_events (

@@ -1,9 +1,16 @@
 import type {BusinessContext} from '../../context.ts';
 import {sumDecimals} from '../../domain/decimal.ts';
+import {sumLineQuantities} from '../../domain/fulfillment.ts';
+import {summarizePayments} from '../../domain/payments.ts';
 import {isAtUserLocation, type Collection} from '../../feed/collection.ts';
+import {listChangeOrders} from '../changeOrders/queries.ts';
 import {getContent} from '../documents/queries.ts';
+import {listDeliveries, listPickedLines} from '../fulfillment/queries.ts';
+import {listOrderPaymentRequests} from '../paymentRequests/queries.ts';
+import {listOrderPayments} from '../payments/queries.ts';
 import {listOrderReservations} from '../reservations/queries.ts';
-import {findOrderHeader, listOrderEvents} from './queries.ts';
+import {listReturns} from '../returns/queries.ts';
+import {findOrderHeader, listOrderEvents, OPEN_ORDER_CONDITION} from './queries.ts';
 import {orderSchema, orderWithoutCostSchema, type Order} from './schemas.ts';
 
 export function findOrder(context: BusinessContext, id: string): Order | undefined {
@@ -13,12 +20,38 @@ export function findOrder(context: BusinessContext, id: string): Order | undefin
   }
   const content = getContent(context, header.contentId);
   const orderReservations = listOrderReservations(context, id);
+  const pickedLines = listPickedLines(context, id);
+  const deliveries = listDeliveries(context, id);
+  const returns = listReturns(context, id);
+  const deliveredLines = deliveries.flatMap(delivery => delivery.lines);
+  const returnedLines = returns.flatMap(orderReturn => orderReturn.lines);
+
   const lines = content.lines.map(line => {
     const reservations = orderReservations.filter(reservation => reservation.lineId === line.id);
-    return {...line, reservations, reservedQty: sumDecimals(reservations.map(({qty}) => qty)), deliveredQty: 0};
+    const deliveredQty = sumLineQuantities(deliveredLines, line.id);
+    return {
+      ...line,
+      reservations,
+      reservedQty: sumDecimals(reservations.map(({qty}) => qty)),
+      pickedQty: Math.max(deliveredQty, sumLineQuantities(pickedLines, line.id)),
+      deliveredQty,
+      returnedQty: sumLineQuantities(returnedLines, line.id),
+    };
   });
+  const payments = listOrderPayments(context, id);
+  const paymentRequests = listOrderPaymentRequests(context, id);
   const placedEvent = {fulfillment: 'new' as const, at: header.createdAt, by: header.salespersonId};
-  return {...header, ...content, lines, timeline: [placedEvent, ...listOrderEvents(context, id)]};
+  return {
+    ...header,
+    ...content,
+    ...summarizePayments({total: content.total, payments, returns, paymentRequests}, context.now),
+    lines,
+    timeline: [placedEvent, ...listOrderEvents(context, id)],
+    payments,
+    deliveries,
+    returns,
+    changeOrders: listChangeOrders(context, id),
+  };
 }
 
 export const orderCollection: Collection<Order> = {
@@ -27,5 +60,5 @@ export const orderCollection: Collection<Order> = {
   views: {admin: orderSchema, sales: orderWithoutCostSchema},
   findRecord: findOrder,
   isVisible: isAtUserLocation,
-  openCondition: `EXISTS (SELECT 1 FROM orders WHERE id = record_id AND fulfillment IN ('new', 'reserved', 'picked'))`,
+  openCondition: OPEN_ORDER_CONDITION,
 };

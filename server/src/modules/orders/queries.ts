@@ -8,6 +8,26 @@ type NewOrder = Pick<Order, 'id' | 'quoteId' | 'customerId' | 'locationId' | 'sa
 };
 export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'externalId'>;
 
+/** A condition on `changes.record_id`. */
+export const UNDELIVERED_ORDER_CONDITION = `EXISTS (
+  SELECT 1 FROM orders WHERE id = record_id AND fulfillment IN ('new', 'reserved', 'picked'))`;
+
+/** An order is open while goods are undelivered or while a balance or a refund is due. */
+export const OPEN_ORDER_CONDITION = `(${UNDELIVERED_ORDER_CONDITION} OR EXISTS (
+  SELECT 1 FROM orders JOIN document_contents content ON content.id = content_id
+  WHERE orders.id = record_id
+    AND content.total != (SELECT ifnull(sum(amount), 0) FROM payments WHERE order_id = orders.id)
+      + (SELECT ifnull(sum(credit), 0) FROM returns WHERE order_id = orders.id)))`;
+
+export function listUncancelledOrderIds(context: BusinessContext, customerId: string): string[] {
+  return context.database
+    .listRows<{id: string}>(
+      `SELECT id FROM orders WHERE customer_id = ? AND +business_id = ? AND fulfillment != 'cancelled'`,
+      [customerId, context.businessId],
+    )
+    .map(row => row.id);
+}
+
 export function findOrderHeader(context: BusinessContext, id: string): OrderHeader | undefined {
   return context.database.findRow(
     `SELECT id, number, quote_id AS quoteId, customer_id AS customerId, location_id AS locationId,

@@ -1,11 +1,10 @@
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
-import {actionSchema} from '../../http/schemas.ts';
 import type {ServerModule} from '../../module.ts';
 import {listDocumentPositions} from '../documents/queries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection as collection} from './collection.ts';
 import {createOrderSchema} from './schemas.ts';
-import {cancelOrder, createOrder} from './service.ts';
+import {createOrder} from './service.ts';
 
 export const ordersModule: ServerModule = {
   collections: [collection],
@@ -36,16 +35,6 @@ export const ordersModule: ServerModule = {
       collection,
       body: createOrderSchema,
       execute: (context, {body}) => createOrder(context, body),
-    }),
-    defineCommandRoute({
-      method: 'post',
-      path: '/orders/:id/cancel',
-      operationId: 'cancelOrder',
-      summary: 'Cancel an order and release its reservations',
-      permission: 'sales.manage',
-      collection,
-      body: actionSchema,
-      execute: (context, {params, body}) => cancelOrder(context, params.id, body.occurredAt),
     }),
   ],
 };
