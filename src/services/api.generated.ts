@@ -324,6 +324,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    createChangeOrder: build.mutation<
+      CreateChangeOrderApiResponse,
+      CreateChangeOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/change-orders`,
+        method: "POST",
+        body: queryArg.createChangeOrderInput,
+      }),
+    }),
     listCommEntries: build.query<
       ListCommEntriesApiResponse,
       ListCommEntriesApiArg
@@ -344,6 +354,35 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/customers/${queryArg.id}/comm-entries`,
         method: "POST",
         body: queryArg.createCommEntryInput,
+      }),
+    }),
+    listPickLists: build.query<ListPickListsApiResponse, ListPickListsApiArg>({
+      query: (queryArg) => ({
+        url: `/pick-lists`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+          customerId: queryArg.customerId,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    getPickList: build.query<GetPickListApiResponse, GetPickListApiArg>({
+      query: (queryArg) => ({ url: `/pick-lists/${queryArg.id}` }),
+    }),
+    pickOrder: build.mutation<PickOrderApiResponse, PickOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/pick`,
+        method: "POST",
+        body: queryArg.pickOrderInput,
+      }),
+    }),
+    deliverOrder: build.mutation<DeliverOrderApiResponse, DeliverOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/deliver`,
+        method: "POST",
+        body: queryArg.deliverOrderInput,
       }),
     }),
     listIntegrations: build.query<
@@ -465,11 +504,58 @@ const injectedRtkApi = api.injectEndpoints({
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${queryArg.id}` }),
     }),
-    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+    createPaymentRequest: build.mutation<
+      CreatePaymentRequestApiResponse,
+      CreatePaymentRequestApiArg
+    >({
       query: (queryArg) => ({
-        url: `/orders/${queryArg.id}/cancel`,
+        url: `/orders/${queryArg.id}/payment-requests`,
+        method: "POST",
+        body: queryArg.createPaymentRequestInput,
+      }),
+    }),
+    resendPaymentRequest: build.mutation<
+      ResendPaymentRequestApiResponse,
+      ResendPaymentRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payment-requests/${queryArg.id}/send`,
+        method: "POST",
+        body: queryArg.resendPaymentRequestInput,
+      }),
+    }),
+    withdrawPaymentRequest: build.mutation<
+      WithdrawPaymentRequestApiResponse,
+      WithdrawPaymentRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payment-requests/${queryArg.id}/withdraw`,
         method: "POST",
         body: queryArg.body,
+      }),
+    }),
+    recordPayment: build.mutation<
+      RecordPaymentApiResponse,
+      RecordPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/payments`,
+        method: "POST",
+        body: queryArg.recordPaymentInput,
+      }),
+    }),
+    recordRefund: build.mutation<RecordRefundApiResponse, RecordRefundApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/refunds`,
+        method: "POST",
+        body: queryArg.recordRefundInput,
+      }),
+    }),
+    sendReceipt: build.mutation<SendReceiptApiResponse, SendReceiptApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/receipts`,
+        method: "POST",
+        body: queryArg.sendReceiptInput,
       }),
     }),
     listPurchaseOrders: build.query<
@@ -661,6 +747,20 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders/${queryArg.id}/reserve`,
         method: "POST",
         body: queryArg.reserveOrderInput,
+      }),
+    }),
+    returnGoods: build.mutation<ReturnGoodsApiResponse, ReturnGoodsApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/returns`,
+        method: "POST",
+        body: queryArg.returnGoodsInput,
+      }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.id}/cancel`,
+        method: "POST",
+        body: queryArg.cancelOrderInput,
       }),
     }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
@@ -1067,6 +1167,11 @@ export type SignOffJobApiArg = {
     signature: Signature;
   };
 };
+export type CreateChangeOrderApiResponse = /** status 201 Success */ Order;
+export type CreateChangeOrderApiArg = {
+  id: string;
+  createChangeOrderInput: CreateChangeOrderInput;
+};
 export type ListCommEntriesApiResponse = /** status 200 Success */ {
   items: CommEntry[];
   nextCursor: string | null;
@@ -1080,6 +1185,32 @@ export type CreateCommEntryApiResponse = /** status 201 Success */ CommEntry;
 export type CreateCommEntryApiArg = {
   id: string;
   createCommEntryInput: CreateCommEntryInput;
+};
+export type ListPickListsApiResponse = /** status 200 Success */ {
+  items: PickList[];
+  nextCursor: string | null;
+};
+export type ListPickListsApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+  customerId?: string;
+  search?: string;
+};
+export type GetPickListApiResponse = /** status 200 Success */ PickList;
+export type GetPickListApiArg = {
+  id: string;
+};
+export type PickOrderApiResponse = /** status 200 Success */ Order | PickList;
+export type PickOrderApiArg = {
+  id: string;
+  pickOrderInput: PickOrderInput;
+};
+export type DeliverOrderApiResponse =
+  /** status 200 Success */ Order | PickList;
+export type DeliverOrderApiArg = {
+  id: string;
+  deliverOrderInput: DeliverOrderInput;
 };
 export type ListIntegrationsApiResponse = /** status 200 Success */ {
   items: Integration[];
@@ -1168,12 +1299,38 @@ export type GetOrderApiResponse = /** status 200 Success */ Order;
 export type GetOrderApiArg = {
   id: string;
 };
-export type CancelOrderApiResponse = /** status 200 Success */ Order;
-export type CancelOrderApiArg = {
+export type CreatePaymentRequestApiResponse =
+  /** status 201 Success */ PaymentRequest;
+export type CreatePaymentRequestApiArg = {
   id: string;
-  body: {
-    occurredAt?: string;
-  };
+  createPaymentRequestInput: CreatePaymentRequestInput;
+};
+export type ResendPaymentRequestApiResponse =
+  /** status 200 Success */ PaymentRequest;
+export type ResendPaymentRequestApiArg = {
+  id: string;
+  resendPaymentRequestInput: ResendPaymentRequestInput;
+};
+export type WithdrawPaymentRequestApiResponse =
+  /** status 200 Success */ PaymentRequest;
+export type WithdrawPaymentRequestApiArg = {
+  id: string;
+  body: {};
+};
+export type RecordPaymentApiResponse = /** status 201 Success */ Order;
+export type RecordPaymentApiArg = {
+  id: string;
+  recordPaymentInput: RecordPaymentInput;
+};
+export type RecordRefundApiResponse = /** status 201 Success */ Order;
+export type RecordRefundApiArg = {
+  id: string;
+  recordRefundInput: RecordRefundInput;
+};
+export type SendReceiptApiResponse = /** status 200 Success */ Order;
+export type SendReceiptApiArg = {
+  id: string;
+  sendReceiptInput: SendReceiptInput;
 };
 export type ListPurchaseOrdersApiResponse = /** status 200 Success */ {
   items: PurchaseOrder[];
@@ -1307,6 +1464,16 @@ export type ReserveOrderApiResponse = /** status 200 Success */ Order;
 export type ReserveOrderApiArg = {
   id: string;
   reserveOrderInput: ReserveOrderInput;
+};
+export type ReturnGoodsApiResponse = /** status 201 Success */ Order;
+export type ReturnGoodsApiArg = {
+  id: string;
+  returnGoodsInput: ReturnGoodsInput;
+};
+export type CancelOrderApiResponse = /** status 200 Success */ Order;
+export type CancelOrderApiArg = {
+  id: string;
+  cancelOrderInput: CancelOrderInput;
 };
 export type ListTasksApiResponse = /** status 200 Success */ {
   items: Task[];
@@ -1771,6 +1938,163 @@ export type UpdateAppointmentInput = {
     [key: string]: unknown | null;
   };
 };
+export type Fulfillment =
+  "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
+export type OrderEvent = {
+  fulfillment: Fulfillment;
+  at: string;
+  by: string;
+};
+export type OrderLine = {
+  id: string;
+  productId: string | null;
+  sku: string | null;
+  name: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  requestedQty: number;
+  wastePercent: number;
+  rooms: Room[];
+  coveragePerBox: number | null;
+  rollWidth: number | null;
+  rollDirection: ("length" | "width" | null) | null;
+  boxes: number | null;
+  qty: number;
+  unitPrice: number;
+  listPrice: number;
+  taxable: boolean;
+  amount: number;
+  cost?: number | null;
+  reservedQty: number;
+  pickedQty: number;
+  deliveredQty: number;
+  returnedQty: number;
+  reservations: {
+    lot: string | null;
+    qty: number;
+  }[];
+};
+export type PaymentStatus =
+  "unpaid" | "requested" | "partial" | "paid" | "failed";
+export type Payment = {
+  id: string;
+  method: "link" | "cash" | "check" | "card_terminal" | "financing" | "refund";
+  /** Negative for a refund */
+  amount: number;
+  note: string;
+  paymentRequestId: string | null;
+  providerRef: string | null;
+  at: string;
+  by: string | null;
+};
+export type PaymentRequest = {
+  id: string;
+  orderId: string;
+  amount: number;
+  channel: "email" | "sms";
+  link: string;
+  providerRef: string | null;
+  status: "pending" | "paid" | "expired" | "failed";
+  /** `shared` when the channel is not connected */
+  deliveryStatus: "queued" | "shared";
+  createdAt: string;
+  sentAt: string;
+  expiresAt: string;
+  by: string;
+};
+export type LotQuantity = {
+  lineId: string;
+  lot: string | null;
+  qty: number;
+};
+export type Delivery = {
+  id: string;
+  at: string;
+  by: string;
+  lines: LotQuantity[];
+};
+export type OrderReturn = {
+  id: string;
+  kind: "return" | "cancellation";
+  lines: LotQuantity[];
+  restock: boolean;
+  /** After the restocking fee, tax included */
+  credit: number;
+  restockingFee: number;
+  reason: string;
+  at: string;
+  by: string;
+};
+export type ChangeOrder = {
+  number: number;
+  reason: string;
+  total: number;
+  difference: number;
+  signature: Signature | (unknown | null);
+  at: string;
+  by: string;
+};
+export type Order = {
+  id: string;
+  version: number;
+  number: string;
+  customerId: string;
+  locationId: string;
+  salespersonId: string;
+  createdAt: string;
+  discountPercent: number | null;
+  discountAmount: number | null;
+  taxRate: number;
+  jobSiteAddress: string | null;
+  notes: string;
+  subtotal: number;
+  discount: number;
+  tax: number;
+  total: number;
+  quoteId: string | null;
+  fulfillment: Fulfillment;
+  timeline: OrderEvent[];
+  externalId: string | null;
+  lines: OrderLine[];
+  paid: number;
+  /** `total` minus the credits in `returns` */
+  amountOwed: number;
+  paymentStatus: PaymentStatus;
+  payments: Payment[];
+  paymentRequests: PaymentRequest[];
+  deliveries: Delivery[];
+  returns: OrderReturn[];
+  changeOrders: ChangeOrder[];
+};
+export type LineInput = {
+  id?: string;
+  productId?: string | null;
+  name?: string;
+  kind?: "goods" | "service";
+  unit?: "sqft" | "unit";
+  wastePercent?: number;
+  rooms?: Room[];
+  coveragePerBox?: number | null;
+  rollWidth?: number | null;
+  rollDirection?: ("length" | "width" | null) | null;
+  unitPrice?: number;
+  listPrice?: number;
+  taxable?: boolean;
+  requestedQty: number;
+};
+export type CreateChangeOrderInput = {
+  lines: LineInput[];
+  discountPercent?: number | null;
+  discountAmount?: number | null;
+  taxRate?: number;
+  jobSiteAddress?: string | null;
+  notes?: string;
+  occurredAt?: string;
+  reason: string;
+  signature?: Signature;
+  /** The number of change orders that the user saw */
+  baseChangeOrderCount?: number;
+};
 export type CommEntry = {
   id: string;
   version: number;
@@ -1786,6 +2110,61 @@ export type CreateCommEntryInput = {
   id?: string;
   channel?: "email" | "sms" | "call" | "note";
   summary: string;
+};
+export type PickListLine = {
+  id: string;
+  productId: string | null;
+  sku: string | null;
+  name: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  coveragePerBox: number | null;
+  qty: number;
+  reservedQty: number;
+  pickedQty: number;
+  deliveredQty: number;
+  returnedQty: number;
+  reservations: {
+    lot: string | null;
+    qty: number;
+  }[];
+};
+export type PickList = {
+  id: string;
+  version: number;
+  number: string;
+  locationId: string;
+  createdAt: string;
+  customerName: string;
+  customerPhone: string | null;
+  address: string | null;
+  fulfillment: Fulfillment;
+  timeline: OrderEvent[];
+  deliveries: Delivery[];
+  lines: PickListLine[];
+};
+export type PickOrderInput = {
+  occurredAt?: string;
+  allowNegative?: boolean;
+  allowMixedLots?: boolean;
+  lines?: {
+    lineId: string;
+    qty: number;
+  }[];
+};
+export type DeliverOrderInput = {
+  occurredAt?: string;
+  allowNegative?: boolean;
+  allowMixedLots?: boolean;
+  id?: string;
+  lines?: {
+    lineId: string;
+    qty: number;
+    /** The `deliveredQty` that the user saw */
+    baseDeliveredQty?: number;
+  }[];
+  /** Posts although `baseDeliveredQty` changed or the order was cancelled */
+  allowChanged?: boolean;
 };
 export type IntegrationKind = "payment" | "pos" | "accounting";
 export type Integration = {
@@ -1924,79 +2303,6 @@ export type ReadNotificationInput = {
   occurredAt?: string;
   includesEarlier?: boolean;
 };
-export type Fulfillment =
-  "new" | "reserved" | "picked" | "delivered" | "installed" | "cancelled";
-export type OrderEvent = {
-  fulfillment: Fulfillment;
-  at: string;
-  by: string;
-};
-export type OrderLine = {
-  id: string;
-  productId: string | null;
-  sku: string | null;
-  name: string;
-  kind: "goods" | "service";
-  unit: "sqft" | "unit";
-  requestedQty: number;
-  wastePercent: number;
-  rooms: Room[];
-  coveragePerBox: number | null;
-  rollWidth: number | null;
-  rollDirection: ("length" | "width" | null) | null;
-  boxes: number | null;
-  qty: number;
-  unitPrice: number;
-  listPrice: number;
-  taxable: boolean;
-  amount: number;
-  cost?: number | null;
-  reservedQty: number;
-  deliveredQty: number;
-  reservations: {
-    lot: string | null;
-    qty: number;
-  }[];
-};
-export type Order = {
-  id: string;
-  version: number;
-  number: string;
-  customerId: string;
-  locationId: string;
-  salespersonId: string;
-  createdAt: string;
-  discountPercent: number | null;
-  discountAmount: number | null;
-  taxRate: number;
-  jobSiteAddress: string | null;
-  notes: string;
-  subtotal: number;
-  discount: number;
-  tax: number;
-  total: number;
-  quoteId: string | null;
-  fulfillment: Fulfillment;
-  timeline: OrderEvent[];
-  externalId: string | null;
-  lines: OrderLine[];
-};
-export type LineInput = {
-  id?: string;
-  productId?: string | null;
-  name?: string;
-  kind?: "goods" | "service";
-  unit?: "sqft" | "unit";
-  wastePercent?: number;
-  rooms?: Room[];
-  coveragePerBox?: number | null;
-  rollWidth?: number | null;
-  rollDirection?: ("length" | "width" | null) | null;
-  unitPrice?: number;
-  listPrice?: number;
-  taxable?: boolean;
-  requestedQty: number;
-};
 export type CreateOrderInput = {
   lines: LineInput[];
   discountPercent?: number | null;
@@ -2008,6 +2314,34 @@ export type CreateOrderInput = {
   customerId: string;
   locationId: string;
   occurredAt?: string;
+};
+export type CreatePaymentRequestInput = {
+  id?: string;
+  amount: number;
+  channel: "email" | "sms";
+};
+export type ResendPaymentRequestInput = {
+  channel?: "email" | "sms";
+};
+export type RecordPaymentInput = {
+  occurredAt?: string;
+  id?: string;
+  amount: number;
+  note?: string;
+  sendReceipt?: boolean;
+  method: "cash" | "check" | "card_terminal" | "financing";
+  /** Records money that was taken while the balance was higher */
+  allowOverpayment?: boolean;
+};
+export type RecordRefundInput = {
+  occurredAt?: string;
+  id?: string;
+  amount: number;
+  note?: string;
+  sendReceipt?: boolean;
+};
+export type SendReceiptInput = {
+  paymentId: string;
 };
 export type PurchaseOrderLine = {
   id: string;
@@ -2249,6 +2583,27 @@ export type ReserveOrderInput = {
   allowNegative?: boolean;
   allowMixedLots?: boolean;
 };
+export type ReturnGoodsInput = {
+  occurredAt?: string;
+  /** `false` writes the goods off. Defaults to `true` */
+  restock?: boolean;
+  reason?: string;
+  id?: string;
+  lines: {
+    lineId: string;
+    qty: number;
+    lot?: string;
+  }[];
+  restockingFee?: number;
+};
+export type CancelOrderInput = {
+  occurredAt?: string;
+  /** `false` writes the goods off. Defaults to `true` */
+  restock?: boolean;
+  reason?: string;
+  /** The number of deliveries that the user saw */
+  baseDeliveryCount?: number;
+};
 export type Task = {
   id: string;
   version: number;
@@ -2421,8 +2776,13 @@ export const {
   useAddJobNoteMutation,
   useAddJobPhotoMutation,
   useSignOffJobMutation,
+  useCreateChangeOrderMutation,
   useListCommEntriesQuery,
   useCreateCommEntryMutation,
+  useListPickListsQuery,
+  useGetPickListQuery,
+  usePickOrderMutation,
+  useDeliverOrderMutation,
   useListIntegrationsQuery,
   useSaveIntegrationMutation,
   useDisconnectIntegrationMutation,
@@ -2438,7 +2798,12 @@ export const {
   useListOrdersQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
-  useCancelOrderMutation,
+  useCreatePaymentRequestMutation,
+  useResendPaymentRequestMutation,
+  useWithdrawPaymentRequestMutation,
+  useRecordPaymentMutation,
+  useRecordRefundMutation,
+  useSendReceiptMutation,
   useListPurchaseOrdersQuery,
   useCreatePurchaseOrderMutation,
   useGetPurchaseOrderQuery,
@@ -2462,6 +2827,8 @@ export const {
   useAcceptQuoteMutation,
   useDeclineQuoteMutation,
   useReserveOrderMutation,
+  useReturnGoodsMutation,
+  useCancelOrderMutation,
   useListTasksQuery,
   useCreateTaskMutation,
   useGetTaskQuery,

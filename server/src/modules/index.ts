@@ -1,8 +1,10 @@
 import type {ServerModule} from '../module.ts';
 import {appointmentsModule} from './appointments/routes.ts';
 import {businessesModule} from './businesses/routes.ts';
+import {changeOrdersModule} from './changeOrders/routes.ts';
 import {commEntriesModule} from './commEntries/routes.ts';
 import {customersModule} from './customers/routes.ts';
+import {fulfillmentModule} from './fulfillment/routes.ts';
 import {healthModule} from './health/routes.ts';
 import {imagesModule} from './images/routes.ts';
 import {integrationsModule} from './integrations/routes.ts';
@@ -12,11 +14,14 @@ import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
 import {notificationsModule} from './notifications/routes.ts';
 import {ordersModule} from './orders/routes.ts';
+import {paymentRequestsModule} from './paymentRequests/routes.ts';
+import {paymentsModule} from './payments/routes.ts';
 import {productsModule} from './products/routes.ts';
 import {purchaseOrdersModule} from './purchaseOrders/routes.ts';
 import {quoteLinksModule} from './quoteLinks/routes.ts';
 import {quotesModule} from './quotes/routes.ts';
 import {reservationsModule} from './reservations/routes.ts';
+import {returnsModule} from './returns/routes.ts';
 import {sessionsModule} from './sessions/routes.ts';
 import {stockModule} from './stock/routes.ts';
 import {syncModule} from './sync/routes.ts';
@@ -39,16 +44,21 @@ export const serverModules: readonly ServerModule[] = [
   stockModule,
   customersModule,
   appointmentsModule,
+  changeOrdersModule,
   commEntriesModule,
+  fulfillmentModule,
   integrationsModule,
   leadsModule,
   messagesModule,
   notificationsModule,
   ordersModule,
+  paymentRequestsModule,
+  paymentsModule,
   purchaseOrdersModule,
   quoteLinksModule,
   quotesModule,
   reservationsModule,
+  returnsModule,
   tasksModule,
   transfersModule,
   vendorsModule,

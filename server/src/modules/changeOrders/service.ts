@@ -81,7 +81,7 @@ export function createChangeOrder(context: RequestContext, orderId: string, inpu
   const changeOrderCount = order.changeOrders.length;
   if ((input.baseChangeOrderCount ?? changeOrderCount) !== changeOrderCount) {
     const detail = `baseChangeOrderCount=${input.baseChangeOrderCount} differs from changeOrderCount=${changeOrderCount}`;
-    throw new ApiError(409, 'stale_change_order', detail);
+    throw new ApiError(409, 'order_changed', detail);
   }
   const content = buildChangedContent(context, order, input);
   assertKeepsDeliveredGoods(order, content);

@@ -44,7 +44,10 @@ export const deliverOrderSchema = fulfillmentActionSchema
   .extend({
     id: idSchema.optional(),
     lines: createLineListSchema(deliveryLineSchema).optional(),
-    allowStale: z.boolean().optional().describe('Posts although `baseDeliveredQty` changed or the order was cancelled'),
+    allowChanged: z
+      .boolean()
+      .optional()
+      .describe('Posts although `baseDeliveredQty` changed or the order was cancelled'),
   })
   .meta({id: 'DeliverOrderInput'});
 export type DeliverOrderInput = z.infer<typeof deliverOrderSchema>;

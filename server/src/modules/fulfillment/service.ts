@@ -64,7 +64,7 @@ function assertDeliveryIsCurrent(order: Order, lines: DeliverOrderInput['lines']
     if (baseDeliveredQty !== undefined && (baseDeliveredQty !== deliveredQty || order.fulfillment === 'cancelled')) {
       throw new ApiError(
         409,
-        'stale_delivery',
+        'delivery_changed',
         `lineId=${lineId} has deliveredQty=${deliveredQty} and fulfillment=${order.fulfillment}; baseDeliveredQty=${baseDeliveredQty}`,
       );
     }
@@ -103,9 +103,9 @@ function consumeReservations(
 }
 
 export function deliverOrder(context: RequestContext, orderId: string, input: DeliverOrderInput): string {
-  const {id = createId(), lines, occurredAt, allowStale, ...options} = input;
+  const {id = createId(), lines, occurredAt, allowChanged, ...options} = input;
   const order = getAssignedOrder(context, orderId);
-  if (!allowStale || !lines) {
+  if (!allowChanged || !lines) {
     assertDeliveryIsCurrent(order, lines);
   }
   const quantities = lines ?? listLineQuantities(order.lines, getUndeliveredQty);

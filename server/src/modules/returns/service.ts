@@ -89,7 +89,7 @@ export function cancelOrder(context: RequestContext, orderId: string, input: Can
   }
   if (baseDeliveryCount !== undefined && baseDeliveryCount !== order.deliveries.length) {
     const detail = `baseDeliveryCount=${baseDeliveryCount} differs from deliveryCount=${order.deliveries.length}`;
-    throw new ApiError(409, 'stale_cancellation', detail);
+    throw new ApiError(409, 'order_changed', detail);
   }
   const at = clampOccurredAt(input.occurredAt, context.now);
   releaseOrderReservations(context, orderId);
