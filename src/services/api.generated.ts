@@ -334,6 +334,32 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.createChangeOrderInput,
       }),
     }),
+    getPaymentPage: build.query<
+      GetPaymentPageApiResponse,
+      GetPaymentPageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/pay/${queryArg.token}`,
+        params: {
+          checkout: queryArg.checkout,
+        },
+      }),
+    }),
+    startCheckout: build.mutation<
+      StartCheckoutApiResponse,
+      StartCheckoutApiArg
+    >({
+      query: (queryArg) => ({ url: `/pay/${queryArg.token}`, method: "POST" }),
+    }),
+    receivePaymentEvent: build.mutation<
+      ReceivePaymentEventApiResponse,
+      ReceivePaymentEventApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/webhooks/payments/${queryArg.businessId}`,
+        method: "POST",
+      }),
+    }),
     listCommEntries: build.query<
       ListCommEntriesApiResponse,
       ListCommEntriesApiArg
@@ -1171,6 +1197,21 @@ export type CreateChangeOrderApiResponse = /** status 201 Success */ Order;
 export type CreateChangeOrderApiArg = {
   id: string;
   createChangeOrderInput: CreateChangeOrderInput;
+};
+export type GetPaymentPageApiResponse = /** status 200 Success */ string;
+export type GetPaymentPageApiArg = {
+  token: string;
+  checkout?: string;
+};
+export type StartCheckoutApiResponse = unknown;
+export type StartCheckoutApiArg = {
+  token: string;
+};
+export type ReceivePaymentEventApiResponse = /** status 200 Success */ {
+  received: boolean;
+};
+export type ReceivePaymentEventApiArg = {
+  businessId: string;
 };
 export type ListCommEntriesApiResponse = /** status 200 Success */ {
   items: CommEntry[];
@@ -2777,6 +2818,9 @@ export const {
   useAddJobPhotoMutation,
   useSignOffJobMutation,
   useCreateChangeOrderMutation,
+  useGetPaymentPageQuery,
+  useStartCheckoutMutation,
+  useReceivePaymentEventMutation,
   useListCommEntriesQuery,
   useCreateCommEntryMutation,
   useListPickListsQuery,

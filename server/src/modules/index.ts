@@ -2,6 +2,7 @@ import type {ServerModule} from '../module.ts';
 import {appointmentsModule} from './appointments/routes.ts';
 import {businessesModule} from './businesses/routes.ts';
 import {changeOrdersModule} from './changeOrders/routes.ts';
+import {checkoutModule} from './checkout/routes.ts';
 import {commEntriesModule} from './commEntries/routes.ts';
 import {customersModule} from './customers/routes.ts';
 import {fulfillmentModule} from './fulfillment/routes.ts';
@@ -45,6 +46,7 @@ export const serverModules: readonly ServerModule[] = [
   customersModule,
   appointmentsModule,
   changeOrdersModule,
+  checkoutModule,
   commEntriesModule,
   fulfillmentModule,
   integrationsModule,

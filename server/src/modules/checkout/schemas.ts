@@ -1,0 +1,16 @@
+import {z} from 'zod';
+import {idSchema, nameSchema} from '../../http/schemas.ts';
+import {paymentAmountSchema} from '../payments/schemas.ts';
+
+export const checkoutResponseSchema = z.object({checkoutUrl: z.url({protocol: /^https?$/}), providerRef: nameSchema});
+
+export const eventEnvelopeSchema = z.object({type: z.string()});
+
+export const succeededEventSchema = z.object({
+  data: z.object({paymentRequestId: idSchema, providerRef: nameSchema, amount: paymentAmountSchema}),
+});
+export type SucceededPayment = z.infer<typeof succeededEventSchema>['data'];
+
+export const failedEventSchema = z.object({data: z.object({paymentRequestId: idSchema})});
+
+export const paymentPageQuerySchema = z.object({checkout: z.string().optional()});

@@ -1,0 +1,62 @@
+import {v7 as createId} from 'uuid';
+import {createBusinessContext, type BusinessContext, type Runtime} from '../../context.ts';
+import {getBalanceDue, isRequestOpen} from '../../domain/payments.ts';
+import {runTransaction} from '../../transaction.ts';
+import {getBusiness} from '../businesses/queries.ts';
+import {findPaymentConnection, getWebhookUrl, postToConnection} from '../integrations/connections.ts';
+import type {Order} from '../orders/schemas.ts';
+import {getOrder} from '../orders/service.ts';
+import {findLinkTarget, savePaymentRequest} from '../paymentRequests/queries.ts';
+import type {PaymentRequest} from '../paymentRequests/schemas.ts';
+import {getPaymentRequest} from '../paymentRequests/service.ts';
+import {checkoutResponseSchema} from './schemas.ts';
+
+export interface PaymentLink {
+  context: BusinessContext;
+  request: PaymentRequest;
+  order: Order;
+  isPayable: boolean;
+  hasCheckout: boolean;
+}
+
+export function findPaymentLink(runtime: Runtime, token: string): PaymentLink | undefined {
+  const target = findLinkTarget(runtime.database, token);
+  if (!target) {
+    return undefined;
+  }
+  const context = createBusinessContext(runtime, target.businessId);
+  const request = getPaymentRequest(context, target.id);
+  const order = getOrder(context, request.orderId);
+  return {
+    context,
+    request,
+    order,
+    isPayable: isRequestOpen(request) && request.expiresAt > context.now && request.amount <= getBalanceDue(order),
+    hasCheckout: Boolean(findPaymentConnection(context)?.url),
+  };
+}
+
+/** Returns the URL of the gateway's checkout page. Throws a `ConnectionError` when the gateway fails. */
+export async function createCheckout({context, request, order}: PaymentLink): Promise<string> {
+  const business = getBusiness(context);
+  const {checkoutUrl, providerRef} = await postToConnection(context, 'payment', {
+    idempotencyKey: createId(),
+    responseSchema: checkoutResponseSchema,
+    body: {
+      paymentRequestId: request.id,
+      amount: request.amount,
+      currency: business.currency,
+      description: `${business.name}, order ${order.number}`,
+      returnUrl: `${request.link}?checkout=returned`,
+      webhookUrl: getWebhookUrl(context),
+    },
+  });
+  runTransaction(context, () => {
+    // A webhook may have changed the request during the call.
+    const currentRequest = getPaymentRequest(context, request.id);
+    if (isRequestOpen(currentRequest)) {
+      savePaymentRequest(context, {...currentRequest, providerRef});
+    }
+  });
+  return checkoutUrl;
+}

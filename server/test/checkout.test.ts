@@ -1,0 +1,182 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {text} from 'node:stream/consumers';
+import fc from 'fast-check';
+import {Webhook} from 'standardwebhooks';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {buildEventBody, createPaymentFixture, signEvent} from './support/payments.ts';
+import {startTestServer} from './support/testServer.ts';
+
+const CHECKOUT = {checkoutUrl: 'https://gateway.example/checkout/1', providerRef: 'checkout-1'};
+const sendCheckout = response => response.end(JSON.stringify(CHECKOUT));
+
+/** Connects a loopback gateway that answers with `respond`, and requests $200. */
+async function createGatewayFixture(respond = sendCheckout, outboundOptions = {}) {
+  const calls = [];
+  const gateway = createServer(async (request, response) => {
+    calls.push({headers: request.headers, body: await text(request)});
+    respond(response);
+  }).listen(0, '127.0.0.1');
+  await once(gateway, 'listening');
+  onTestFinished(() => gateway.close().closeAllConnections());
+  const server = await startTestServer({settings: {allowedPrivateHosts: ['127.0.0.1']}, outboundOptions});
+  const fixture = await createPaymentFixture({server, gatewayUrl: `http://127.0.0.1:${gateway.address().port}`});
+  return {...fixture, calls, request: await fixture.requestPayment(200)};
+}
+
+describe('payment page', () => {
+  test("shows the business's payment instructions when no gateway is connected", async () => {
+    const {server, requestPayment, openLink} = await createPaymentFixture();
+    server.database.run(`UPDATE businesses SET payment_instructions = 'Mail a check'`);
+
+    const page = await openLink(await requestPayment(200));
+
+    expect(page.text).toContain('Mail a check');
+    expect(page.text).not.toContain('Pay now');
+  });
+
+  test('answers 404 for an unknown token', async () => {
+    const {publicClient} = await startTestServer();
+
+    expect((await publicClient.get('/pay/unknown')).status).toBe(404);
+  });
+
+  test("redirects Pay now to the gateway's checkout", async () => {
+    const {request, submitPayNow} = await createGatewayFixture();
+
+    expect((await submitPayNow(request)).headers.location).toBe(CHECKOUT.checkoutUrl);
+  });
+
+  test('signs the checkout call', async () => {
+    const {request, submitPayNow, calls, connection} = await createGatewayFixture();
+
+    await submitPayNow(request);
+
+    expect(new Webhook(connection.webhookSecret).verify(calls[0].body, calls[0].headers)).toMatchObject({
+      paymentRequestId: request.id,
+      amount: 200,
+      currency: 'USD',
+      webhookUrl: connection.webhookUrl,
+    });
+  });
+
+  test('creates no checkout for a withdrawn link', async () => {
+    const {salesClient, request, submitPayNow, calls} = await createGatewayFixture();
+    await salesClient.create(`/payment-requests/${request.id}/withdraw`);
+
+    await submitPayNow(request);
+
+    expect(calls).toEqual([]);
+  });
+
+  test('offers another attempt after a failed payment', async () => {
+    const {request, sendEvent, openLink} = await createGatewayFixture();
+
+    await sendEvent('payment.failed', request);
+
+    expect((await openLink(request)).text).toContain('Pay now');
+  });
+
+  test.each([
+    ['answers 500', response => response.writeHead(500).end()],
+    ['answers 429', response => response.writeHead(429).end()],
+    ['answers with malformed JSON', response => response.end('<html>')],
+    ['answers without a checkoutUrl', response => response.end('{}')],
+    ['times out', () => {}],
+  ])('tells the customer to try again when the gateway %s', async (_, respond) => {
+    const {request, submitPayNow} = await createGatewayFixture(respond, {timeoutMs: 100});
+
+    expect((await submitPayNow(request)).text).toContain('We couldn’t open the checkout');
+  });
+});
+
+describe('webhook', () => {
+  test('counts a $200 event once when it arrives three times, once under a new event id', async () => {
+    const {connection, requestPayment, postWebhook, getOrder} = await createPaymentFixture();
+    const body = buildEventBody('payment.succeeded', await requestPayment(200));
+    const headers = signEvent(connection.webhookSecret, body);
+
+    await postWebhook(body, headers);
+    await postWebhook(body, headers);
+    await postWebhook(body);
+
+    expect(await getOrder()).toMatchObject({paid: 200, paymentStatus: 'partial'});
+  });
+
+  test('records both $600 payments although the first link had expired', async () => {
+    const {requestPayment, sendEvent, getOrder} = await createPaymentFixture();
+    const requests = [await requestPayment(600), await requestPayment(600)];
+
+    await Promise.all(requests.map(request => sendEvent('payment.succeeded', request)));
+
+    const order = await getOrder();
+    expect([order.paid, order.paid - order.amountOwed]).toEqual([1200, 228]);
+  });
+
+  test('marks the order as failed after a failed event', async () => {
+    const {requestPayment, sendEvent, getOrder} = await createPaymentFixture();
+
+    await sendEvent('payment.failed', await requestPayment(200));
+
+    expect((await getOrder()).paymentStatus).toBe('failed');
+  });
+
+  test('keeps a request paid when a failed event arrives late', async () => {
+    const {requestPayment, sendEvent, getOrder} = await createPaymentFixture();
+    const request = await requestPayment(200);
+
+    await sendEvent('payment.succeeded', request);
+    await sendEvent('payment.failed', request);
+
+    expect((await getOrder()).paymentRequests).toMatchObject([{status: 'paid'}]);
+  });
+
+  test.each([
+    ['no signature', () => ({'content-type': 'application/json'})],
+    ['another secret', (_, body) => signEvent(`whsec_${btoa('another-secret-of-24-byte')}`, body)],
+    ['the signature of another body', (secret, body) => signEvent(secret, body.replace('"amount":200', '"amount":2'))],
+    ['a stale timestamp', (secret, body) => signEvent(secret, body, new Date(Date.now() - 600_000))],
+  ])('rejects an event with %s', async (_, buildHeaders) => {
+    const {connection, requestPayment, postWebhook, getOrder} = await createPaymentFixture();
+    const body = buildEventBody('payment.succeeded', await requestPayment(200));
+
+    const response = await postWebhook(body, buildHeaders(connection.webhookSecret, body));
+
+    expect([response.status, (await getOrder()).paid]).toEqual([401, 0]);
+  });
+
+  test("rejects an event for another business's request", async () => {
+    const {server, requestPayment} = await createPaymentFixture();
+    const otherBusiness = await createPaymentFixture({server});
+
+    expect((await otherBusiness.sendEvent('payment.succeeded', await requestPayment(200))).status).toBe(404);
+  });
+
+  test('keeps paid equal to the ledger under any order and repetition of events', async () => {
+    const {salesClient, documentInput, requestPayment, sendEvent, getOrder} = await createPaymentFixture();
+    const amounts = [200.25, 600, 600];
+    const eventArbitrary = fc.record({
+      type: fc.constantFrom('payment.succeeded', 'payment.failed'),
+      requestIndex: fc.nat(amounts.length - 1),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(eventArbitrary, {maxLength: 10}), async events => {
+        const {id} = await salesClient.create('/orders', documentInput);
+        const requests = await Promise.all(amounts.map(amount => requestPayment(amount, id)));
+        for (const {type, requestIndex} of events) {
+          await sendEvent(type, requests[requestIndex]);
+        }
+        const succeededEvents = events.filter(({type}) => type === 'payment.succeeded');
+        const paidIndexes = [...new Set(succeededEvents.map(({requestIndex}) => requestIndex))];
+        const expectedAmounts = paidIndexes.map(index => amounts[index]);
+
+        const order = await getOrder(id);
+
+        expect(order.payments.map(payment => payment.amount)).toEqual(expectedAmounts);
+        expect(order.paid).toBe(expectedAmounts.reduce((sum, amount) => sum + amount, 0));
+      }),
+      {numRuns: 25},
+    );
+  });
+});
