@@ -109,6 +109,26 @@ describe('status', () => {
   });
 });
 
+describe('installed order', () => {
+  test('marks a delivered order installed when its last installation is done', async () => {
+    const {installerClient, salesClient, order, job} = await createJobFixture({onHand: 200});
+    await salesClient.create(`/orders/${order.id}/deliver`);
+
+    await installerClient.create(`/appointments/${job.id}/complete`);
+
+    expect((await salesClient.get(`/orders/${order.id}`)).body.fulfillment).toBe('installed');
+  });
+
+  test('marks an order installed when its delivery is recorded after the installation', async () => {
+    const {installerClient, salesClient, order, job} = await createJobFixture({onHand: 200});
+    await installerClient.create(`/appointments/${job.id}/complete`);
+
+    const {fulfillment} = await salesClient.create(`/orders/${order.id}/deliver`);
+
+    expect(fulfillment).toBe('installed');
+  });
+});
+
 describe('copied fields', () => {
   async function pullAfter(client, action) {
     const {cursors} = await client.create('/sync/pull', {cursors: {}});
@@ -116,13 +136,22 @@ describe('copied fields', () => {
     return (await client.create('/sync/pull', {cursors})).changes.appointments.records[0];
   }
 
-  test('sends the reservation to the installer', async () => {
+  test('sends the reserved lot to the installer', async () => {
     const {installerClient, salesClient, order, product, addStock} = await createJobFixture();
     await addStock(product.id, 200, {lot: '4471'});
 
     const job = await pullAfter(installerClient, () => salesClient.create(`/orders/${order.id}/reserve`));
 
-    expect(job.materials).toMatchObject([{name: 'Oak Plank', qty: 200, isUnreserved: false}]);
+    expect(job.materials).toMatchObject([{name: 'Oak Plank', qty: 200, lots: ['4471'], isUnreserved: false}]);
+  });
+
+  test('keeps the lot after the delivery', async () => {
+    const {installerClient, salesClient, order, product, addStock} = await createJobFixture();
+    await addStock(product.id, 200, {lot: '4471'});
+
+    const job = await pullAfter(installerClient, () => salesClient.create(`/orders/${order.id}/deliver`));
+
+    expect(job.materials).toMatchObject([{lots: ['4471']}]);
   });
 
   test("sends the customer's new phone number to the installer", async () => {

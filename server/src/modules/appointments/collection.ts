@@ -10,8 +10,10 @@ import {findAppointmentHeader, listJobEvents, listJobPhotos, type AppointmentHea
 import {appointmentSchema, type Appointment, type JobMaterial} from './schemas.ts';
 
 function listMaterials(context: BusinessContext, order: Order): JobMaterial[] {
+  const deliveredLots = order.deliveries.flatMap(delivery => delivery.lines);
   return order.lines.map(line => {
-    const lots = line.reservations.flatMap(({lot}) => lot ?? []);
+    const lineDeliveries = deliveredLots.filter(({lineId}) => lineId === line.id);
+    const lots = [...line.reservations, ...lineDeliveries].flatMap(({lot}) => lot ?? []);
     const product = line.productId ? findProduct(context, line.productId) : undefined;
     return buildJobMaterial(line, [...new Set(lots)], product?.imageUrls[0] ?? null);
   });

@@ -1,7 +1,9 @@
 import type {BusinessContext} from '../../context.ts';
 import {isOpenAppointmentStatus} from '../../domain/appointments.ts';
 import {recordChange} from '../../feed/changes.ts';
+import {markOrderInstalled} from '../orders/service.ts';
 import {listCustomerAppointments, listOrderAppointments, type AppointmentHeader} from './queries.ts';
+import {areInstallationsDone, getAppointmentHeader} from './service.ts';
 
 /** An appointment holds copies of its customer's and order's fields. */
 function publishOpenAppointments(context: BusinessContext, appointments: AppointmentHeader[]): void {
@@ -10,8 +12,23 @@ function publishOpenAppointments(context: BusinessContext, appointments: Appoint
   }
 }
 
+function finishInstalledOrder(context: BusinessContext, orderId: string): void {
+  if (areInstallationsDone(context, orderId)) {
+    markOrderInstalled(context, orderId);
+  }
+}
+
+export function handleAppointmentChange(context: BusinessContext, appointmentId: string): void {
+  const {orderId} = getAppointmentHeader(context, appointmentId);
+  if (orderId !== null) {
+    finishInstalledOrder(context, orderId);
+  }
+}
+
+/** The delivery may be recorded after the installation. */
 export function handleOrderChange(context: BusinessContext, orderId: string): void {
   publishOpenAppointments(context, listOrderAppointments(context, orderId));
+  finishInstalledOrder(context, orderId);
 }
 
 export function handleCustomerChange(context: BusinessContext, customerId: string): void {

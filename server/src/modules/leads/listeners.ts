@@ -50,7 +50,7 @@ function getOrderStep(context: BusinessContext, order: Order): LeadStep {
   if (order.fulfillment !== 'installed' && !areInstallationsDone(context, order.id)) {
     return 'won';
   }
-  return 'installed';
+  return order.paymentStatus === 'paid' ? 'completed' : 'installed';
 }
 
 /** Prefers the lead of the quote that the order was converted from. */
