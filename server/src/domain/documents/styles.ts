@@ -67,6 +67,9 @@ td:last-child { font-weight: 700; }
 `;
 
 export const PRINT_STYLES = `
-@page { size: letter; margin: 14mm; }
+@page {
+  size: letter; margin: 14mm;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: #5B6B82; font: 10px sans-serif; }
+}
 body { font-size: 12px; }
 `;
