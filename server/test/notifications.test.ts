@@ -91,7 +91,53 @@ describe('jobs', () => {
   });
 });
 
+test('tells the salesperson once about a payment that a colleague recorded', async () => {
+  const {salesClient, adminClient, order} = await createOrderFixture();
+
+  await adminClient.create(`/orders/${order.id}/payments`, {method: 'cash', amount: 200});
+  await adminClient.create(`/orders/${order.id}/cancel`);
+
+  expect(await listNotifications(salesClient)).toMatchObject([{kind: 'paymentReceived', details: {amount: 200}}]);
+});
+
 describe('stock', () => {
+  test('tells the salesperson that goods for an order arrived from the vendor', async () => {
+    const {salesClient, adminClient, locationId, product, order} = await createOrderFixture();
+    const vendor = await adminClient.create('/vendors', {name: 'Mill'});
+    const lines = [{productId: product.id, qtyOrdered: 200}];
+    const purchaseOrder = await adminClient.create('/purchase-orders', {
+      vendorId: vendor.id,
+      locationId,
+      orderId: order.id,
+      lines,
+    });
+    await adminClient.create(`/purchase-orders/${purchaseOrder.id}/send`);
+
+    await adminClient.create(`/purchase-orders/${purchaseOrder.id}/receive`, {
+      lines: [{lineId: purchaseOrder.lines[0].id, qty: 30}],
+    });
+
+    expect(await listKinds(salesClient)).toEqual(['purchaseOrderArrived']);
+  });
+
+  test('tells whoever requested a transfer that it arrived', async () => {
+    const {salesClient, adminClient, addLocation, addStock, locationId, product, order} = await createOrderFixture();
+    const warehouse = await addLocation();
+    await addStock(product.id, 200, {locationId: warehouse.id});
+    const lines = [{productId: product.id, qty: 200}];
+    const transfer = await salesClient.create('/transfers', {
+      fromLocationId: warehouse.id,
+      toLocationId: locationId,
+      orderId: order.id,
+      lines,
+    });
+    await adminClient.create(`/transfers/${transfer.id}/send`);
+
+    await adminClient.create(`/transfers/${transfer.id}/receive`);
+
+    expect(await listKinds(salesClient)).toEqual(['transferArrived']);
+  });
+
   test('reports low stock once while it stays low', async () => {
     const {salesClient, addUser, addStock, product, order} = await createOrderFixture({onHand: 200});
     const inventoryClient = await addUser('inventory');

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {getConvertedOrderId} from '../src/domain/quotes.ts';
 import {getShortReference} from '../src/domain/reference.ts';
 import {createBusinessFixture, createSaleFixture} from './support/business.ts';
 import {createQuoteFixture, SIGNATURE} from './support/quotes.ts';
@@ -183,6 +184,16 @@ describe('conversion', () => {
     const secondOrder = await adminClient.create(`${quotePath}/convert`);
 
     expect(secondOrder).toMatchObject({id: firstOrder.id, number: 'SO-1001'});
+  });
+
+  test('keeps the cash that the second converting tablet records', async () => {
+    const {salesClient, adminClient, quote, quotePath} = await createQuoteFixture();
+    await salesClient.create(`${quotePath}/convert`);
+    await adminClient.create(`${quotePath}/convert`);
+
+    await adminClient.create(`/orders/${getConvertedOrderId(quote.id)}/payments`, {method: 'cash', amount: 200});
+
+    expect((await salesClient.get('/orders')).body.items).toMatchObject([{paid: 200}]);
   });
 
   test('keeps the line ids', async () => {

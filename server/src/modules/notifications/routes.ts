@@ -6,10 +6,10 @@ import type {ServerModule} from '../../module.ts';
 import {runTransaction} from '../../transaction.ts';
 import {notifyJobChange} from './jobListeners.ts';
 import {findNotification, listNotificationPositions, savePushToken} from './queries.ts';
-import {notifyFailedMessage, notifyQuoteChange} from './salesListeners.ts';
+import {notifyFailedMessage, notifyPayments, notifyQuoteChange} from './salesListeners.ts';
 import {notificationSchema, pushTokenSchema, readNotificationSchema, type Notification} from './schemas.ts';
 import {canReadEvent, readNotification} from './service.ts';
-import {notifyLowStock} from './stockListeners.ts';
+import {notifyLowStock, notifyPurchaseOrderArrival, notifyTransferArrival} from './stockListeners.ts';
 
 const collection: Collection<Notification> = {
   name: 'notifications',
@@ -31,8 +31,11 @@ export const notificationsModule: ServerModule = {
   changeListeners: {
     appointments: notifyJobChange,
     commEntries: notifyFailedMessage,
+    orders: notifyPayments,
+    purchaseOrders: notifyPurchaseOrderArrival,
     quotes: notifyQuoteChange,
     stock: notifyLowStock,
+    transfers: notifyTransferArrival,
   },
   routes: [
     defineListRoute({

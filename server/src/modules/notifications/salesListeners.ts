@@ -2,6 +2,8 @@ import type {BusinessContext} from '../../context.ts';
 import type {NotificationKind} from '../../domain/notifications.ts';
 import {findCommEntry} from '../commEntries/queries.ts';
 import {getCustomer} from '../customers/service.ts';
+import {findOrderHeader} from '../orders/queries.ts';
+import {listOrderPayments} from '../payments/queries.ts';
 import {listRevisions, type Revision} from '../quotes/queries.ts';
 import {getQuoteHeader} from '../quotes/service.ts';
 import {hasEnteredState, notifyUsers} from './service.ts';
@@ -32,6 +34,21 @@ export function notifyQuoteChange(context: BusinessContext, quoteId: string): vo
     notifyOnce('quoteSuperseded', revision, revision.revision > quote.revision ? 'superseded' : null, [
       revision.authorId,
     ]);
+  }
+}
+
+export function notifyPayments(context: BusinessContext, orderId: string): void {
+  for (const payment of listOrderPayments(context, orderId)) {
+    const isNewPayment = payment.amount > 0 && hasEnteredState(context, payment.id, 'paymentReceived', payment.at);
+    const order = isNewPayment && findOrderHeader(context, orderId);
+    if (order) {
+      const details = {name: getCustomer(context, order.customerId).name, number: order.number, amount: payment.amount};
+      notifyUsers(
+        context,
+        {kind: 'paymentReceived', locationId: order.locationId, recordId: orderId, details},
+        user => user.id === order.salespersonId || (payment.method === 'link' && user.role === 'admin'),
+      );
+    }
   }
 }
 
