@@ -11,6 +11,7 @@ import {createErrorHandler} from './http/errorHandler.ts';
 import {mountRoutes} from './http/mountRoutes.ts';
 import {createJobRunner, type JobRunner} from './jobs/jobRunner.ts';
 import {serverModules} from './modules/index.ts';
+import {createRequestLog} from './operations/requestLog.ts';
 
 export interface App {
   requestHandler: Express;
@@ -24,6 +25,7 @@ function createRequestHandler(runtime: Runtime): Express {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', runtime.settings.trustProxy ?? false);
+  app.use(createRequestLog(runtime.logger));
   app.use(helmet());
   app.use((_request, response, next) => {
     response.setHeader(SERVER_TIME_HEADER, runtime.clock.now().toISOString());

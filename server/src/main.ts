@@ -1,51 +1,46 @@
-import {mkdirSync} from 'node:fs';
+import {once} from 'node:events';
 import {createServer} from 'node:http';
-import path from 'node:path';
 import {pino} from 'pino';
 import {createApp} from './app.ts';
-import {parseConfig, type Config} from './config.ts';
-import {openDatabase} from './database/database.ts';
-import {migrateDatabase} from './database/migrate.ts';
-import {createSmtpMailer} from './gateways/mailer.ts';
-import {createHttpSmsGateway, type SmsGateway} from './gateways/smsGateway.ts';
+import {parseConfig} from './config.ts';
+import {isJobQueuePaused} from './jobs/queuePause.ts';
+import {closeHttpServer} from './operations/closeHttpServer.ts';
+import {startMaintenance} from './operations/maintenance.ts';
+import {createProductionDependencies} from './productionDependencies.ts';
 
-function createSmsGateway(config: Config): SmsGateway | null {
-  if (!config.SMS_GATEWAY_URL) {
-    return null;
-  }
-  return createHttpSmsGateway({
-    url: config.SMS_GATEWAY_URL,
-    authorization: config.SMS_GATEWAY_AUTHORIZATION,
-    encoding: config.SMS_GATEWAY_ENCODING,
-    toField: config.SMS_GATEWAY_TO_FIELD,
-    textField: config.SMS_GATEWAY_TEXT_FIELD,
-    extraFields: Object.fromEntries(new URLSearchParams(config.SMS_GATEWAY_EXTRA_FIELDS)),
-  });
+/** Above the idle timeout of common reverse proxies, so that the proxy closes a connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+const logger = pino({timestamp: pino.stdTimeFunctions.isoTime});
+
+function exitWithError(error: unknown): never {
+  logger.fatal({err: error}, 'Exiting after an error');
+  process.exit(1);
 }
 
-const config = parseConfig(process.env);
-const logger = pino();
-mkdirSync(config.DATA_DIRECTORY, {recursive: true});
-const database = openDatabase(path.join(config.DATA_DIRECTORY, 'floorwright.sqlite'));
-migrateDatabase(database);
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
-const app = createApp({
-  database,
-  logger,
-  clock: {now: () => new Date()},
-  mailer: config.SMTP_URL && config.MAIL_FROM ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null,
-  smsGateway: createSmsGateway(config),
-  settings: {
-    publicUrl: (config.PUBLIC_URL ?? `http://${config.HOST}:${config.PORT}`).replace(/\/$/, ''),
-    secretKey: config.SECRET_KEY,
-    dataDirectory: config.DATA_DIRECTORY,
-    registrationMode: config.REGISTRATION_MODE,
-    trustProxy: config.TRUST_PROXY,
-    allowedPrivateHosts: config.ALLOWED_PRIVATE_HOSTS.split(',')
-      .map(host => host.trim())
-      .filter(Boolean),
-  },
-});
-const httpServer = createServer(app.requestHandler);
-app.start(httpServer);
-httpServer.listen(config.PORT, config.HOST, () => logger.info({address: httpServer.address()}, 'Listening'));
+async function runServer(): Promise<void> {
+  const stopSignal = waitForStopSignal();
+  const config = parseConfig(process.env);
+  logger.level = config.LOG_LEVEL;
+  const app = createApp(createProductionDependencies(config, logger));
+  const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app.requestHandler);
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const stopApp = app.start(httpServer);
+  const stopMaintenance = startMaintenance(app.runtime, config.BACKUP_DIRECTORY);
+  logger.info({address: httpServer.address()}, 'Listening');
+  if (isJobQueuePaused(app.runtime.database)) {
+    logger.warn('Background jobs are paused after a restore; run the resume-jobs command');
+  }
+
+  logger.info({signal: await stopSignal}, 'Stopping');
+  await Promise.all([closeHttpServer(httpServer), stopApp(), stopMaintenance()]);
+  app.runtime.database.close();
+  logger.info('Stopped');
+}
+
+process.on('uncaughtException', exitWithError);
+await runServer().catch(exitWithError);

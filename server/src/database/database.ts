@@ -1,3 +1,4 @@
+import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 /** Named parameters (`@name`) as an object, or positional ones (`?`) as an array. */
@@ -54,12 +55,20 @@ export class Database {
   }
 }
 
-export function openDatabase(filePath: string): Database {
-  const connection = new Sqlite(filePath);
+export function getDatabasePath(dataDirectory: string): string {
+  return path.join(dataDirectory, 'floorwright.sqlite');
+}
+
+export function openDatabase(filePath: string, options?: Sqlite.Options): Database {
+  const connection = new Sqlite(filePath, options);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   return new Database(connection);
+}
+
+export function openExistingDatabase(filePath: string): Database {
+  return openDatabase(filePath, {fileMustExist: true});
 }
 
 /** The row type of `Entity`, with its `Booleans` stored as 0 or 1 and its `Json` fields as text. */

@@ -1,17 +1,11 @@
 import {createBusinessContext, type Runtime} from '../context.ts';
-import {runTransaction} from '../transaction.ts';
+import {finishJob, type PendingJob} from './finishJob.ts';
 import type {JobHandler} from './job.ts';
+import {isJobQueuePaused} from './queuePause.ts';
 
 const POLL_INTERVAL_MS = 500;
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
-
-interface PendingJob {
-  id: number;
-  businessId: string;
-  payload: string;
-  attemptCount: number;
-}
 
 export interface JobRunner {
   /** Resolves when no job is due. */
@@ -34,20 +28,6 @@ function scheduleRetry(runtime: Runtime, job: PendingJob, lastError: string): vo
     'UPDATE background_jobs SET attempt_count = attempt_count + 1, run_at = ?, last_error = ? WHERE id = ?',
     [new Date(runtime.clock.now().getTime() + delayMs).toISOString(), lastError, job.id],
   );
-}
-
-function finishJob(runtime: Runtime, handler: JobHandler, job: PendingJob, lastError: string | null): void {
-  const context = createBusinessContext(runtime, job.businessId);
-  const status = lastError === null ? 'succeeded' : 'failed';
-  runTransaction(context, () => {
-    // The payload is erased because it may hold a link token.
-    context.database.run(
-      `UPDATE background_jobs
-       SET status = ?, attempt_count = attempt_count + 1, last_error = ?, finished_at = ?, payload = 'null' WHERE id = ?`,
-      [status, lastError, context.now, job.id],
-    );
-    handler.onFinished?.(context, JSON.parse(job.payload), status);
-  });
 }
 
 async function runJob(runtime: Runtime, handler: JobHandler, job: PendingJob): Promise<void> {
@@ -74,6 +54,9 @@ export function createJobRunner(runtime: Runtime): JobRunner {
   let isStopped = false;
 
   async function runJobsOfType(handler: JobHandler): Promise<void> {
+    if (isJobQueuePaused(runtime.database)) {
+      return;
+    }
     for (let job = findDueJob(runtime, handler.type); job && !isStopped; job = findDueJob(runtime, handler.type)) {
       await runJob(runtime, handler, job);
     }
