@@ -4,7 +4,7 @@ import {createApp} from './app.ts';
 import {parseConfig, type Config} from './config.ts';
 import {getDatabasePath, openExistingDatabase} from './database/database.ts';
 import {resumeJobQueue} from './jobs/queuePause.ts';
-import {createBackup, listBackups} from './operations/backups.ts';
+import {ALL_PAGES, createBackup, listBackups} from './operations/backups.ts';
 import {restoreBackup} from './operations/restore.ts';
 import {createProductionDependencies} from './productionDependencies.ts';
 
@@ -20,7 +20,7 @@ function getDirectories(config: Config) {
 
 async function runBackup(config: Config): Promise<void> {
   const database = openExistingDatabase(getDatabasePath(config.DATA_DIRECTORY));
-  const backupPath = await createBackup(database, getDirectories(config), new Date());
+  const backupPath = await createBackup(database, getDirectories(config), new Date(), ALL_PAGES);
   database.close();
   printLine(`Wrote ${backupPath}`);
 }

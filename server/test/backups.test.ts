@@ -2,7 +2,8 @@ import {existsSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import {describe, expect, onTestFinished, test} from 'vitest';
-import {getDatabasePath, openExistingDatabase} from '../src/database/database.ts';
+import {getDatabasePath, openDatabase, openExistingDatabase} from '../src/database/database.ts';
+import {migrateDatabase} from '../src/database/migrate.ts';
 import {resumeJobQueue} from '../src/jobs/queuePause.ts';
 import {createBackup, formatFileTimestamp, listBackups, pruneBackups} from '../src/operations/backups.ts';
 import {runDueMaintenance} from '../src/operations/maintenance.ts';
@@ -17,8 +18,12 @@ const RESTORE_TIME = new Date('2027-02-20T16:00:00Z');
 
 /** A business with one order. `restore` starts a second server on the backup, as after the loss of a disk. */
 async function createBackupFixture(options) {
-  const fixture = await createOrderFixture(options);
-  const {database, settings} = fixture.server.app.runtime;
+  const database = openDatabase(getDatabasePath(createTemporaryDirectory()));
+  onTestFinished(() => database.close());
+  migrateDatabase(database);
+  const server = {...(await startTestServer({database})), database};
+  const fixture = await createOrderFixture({...options, server});
+  const {settings} = server.app.runtime;
   const backupDirectory = createTemporaryDirectory();
   const restoreDirectories = {dataDirectory: createTemporaryDirectory(), backupDirectory};
   return {

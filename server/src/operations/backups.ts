@@ -8,6 +8,11 @@ const HOURLY_RETENTION_MS = 2 * DAY_MS;
 const DAILY_RETENTION_MS = 30 * DAY_MS;
 const BACKUP_NAME_PATTERN = /^floorwright-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)\.sqlite$/;
 
+/** Small steps let the server answer requests in between. SQLite adds their writes to the copy. */
+const SERVER_PAGES_PER_STEP = 100;
+/** For another process than the server: a write through another connection restarts a copy made in steps. */
+export const ALL_PAGES = 2 ** 31 - 1;
+
 export interface Directories {
   dataDirectory: string;
   backupDirectory: string;
@@ -36,12 +41,17 @@ export async function listBackups(backupDirectory: string): Promise<Backup[]> {
 }
 
 /** Copies the database while it takes writes, and the images that all backups share. Returns the backup's path. */
-export async function createBackup(database: Database, directories: Directories, now: Date): Promise<string> {
+export async function createBackup(
+  database: Database,
+  directories: Directories,
+  now: Date,
+  pagesPerStep = SERVER_PAGES_PER_STEP,
+): Promise<string> {
   const backupPath = path.join(directories.backupDirectory, `floorwright-${formatFileTimestamp(now)}.sqlite`);
   const partialPath = backupPath + PARTIAL_SUFFIX;
   await mkdir(directories.backupDirectory, {recursive: true, mode: 0o700});
   try {
-    await database.connection.backup(partialPath);
+    await database.connection.backup(partialPath, {progress: () => pagesPerStep});
     // An image is on disk before a row names it, so copying images second includes all that the snapshot names.
     await copyNewImages(directories.dataDirectory, directories.backupDirectory);
     await commitFile(partialPath, backupPath);
