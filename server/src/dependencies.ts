@@ -11,6 +11,8 @@ export interface Clock {
 export interface Settings {
   /** The origin of links sent to customers and staff, without a trailing slash. */
   publicUrl: string;
+  /** The prefix of deep links. Defaults to the app's URL scheme. */
+  appUrl?: string;
   secretKey: string;
   dataDirectory: string;
   registrationMode: 'first-business' | 'open';

@@ -1,11 +1,18 @@
 import type {Collection} from '../../feed/collection.ts';
-import {createRecordResponse} from '../../http/recordRoutes.ts';
+import {createRecordResponse, defineCommandRoute} from '../../http/recordRoutes.ts';
 import {definePublicRoute, defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
+import {storeUploadedImage} from '../images/storage.ts';
 import {sessionTokensSchema} from '../sessions/schemas.ts';
 import {getBusiness} from './queries.ts';
-import {businessBrandingSchema, businessSchema, registerBusinessSchema, type Business} from './schemas.ts';
-import {registerBusiness} from './service.ts';
+import {
+  businessBrandingSchema,
+  businessSchema,
+  registerBusinessSchema,
+  updateBusinessSchema,
+  type Business,
+} from './schemas.ts';
+import {registerBusiness, setBusinessLogo, updateBusiness} from './service.ts';
 
 const collection: Collection<Business> = {
   name: 'businesses',
@@ -41,6 +48,36 @@ export const businessesModule: ServerModule = {
       permission: 'account.use',
       response: businessSchema,
       handle: context => createRecordResponse(context, collection, context.businessId),
+    }),
+    defineCommandRoute({
+      method: 'patch',
+      path: '/business',
+      operationId: 'updateBusiness',
+      summary: 'Change the business’s settings',
+      permission: 'business.manage',
+      collection,
+      body: updateBusinessSchema,
+      execute: (context, {body}) => updateBusiness(context, body),
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/business/logo',
+      operationId: 'setBusinessLogo',
+      summary: 'Set the logo from a JPEG, PNG or WebP image',
+      permission: 'business.manage',
+      collection,
+      bodyEncoding: 'multipart',
+      prepare: (context, {request}) => storeUploadedImage(context.runtime, request),
+      execute: (context, _input, logoUrl) => setBusinessLogo(context, logoUrl),
+    }),
+    defineCommandRoute({
+      method: 'delete',
+      path: '/business/logo',
+      operationId: 'removeBusinessLogo',
+      summary: 'Remove the logo',
+      permission: 'business.manage',
+      collection,
+      execute: context => setBusinessLogo(context, null),
     }),
   ],
 };

@@ -1,10 +1,15 @@
 import {z} from 'zod';
+import {HEX_COLOR_PATTERN} from '../../domain/color.ts';
+import {SETTINGS_LIMITS} from '../../domain/settings.ts';
 import {
+  baseValuesSchema,
   emailSchema,
   nameSchema,
   passwordSchema,
+  percentSchema,
   recordSchema,
   taxRateSchema,
+  textSchema,
   type Unversioned,
 } from '../../http/schemas.ts';
 import {timeZoneSchema} from '../locations/schemas.ts';
@@ -22,6 +27,7 @@ export const businessSchema = recordSchema
     quoteExpiryDays: z.number(),
     depositPercent: z.number(),
     wastePresets: z.array(z.object({name: z.string(), percent: z.number()})),
+    isSetupDismissed: z.boolean(),
   })
   .meta({id: 'Business'});
 export type Business = Unversioned<typeof businessSchema>;
@@ -49,3 +55,22 @@ export const registerBusinessSchema = z.object({
   deviceName: deviceNameSchema,
 });
 export type RegisterBusinessInput = z.infer<typeof registerBusinessSchema>;
+
+export const updateBusinessSchema = z
+  .object({
+    name: nameSchema,
+    currency: currencySchema,
+    color: z.string().regex(HEX_COLOR_PATTERN).describe('Stored darkened if white text on it would be unreadable'),
+    terms: textSchema,
+    paymentInstructions: textSchema,
+    quoteExpiryDays: z.number().int().min(1).max(SETTINGS_LIMITS.maxQuoteExpiryDays),
+    depositPercent: percentSchema,
+    wastePresets: z
+      .array(z.object({name: nameSchema, percent: percentSchema}))
+      .max(SETTINGS_LIMITS.maxWastePresetCount),
+    isSetupDismissed: z.boolean(),
+    base: baseValuesSchema,
+  })
+  .partial()
+  .meta({id: 'UpdateBusinessInput'});
+export type UpdateBusinessInput = z.infer<typeof updateBusinessSchema>;

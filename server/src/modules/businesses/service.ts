@@ -1,13 +1,15 @@
 import {v7 as createId} from 'uuid';
-import {createBusinessContext, type Runtime} from '../../context.ts';
+import {createBusinessContext, type RequestContext, type Runtime} from '../../context.ts';
+import {makeColorReadable} from '../../domain/color.ts';
+import {mergeFieldEdits} from '../../feed/fieldEdits.ts';
 import {ApiError} from '../../http/apiError.ts';
 import {runTransaction} from '../../transaction.ts';
 import {createLocation} from '../locations/service.ts';
 import type {SessionTokens} from '../sessions/schemas.ts';
 import {hashPassword, startSession} from '../sessions/service.ts';
 import {createUser} from '../users/service.ts';
-import {hasAnyBusiness, insertBusiness} from './queries.ts';
-import type {RegisterBusinessInput} from './schemas.ts';
+import {getBusiness, hasAnyBusiness, insertBusiness, saveBusiness} from './queries.ts';
+import type {RegisterBusinessInput, UpdateBusinessInput} from './schemas.ts';
 
 const DEFAULT_SETTINGS = {
   color: '#4F46E5',
@@ -23,6 +25,7 @@ const DEFAULT_SETTINGS = {
     {name: 'Diagonal', percent: 15},
     {name: 'Herringbone', percent: 20},
   ],
+  isSetupDismissed: false,
 };
 
 function assertRegistrationOpen({settings, database}: Runtime): void {
@@ -60,4 +63,16 @@ export async function registerBusiness(runtime: Runtime, input: RegisterBusiness
     });
   });
   return startSession(runtime, ownerId, input.deviceName);
+}
+
+export function updateBusiness(context: RequestContext, input: UpdateBusinessInput): string {
+  // Emails, PDFs and customer pages put white text on the stored color.
+  const color = input.color && makeColorReadable(input.color);
+  saveBusiness(context, mergeFieldEdits(context, getBusiness(context), {...input, color}));
+  return context.businessId;
+}
+
+export function setBusinessLogo(context: RequestContext, logoUrl: string | null): string {
+  saveBusiness(context, {...getBusiness(context), logoUrl});
+  return context.businessId;
 }

@@ -1,9 +1,11 @@
 import type {BusinessContext} from '../../context.ts';
 import type {Database, StoredRow} from '../../database/database.ts';
 import {recordChange} from '../../feed/changes.ts';
+import type {ListPosition} from '../../http/recordRoutes.ts';
+import {parseRowidCursor, type PageQuery} from '../../http/schemas.ts';
 import type {Invite} from './schemas.ts';
 
-export type StoredInvite = Omit<Invite, 'link'>;
+export type StoredInvite = Omit<Invite, 'link' | 'isEmailed'>;
 
 export function findStoredInvite(context: BusinessContext, id: string): StoredInvite | undefined {
   const row = context.database.findRow<StoredRow<StoredInvite, never, 'locationIds'>>(
@@ -40,4 +42,29 @@ export function updateInviteStatus(context: BusinessContext, id: string, status:
     context.businessId,
   ]);
   recordChange(context, 'invites', id);
+}
+
+export function updateInviteToken(context: BusinessContext, invite: StoredInvite, tokenHash: string): void {
+  context.database.run('UPDATE invites SET token_hash = ?, expires_at = ? WHERE id = ? AND business_id = ?', [
+    tokenHash,
+    invite.expiresAt,
+    invite.id,
+    context.businessId,
+  ]);
+  recordChange(context, 'invites', invite.id);
+}
+
+export function findPendingInviteId(context: BusinessContext, email: string): string | undefined {
+  return context.database.findRow<{id: string}>(
+    `SELECT id FROM invites WHERE business_id = ? AND email = ? AND status = 'pending'`,
+    [context.businessId, email],
+  )?.id;
+}
+
+export function listPendingInvitePositions(context: BusinessContext, query: PageQuery): ListPosition[] {
+  return context.database.listRows(
+    `SELECT id, rowid AS cursor FROM invites
+     WHERE business_id = ? AND status = 'pending' AND rowid < ? ORDER BY rowid DESC LIMIT ?`,
+    [context.businessId, parseRowidCursor(query.cursor), query.limit],
+  );
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {emailSchema, idSchema, nameSchema, passwordSchema, recordSchema, type Unversioned} from '../../http/schemas.ts';
 import {deviceNameSchema} from '../sessions/schemas.ts';
-import {roleSchema} from '../users/schemas.ts';
+import {locationIdsSchema, roleSchema} from '../users/schemas.ts';
 
 export const inviteSchema = recordSchema
   .extend({
@@ -11,6 +11,7 @@ export const inviteSchema = recordSchema
     status: z.enum(['pending', 'accepted', 'revoked']),
     expiresAt: z.string(),
     link: z.string(),
+    isEmailed: z.boolean().describe('False when the server has no SMTP connection, so the Admin shares the link'),
   })
   .meta({id: 'Invite'});
 export type Invite = Unversioned<typeof inviteSchema>;
@@ -20,7 +21,7 @@ export const createInviteSchema = z
     id: idSchema.optional(),
     email: emailSchema,
     role: roleSchema,
-    locationIds: z.array(idSchema).min(1).max(200),
+    locationIds: locationIdsSchema,
   })
   .meta({id: 'CreateInviteInput'});
 export type CreateInviteInput = z.infer<typeof createInviteSchema>;
@@ -32,3 +33,8 @@ export const acceptInviteSchema = z.object({
   deviceName: deviceNameSchema,
 });
 export type AcceptInviteInput = z.infer<typeof acceptInviteSchema>;
+
+export const invitePreviewSchema = z
+  .object({businessName: z.string(), email: z.string(), role: roleSchema})
+  .meta({id: 'InvitePreview'});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;

@@ -31,3 +31,12 @@ export function insertLocation(context: BusinessContext, location: Location): vo
   );
   recordChange(context, 'locations', location.id);
 }
+
+export function saveLocation(context: BusinessContext, location: Location): void {
+  context.database.run(
+    `UPDATE locations SET name = @name, address = @address, tax_rate = round(@taxRate * 1e6), time_zone = @timeZone
+     WHERE id = @id AND business_id = @businessId`,
+    location,
+  );
+  recordChange(context, 'locations', location.id);
+}

@@ -3,8 +3,8 @@ import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/re
 import {newestFirstQuerySchema} from '../../http/schemas.ts';
 import type {ServerModule} from '../../module.ts';
 import {findLocation, listLocationPositions} from './queries.ts';
-import {createLocationSchema, locationSchema, type Location} from './schemas.ts';
-import {createLocation} from './service.ts';
+import {createLocationSchema, locationSchema, updateLocationSchema, type Location} from './schemas.ts';
+import {createLocation, updateLocation} from './service.ts';
 
 const collection: Collection<Location> = {
   name: 'locations',
@@ -42,6 +42,16 @@ export const locationsModule: ServerModule = {
       collection,
       body: createLocationSchema,
       execute: (context, {body}) => createLocation(context, body),
+    }),
+    defineCommandRoute({
+      method: 'patch',
+      path: '/locations/:id',
+      operationId: 'updateLocation',
+      summary: 'Change a location',
+      permission: 'business.manage',
+      collection,
+      body: updateLocationSchema,
+      execute: (context, {params, body}) => updateLocation(context, params.id, body),
     }),
   ],
 };

@@ -1,6 +1,14 @@
 import {z} from 'zod';
 import {isValidTimeZone} from '../../domain/time.ts';
-import {idSchema, nameSchema, recordSchema, taxRateSchema, textSchema, type Unversioned} from '../../http/schemas.ts';
+import {
+  baseValuesSchema,
+  idSchema,
+  nameSchema,
+  recordSchema,
+  taxRateSchema,
+  textSchema,
+  type Unversioned,
+} from '../../http/schemas.ts';
 
 export const timeZoneSchema = nameSchema.refine(isValidTimeZone, 'Expected an IANA time zone');
 
@@ -26,3 +34,15 @@ export const createLocationSchema = z
   })
   .meta({id: 'CreateLocationInput'});
 export type CreateLocationInput = z.infer<typeof createLocationSchema>;
+
+export const updateLocationSchema = z
+  .object({
+    name: nameSchema,
+    address: textSchema,
+    taxRate: taxRateSchema,
+    timeZone: timeZoneSchema,
+    base: baseValuesSchema,
+  })
+  .partial()
+  .meta({id: 'UpdateLocationInput'});
+export type UpdateLocationInput = z.infer<typeof updateLocationSchema>;

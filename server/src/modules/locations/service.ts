@@ -1,11 +1,12 @@
 import {v7 as createId} from 'uuid';
 import type {BusinessContext, RequestContext} from '../../context.ts';
 import {recordChange} from '../../feed/changes.ts';
+import {mergeFieldEdits} from '../../feed/fieldEdits.ts';
 import {assertLocationAccess} from '../../http/access.ts';
 import {requireRecord} from '../../http/apiError.ts';
 import {listUsers} from '../users/queries.ts';
-import {findLocation, insertLocation} from './queries.ts';
-import type {CreateLocationInput, Location} from './schemas.ts';
+import {findLocation, insertLocation, saveLocation} from './queries.ts';
+import type {CreateLocationInput, Location, UpdateLocationInput} from './schemas.ts';
 
 export function getLocation(context: BusinessContext, id: string): Location {
   return requireRecord(findLocation(context, id), 'locations', id);
@@ -25,5 +26,10 @@ export function createLocation(context: BusinessContext, input: CreateLocationIn
   for (const admin of listUsers(context).filter(user => user.role === 'admin')) {
     recordChange(context, 'users', admin.id);
   }
+  return id;
+}
+
+export function updateLocation(context: RequestContext, id: string, input: UpdateLocationInput): string {
+  saveLocation(context, mergeFieldEdits(context, getLocation(context, id), input));
   return id;
 }

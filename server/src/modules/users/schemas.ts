@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {ROLES} from '../../domain/permissions.ts';
-import {recordSchema, type Unversioned} from '../../http/schemas.ts';
+import {idSchema, recordSchema, type Unversioned} from '../../http/schemas.ts';
 
 export const roleSchema = z.enum(ROLES).meta({id: 'Role'});
 
@@ -15,3 +15,11 @@ export const userSchema = recordSchema
   })
   .meta({id: 'User'});
 export type User = Unversioned<typeof userSchema>;
+
+export const locationIdsSchema = z.array(idSchema).min(1).max(200);
+
+export const updateUserSchema = z
+  .object({role: roleSchema, locationIds: locationIdsSchema, isActive: z.boolean()})
+  .partial()
+  .meta({id: 'UpdateUserInput'});
+export type UpdateUserInput = z.infer<typeof updateUserSchema>;

@@ -1,0 +1,13 @@
+import type {RequestContext} from '../../context.ts';
+import type {SignedInDevice} from './schemas.ts';
+
+/** Lists the caller's sessions: the current one, then the most recently used. */
+export function listSignedInDevices({database, user}: RequestContext): SignedInDevice[] {
+  return database
+    .listRows<Omit<SignedInDevice, 'isCurrent'>>(
+      `SELECT id, device_name AS deviceName, last_used_at AS lastUsedAt FROM sessions
+       WHERE user_id = ? ORDER BY id = ? DESC, last_used_at DESC`,
+      [user.id, user.sessionId],
+    )
+    .map(session => ({...session, isCurrent: session.id === user.sessionId}));
+}
