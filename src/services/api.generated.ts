@@ -48,6 +48,32 @@ const injectedRtkApi = api.injectEndpoints({
     getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
       query: () => ({ url: `/business` }),
     }),
+    updateBusiness: build.mutation<
+      UpdateBusinessApiResponse,
+      UpdateBusinessApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/business`,
+        method: "PATCH",
+        body: queryArg.updateBusinessInput,
+      }),
+    }),
+    setBusinessLogo: build.mutation<
+      SetBusinessLogoApiResponse,
+      SetBusinessLogoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/business/logo`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    removeBusinessLogo: build.mutation<
+      RemoveBusinessLogoApiResponse,
+      RemoveBusinessLogoApiArg
+    >({
+      query: () => ({ url: `/business/logo`, method: "DELETE" }),
+    }),
     listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
       query: (queryArg) => ({
         url: `/locations`,
@@ -70,14 +96,74 @@ const injectedRtkApi = api.injectEndpoints({
     getLocation: build.query<GetLocationApiResponse, GetLocationApiArg>({
       query: (queryArg) => ({ url: `/locations/${queryArg.id}` }),
     }),
+    updateLocation: build.mutation<
+      UpdateLocationApiResponse,
+      UpdateLocationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/locations/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateLocationInput,
+      }),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     getUser: build.query<GetUserApiResponse, GetUserApiArg>({
       query: (queryArg) => ({ url: `/users/${queryArg.id}` }),
+    }),
+    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${queryArg.id}`,
+        method: "PATCH",
+        body: queryArg.updateUserInput,
+      }),
+    }),
+    listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+      query: (queryArg) => ({
+        url: `/invites`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
     }),
     createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
       query: (queryArg) => ({
         url: `/invites`,
         method: "POST",
         body: queryArg.createInviteInput,
+      }),
+    }),
+    resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${queryArg.id}/resend`,
+        method: "POST",
+      }),
+    }),
+    revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${queryArg.id}/revoke`,
+        method: "POST",
+      }),
+    }),
+    getInvitePage: build.query<GetInvitePageApiResponse, GetInvitePageApiArg>({
+      query: (queryArg) => ({ url: `/invite/${queryArg.token}` }),
+    }),
+    previewInvite: build.mutation<
+      PreviewInviteApiResponse,
+      PreviewInviteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/preview-invite`,
+        method: "POST",
+        body: queryArg.body,
       }),
     }),
     acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
@@ -530,6 +616,41 @@ const injectedRtkApi = api.injectEndpoints({
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${queryArg.id}` }),
     }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot-password`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/reset-password`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getPasswordResetPage: build.query<
+      GetPasswordResetPageApiResponse,
+      GetPasswordResetPageApiArg
+    >({
+      query: (queryArg) => ({ url: `/reset-password/${queryArg.token}` }),
+    }),
+    createPasswordResetLink: build.mutation<
+      CreatePasswordResetLinkApiResponse,
+      CreatePasswordResetLinkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/users/${queryArg.id}/password-reset-link`,
+        method: "POST",
+      }),
+    }),
     createPaymentRequest: build.mutation<
       CreatePaymentRequestApiResponse,
       CreatePaymentRequestApiArg
@@ -582,6 +703,41 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders/${queryArg.id}/receipts`,
         method: "POST",
         body: queryArg.sendReceiptInput,
+      }),
+    }),
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/profile`,
+        method: "PATCH",
+        body: queryArg.body,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/profile/password`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    listSignedInDevices: build.query<
+      ListSignedInDevicesApiResponse,
+      ListSignedInDevicesApiArg
+    >({
+      query: () => ({ url: `/profile/devices` }),
+    }),
+    signOutDevice: build.mutation<
+      SignOutDeviceApiResponse,
+      SignOutDeviceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/profile/devices/${queryArg.id}`,
+        method: "DELETE",
       }),
     }),
     listPurchaseOrders: build.query<
@@ -968,6 +1124,18 @@ export type RegisterBusinessApiArg = {
 };
 export type GetBusinessApiResponse = /** status 200 Success */ Business;
 export type GetBusinessApiArg = void;
+export type UpdateBusinessApiResponse = /** status 200 Success */ Business;
+export type UpdateBusinessApiArg = {
+  updateBusinessInput: UpdateBusinessInput;
+};
+export type SetBusinessLogoApiResponse = /** status 200 Success */ Business;
+export type SetBusinessLogoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type RemoveBusinessLogoApiResponse = /** status 200 Success */ Business;
+export type RemoveBusinessLogoApiArg = void;
 export type ListLocationsApiResponse = /** status 200 Success */ {
   items: Location[];
   nextCursor: string | null;
@@ -984,13 +1152,57 @@ export type GetLocationApiResponse = /** status 200 Success */ Location;
 export type GetLocationApiArg = {
   id: string;
 };
+export type UpdateLocationApiResponse = /** status 200 Success */ Location;
+export type UpdateLocationApiArg = {
+  id: string;
+  updateLocationInput: UpdateLocationInput;
+};
+export type ListUsersApiResponse = /** status 200 Success */ {
+  items: User[];
+  nextCursor: string | null;
+};
+export type ListUsersApiArg = {
+  limit?: number;
+  cursor?: string;
+};
 export type GetUserApiResponse = /** status 200 Success */ User;
 export type GetUserApiArg = {
   id: string;
 };
+export type UpdateUserApiResponse = /** status 200 Success */ User;
+export type UpdateUserApiArg = {
+  id: string;
+  updateUserInput: UpdateUserInput;
+};
+export type ListInvitesApiResponse = /** status 200 Success */ {
+  items: Invite[];
+  nextCursor: string | null;
+};
+export type ListInvitesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
 export type CreateInviteApiArg = {
   createInviteInput: CreateInviteInput;
+};
+export type ResendInviteApiResponse = /** status 200 Success */ Invite;
+export type ResendInviteApiArg = {
+  id: string;
+};
+export type RevokeInviteApiResponse = /** status 200 Success */ Invite;
+export type RevokeInviteApiArg = {
+  id: string;
+};
+export type GetInvitePageApiResponse = /** status 200 Success */ string;
+export type GetInvitePageApiArg = {
+  token: string;
+};
+export type PreviewInviteApiResponse = /** status 200 Success */ InvitePreview;
+export type PreviewInviteApiArg = {
+  body: {
+    token: string;
+  };
 };
 export type AcceptInviteApiResponse = /** status 200 Success */ SessionTokens;
 export type AcceptInviteApiArg = {
@@ -1340,6 +1552,30 @@ export type GetOrderApiResponse = /** status 200 Success */ Order;
 export type GetOrderApiArg = {
   id: string;
 };
+export type RequestPasswordResetApiResponse = /** status 200 Success */ {};
+export type RequestPasswordResetApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type ResetPasswordApiResponse = /** status 200 Success */ SessionTokens;
+export type ResetPasswordApiArg = {
+  body: {
+    token: string;
+    password: string;
+    deviceName?: string;
+  };
+};
+export type GetPasswordResetPageApiResponse = /** status 200 Success */ string;
+export type GetPasswordResetPageApiArg = {
+  token: string;
+};
+export type CreatePasswordResetLinkApiResponse = /** status 200 Success */ {
+  link: string;
+};
+export type CreatePasswordResetLinkApiArg = {
+  id: string;
+};
 export type CreatePaymentRequestApiResponse =
   /** status 201 Success */ PaymentRequest;
 export type CreatePaymentRequestApiArg = {
@@ -1372,6 +1608,27 @@ export type SendReceiptApiResponse = /** status 200 Success */ Order;
 export type SendReceiptApiArg = {
   id: string;
   sendReceiptInput: SendReceiptInput;
+};
+export type UpdateProfileApiResponse = /** status 200 Success */ User;
+export type UpdateProfileApiArg = {
+  body: {
+    name: string;
+  };
+};
+export type ChangePasswordApiResponse = /** status 200 Success */ {};
+export type ChangePasswordApiArg = {
+  body: {
+    currentPassword: string;
+    newPassword: string;
+  };
+};
+export type ListSignedInDevicesApiResponse = /** status 200 Success */ {
+  items: SignedInDevice[];
+};
+export type ListSignedInDevicesApiArg = void;
+export type SignOutDeviceApiResponse = /** status 200 Success */ {};
+export type SignOutDeviceApiArg = {
+  id: string;
 };
 export type ListPurchaseOrdersApiResponse = /** status 200 Success */ {
   items: PurchaseOrder[];
@@ -1670,6 +1927,25 @@ export type Business = {
     name: string;
     percent: number;
   }[];
+  isSetupDismissed: boolean;
+};
+export type UpdateBusinessInput = {
+  name?: string;
+  currency?: string;
+  /** Stored darkened if white text on it would be unreadable */
+  color?: string;
+  terms?: string;
+  paymentInstructions?: string;
+  quoteExpiryDays?: number;
+  depositPercent?: number;
+  wastePresets?: {
+    name: string;
+    percent: number;
+  }[];
+  isSetupDismissed?: boolean;
+  base?: {
+    [key: string]: unknown | null;
+  };
 };
 export type Location = {
   id: string;
@@ -1688,6 +1964,15 @@ export type CreateLocationInput = {
   taxRate: number;
   timeZone: string;
 };
+export type UpdateLocationInput = {
+  name?: string;
+  address?: string;
+  taxRate?: number;
+  timeZone?: string;
+  base?: {
+    [key: string]: unknown | null;
+  };
+};
 export type User = {
   id: string;
   version: number;
@@ -1698,6 +1983,11 @@ export type User = {
   locationIds: string[];
   isActive: boolean;
 };
+export type UpdateUserInput = {
+  role?: Role;
+  locationIds?: string[];
+  isActive?: boolean;
+};
 export type Invite = {
   id: string;
   version: number;
@@ -1707,12 +1997,19 @@ export type Invite = {
   status: "pending" | "accepted" | "revoked";
   expiresAt: string;
   link: string;
+  /** False when the server has no SMTP connection, so the Admin shares the link */
+  isEmailed: boolean;
 };
 export type CreateInviteInput = {
   id?: string;
   email: string;
   role: Role;
   locationIds: string[];
+};
+export type InvitePreview = {
+  businessName: string;
+  email: string;
+  role: Role;
 };
 export type Product = {
   id: string;
@@ -2384,6 +2681,12 @@ export type RecordRefundInput = {
 export type SendReceiptInput = {
   paymentId: string;
 };
+export type SignedInDevice = {
+  id: string;
+  deviceName: string;
+  lastUsedAt: string;
+  isCurrent: boolean;
+};
 export type PurchaseOrderLine = {
   id: string;
   productId: string;
@@ -2784,11 +3087,22 @@ export const {
   usePullChangesMutation,
   useRegisterBusinessMutation,
   useGetBusinessQuery,
+  useUpdateBusinessMutation,
+  useSetBusinessLogoMutation,
+  useRemoveBusinessLogoMutation,
   useListLocationsQuery,
   useCreateLocationMutation,
   useGetLocationQuery,
+  useUpdateLocationMutation,
+  useListUsersQuery,
   useGetUserQuery,
+  useUpdateUserMutation,
+  useListInvitesQuery,
   useCreateInviteMutation,
+  useResendInviteMutation,
+  useRevokeInviteMutation,
+  useGetInvitePageQuery,
+  usePreviewInviteMutation,
   useAcceptInviteMutation,
   useListProductsQuery,
   useCreateProductMutation,
@@ -2842,12 +3156,20 @@ export const {
   useListOrdersQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetPasswordResetPageQuery,
+  useCreatePasswordResetLinkMutation,
   useCreatePaymentRequestMutation,
   useResendPaymentRequestMutation,
   useWithdrawPaymentRequestMutation,
   useRecordPaymentMutation,
   useRecordRefundMutation,
   useSendReceiptMutation,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
+  useListSignedInDevicesQuery,
+  useSignOutDeviceMutation,
   useListPurchaseOrdersQuery,
   useCreatePurchaseOrderMutation,
   useGetPurchaseOrderQuery,

@@ -15,9 +15,11 @@ import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
 import {notificationsModule} from './notifications/routes.ts';
 import {ordersModule} from './orders/routes.ts';
+import {passwordResetsModule} from './passwordResets/routes.ts';
 import {paymentRequestsModule} from './paymentRequests/routes.ts';
 import {paymentsModule} from './payments/routes.ts';
 import {productsModule} from './products/routes.ts';
+import {profileModule} from './profile/routes.ts';
 import {purchaseOrdersModule} from './purchaseOrders/routes.ts';
 import {quoteLinksModule} from './quoteLinks/routes.ts';
 import {quotesModule} from './quotes/routes.ts';
@@ -54,8 +56,10 @@ export const serverModules: readonly ServerModule[] = [
   messagesModule,
   notificationsModule,
   ordersModule,
+  passwordResetsModule,
   paymentRequestsModule,
   paymentsModule,
+  profileModule,
   purchaseOrdersModule,
   quoteLinksModule,
   quotesModule,
