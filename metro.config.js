@@ -1,12 +1,11 @@
 const {getDefaultConfig} = require('expo/metro-config');
-const {mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const config = getDefaultConfig(__dirname);
+// The app imports server/src/domain, whose dependencies must resolve to the app's copies.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  new RegExp(`^${__dirname}/(server/node_modules|server/dist|dev/\\.build|dev/\\.data|screenshots|test-results)/`),
+].flat();
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true});

@@ -118,3 +118,11 @@ export function getDefaultTaxRate(location: {taxRate: number}, customer?: {taxEx
 export function refreshLine<Line extends DraftLine>(line: Line, product: CatalogProduct | undefined): Line {
   return product ? {...line, ...takeProductSnapshot(product), taxable: line.taxable} : line;
 }
+
+/** Drops the computed and internal fields of a saved line. */
+export function extractDraftLine(line: DraftLine): DraftLine {
+  const {id, productId, sku, name, kind, unit, coveragePerBox, rollWidth, listPrice, unitPrice, taxable} = line;
+  const snapshot = {productId, sku, name, kind, unit, coveragePerBox, rollWidth, listPrice, unitPrice, taxable};
+  const {requestedQty, wastePercent, rooms, rollDirection} = line;
+  return {id, ...snapshot, requestedQty, wastePercent, rooms, rollDirection};
+}

@@ -1,0 +1,3 @@
+import type {FakeService} from './fakeService.ts';
+
+export const fakeServices: readonly FakeService[] = [];

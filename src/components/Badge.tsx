@@ -1,0 +1,17 @@
+import {View} from 'react-native';
+import type {IconName} from '../device/deviceServices';
+import {TONES, type Tone} from '../theme/tones';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export function Badge({label, tone = 'neutral', icon}: {label: string; tone?: Tone; icon?: IconName}) {
+  const {color, tintClassName} = TONES[tone];
+  return (
+    <View className={`flex-row items-center gap-1 rounded-badge px-2 py-1 ${tintClassName}`}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from './Button';
+import {TextField} from './TextField';
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChange(value: string): void;
+  onSubmit?(): void;
+  className?: string;
+}
+
+export function SearchField({placeholder, value, onChange, onSubmit = () => undefined, className}: SearchFieldProps) {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      role="searchbox"
+      label={placeholder}
+      isLabelHidden
+      icon="magnify"
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      onSubmit={onSubmit}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      className={className}
+      trailing={
+        value ? (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+            className="-my-px"
+          />
+        ) : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import auth from './auth.json';
+import catalog from './catalog.json';
+import common from './common.json';
+import customers from './customers.json';
+import documents from './documents.json';
+import navigation from './navigation.json';
+import orders from './orders.json';
+import quotes from './quotes.json';
+import sync from './sync.json';
+
+export const en = {auth, catalog, common, customers, documents, navigation, orders, quotes, sync};

@@ -1,0 +1,23 @@
+import {Provider} from 'react-redux';
+import {WorkspaceContext} from '../context/WorkspaceContext';
+import {useOpenedWorkspace} from '../hooks/useOpenedWorkspace';
+import {LaunchScreen} from '../screens/shared/LaunchScreen';
+import type {Session} from '../services/sessionManager';
+import {MainTabs} from './MainTabs';
+import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+
+export function SignedInApp({session}: {session: Session}) {
+  const {workspace, retry} = useOpenedWorkspace(session);
+  if (!workspace) {
+    return <LaunchScreen onRetry={retry} />;
+  }
+  return (
+    <WorkspaceContext.Provider value={workspace}>
+      <Provider store={workspace.store}>
+        <ThemedNavigationContainer>
+          <MainTabs />
+        </ThemedNavigationContainer>
+      </Provider>
+    </WorkspaceContext.Provider>
+  );
+}

@@ -1,0 +1,67 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useNavigation} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {FormTextField} from '../../components/FormFields';
+import {Notice} from '../../components/Notice';
+import {useDevice} from '../../context/DeviceContext';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLogInMutation} from '../../services/api.generated';
+import {AuthLayout} from './components/AuthLayout';
+import {ServerAddressSheet} from './components/ServerAddressSheet';
+import {signInSchema} from './schemas';
+import {useSignIn} from './useSignIn';
+
+export function SignInScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {deviceName} = useDevice();
+  const [logIn] = useLogInMutation();
+  const {signIn, errorMessage, serverUrl, wasRevoked} = useSignIn();
+  const serverSheet = useDisclosure();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: yupResolver(signInSchema),
+    defaultValues: {email: '', password: ''},
+  });
+  const submit = handleSubmit(values => signIn(() => logIn({body: {...values, deviceName}}).unwrap()));
+
+  return (
+    <AuthLayout hasPicture title={t('auth.appName')} subtitle={t('auth.tagline')}>
+      {wasRevoked && !errorMessage && <Notice tone="info" message={t('auth.sessionEnded')} />}
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        placeholder={t('auth.emailPlaceholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        onSubmit={submit}
+      />
+      {errorMessage && <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      <Button isLarge label={t('auth.signIn')} onPress={submit} isBusy={formState.isSubmitting} className="mt-2" />
+      <Button
+        isLarge
+        variant="secondary"
+        label={t('auth.createBusiness')}
+        onPress={() => navigation.navigate('CreateBusiness')}
+      />
+      <Button
+        variant="plain"
+        icon="server-outline"
+        label={serverUrl.replace(/^https?:\/\//, '') || t('auth.server.set')}
+        onPress={serverSheet.open}
+      />
+      {serverSheet.isOpen && <ServerAddressSheet serverUrl={serverUrl} onClose={serverSheet.close} />}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ScreenDefinition} from '../../navigation/screenDefinition';
+import {CatalogScreen} from './CatalogScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Catalog: undefined;
+      Product: {productId: string};
+    }
+  }
+}
+
+export const catalogScreens: ScreenDefinition[] = [
+  {name: 'Catalog', component: CatalogScreen, permission: 'catalog.read'},
+];

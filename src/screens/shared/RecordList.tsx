@@ -1,0 +1,78 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
+import {RowSkeletons} from '../../components/Skeleton';
+import {useWorkspace} from '../../context/WorkspaceContext';
+import {selectLoadStatus} from '../../features/records/selectors';
+import {useAppSelector} from '../../hooks/useStore';
+
+interface RecordListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
+  /** The partition whose first sync decides between the loading and the empty state. */
+  partitionName: string;
+  emptyState: EmptyStateProps;
+  /** Present while a search or a filter is active. */
+  onClearFilters?(): void;
+  skeleton?: ReactElement;
+}
+
+/** A list with pull to refresh and the loading, unavailable, no-results and empty states. */
+export function RecordList<Item extends {id: string}>({
+  partitionName,
+  emptyState,
+  onClearFilters,
+  skeleton,
+  ...listProps
+}: RecordListProps<Item>) {
+  const {t} = useTranslation();
+  const {engine} = useWorkspace();
+  const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await engine.synchronize();
+    setIsRefreshing(false);
+  }
+
+  if (listProps.data.length > 0) {
+    return (
+      <FlashList
+        keyExtractor={item => item.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{disabled: true}}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        {...listProps}
+      />
+    );
+  }
+  if (loadStatus === 'loading') {
+    return skeleton ?? <RowSkeletons />;
+  }
+  if (loadStatus === 'unavailable') {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('common.unavailable.title')}
+        hint={t('common.unavailable.hint')}
+        action={{label: t('common.retry'), onPress: refresh, isBusy: isRefreshing}}
+      />
+    );
+  }
+  if (onClearFilters) {
+    return (
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title={t('common.noResults.title')}
+        hint={t('common.noResults.hint')}
+        action={{label: t('common.noResults.clear'), variant: 'secondary', onPress: onClearFilters}}
+      />
+    );
+  }
+  return <EmptyState {...emptyState} />;
+}
