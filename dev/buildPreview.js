@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = 'dev/.build/preview';
 
 function runCommand(command, environment = {}) {
   execFileSync('npx', command.split(' '), {
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: 'inherit',
     env: {...process.env, ...environment},
   });
 }

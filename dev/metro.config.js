@@ -14,7 +14,9 @@ function resolveRequest(context, moduleName, platform) {
     return resolveBase(context, moduleName, platform);
   }
   const webContext = {...context, preferNativePlatform: false, mainFields: ['browser', 'module', 'main']};
-  return resolveBase(webContext, moduleName === 'react-native' ? 'react-native-web' : moduleName, platform);
+  // NativeWind's resolver supplies the compiled CSS, which a production build links as a file instead.
+  const resolve = context.dev ? resolveBase : context.resolveRequest;
+  return resolve(webContext, moduleName === 'react-native' ? 'react-native-web' : moduleName, platform);
 }
 
 function enhanceMiddleware(middleware, server) {

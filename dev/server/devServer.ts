@@ -9,7 +9,7 @@ import {createApp} from '../../server/src/app.ts';
 import {openDatabase} from '../../server/src/database/database.ts';
 import {migrateDatabase} from '../../server/src/database/migrate.ts';
 import {PARTITION_HEADER, SERVER_TIME_HEADER} from '../../server/src/domain/protocol.ts';
-import {createLogger} from '../../server/src/logger.ts';
+import {createWarningLogger} from '../../server/src/logger.ts';
 import {fakeServices} from './fakes/index.ts';
 import {createInbox} from './inbox.ts';
 
@@ -46,7 +46,7 @@ export async function startDevServer({dataDirectory, appUrl, host = '127.0.0.1',
     database,
     settings,
     clock: {now: () => new Date(Date.now() + clockOffsetMs)},
-    logger: createLogger('warn'),
+    logger: createWarningLogger(),
     mailer: inbox.mailer,
     smsGateway: inbox.smsGateway,
   });

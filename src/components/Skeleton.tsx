@@ -1,7 +1,9 @@
+import type {ComponentClass} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type DimensionValue} from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import {useDevice} from '../context/DeviceContext';
+import type {GradientProps} from '../device/deviceServices';
 import {useTheme} from '../theme/ThemeProvider';
 
 export function Skeleton({
@@ -17,7 +19,8 @@ export function Skeleton({
   const {colors} = useTheme();
   return (
     <ShimmerPlaceholder
-      LinearGradient={Gradient}
+      // The library's type admits only class components, although it renders any component.
+      LinearGradient={Gradient as ComponentClass<GradientProps>}
       isInteraction={false}
       width={320}
       shimmerColors={[colors.muted, colors.border, colors.muted]}

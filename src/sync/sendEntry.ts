@@ -6,8 +6,8 @@ import type {VersionedRecord} from './records';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 const UPLOAD_TIMEOUT_MS = 120_000;
-/** Unreachable, signed out and rate limited: none of these is a refusal of the command. */
-const RETRIED_STATUSES = [0, 401, 429];
+/** Unreachable, signed out, rate limited and unavailable: none of these is a refusal of the command. */
+const RETRIED_STATUSES = [0, 401, 429, 503];
 
 async function buildHttpRequest(entry: OutboxEntry, fileStorage: FileStorage): Promise<HttpRequest> {
   const {method, url, body, attachmentPath} = entry.request;

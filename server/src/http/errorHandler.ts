@@ -5,6 +5,7 @@ import type {Logger} from 'pino';
 import {ApiError} from './apiError.ts';
 
 const DUPLICATE_KEY_CODES = ['SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE'];
+const DISK_FULL_CODES = ['SQLITE_FULL', 'ENOSPC'];
 
 function isClientError(error: unknown): error is Error & {status: number} {
   return error instanceof Error && 'status' in error && typeof error.status === 'number' && error.status < 500;
@@ -16,6 +17,9 @@ function convertToApiError(error: unknown): ApiError {
   }
   if (error instanceof Sqlite.SqliteError && DUPLICATE_KEY_CODES.includes(error.code)) {
     return new ApiError(409, 'already_exists', 'A record with this id already exists');
+  }
+  if (error instanceof Error && 'code' in error && DISK_FULL_CODES.includes(String(error.code))) {
+    return new ApiError(503, 'storage_full', 'The server has no free disk space');
   }
   if (error instanceof multer.MulterError) {
     return error.code === 'LIMIT_FILE_SIZE'

@@ -1,4 +1,5 @@
 import type {DocumentContent} from '../../../server/src/domain/documentContent';
+import {createNewOrderState} from '../../../server/src/domain/orders';
 import type {Order} from '../../services/api.generated';
 
 type OrderSource = DocumentContent &
@@ -8,10 +9,8 @@ type OrderSource = DocumentContent &
 export function predictNewOrder(source: OrderSource): Omit<Order, 'version'> {
   return {
     ...source,
+    ...createNewOrderState(source, source.createdAt, source.salespersonId),
     number: '',
-    fulfillment: 'new',
     externalId: null,
-    timeline: [{fulfillment: 'new', at: source.createdAt, by: source.salespersonId}],
-    lines: source.lines.map(line => ({...line, reservedQty: 0, deliveredQty: 0, reservations: []})),
   };
 }

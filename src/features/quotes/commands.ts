@@ -25,6 +25,14 @@ export const createQuote = defineCommand<NewDocument>({
       ...predictDocument(quote, meta),
       status: 'draft',
       revision: 1,
+      revisionId: quote.id,
+      revisions: [],
+      link: null,
+      sentAt: null,
+      sentChannel: null,
+      viewedAt: null,
+      acceptance: null,
+      decline: null,
       expiresAt: predictExpiry(view, quote.locationId, meta.occurredAt),
     }),
   describe: ({customerId}, records, t) => ({
@@ -50,7 +58,7 @@ export const convertQuote = defineCommand<{quoteId: string; revision: number}>({
       );
     }
   },
-  applyToRelated: (view, {quoteId}) => view.update('quotes', quoteId, () => ({status: 'converted'})),
+  applyToRelated: (view, {quoteId}) => view.update('quotes', quoteId, () => ({status: 'converted' as const})),
   describe: ({quoteId}, records, t) => ({
     icon: 'package-variant-closed',
     title: t('quotes.commands.convert', {
