@@ -497,6 +497,32 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.deliverOrderInput,
       }),
     }),
+    importProducts: build.mutation<
+      ImportProductsApiResponse,
+      ImportProductsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/products`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    importCustomers: build.mutation<
+      ImportCustomersApiResponse,
+      ImportCustomersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/customers`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getImportProgress: build.query<
+      GetImportProgressApiResponse,
+      GetImportProgressApiArg
+    >({
+      query: (queryArg) => ({ url: `/imports/${queryArg.id}/progress` }),
+    }),
     listIntegrations: build.query<
       ListIntegrationsApiResponse,
       ListIntegrationsApiArg
@@ -1464,6 +1490,35 @@ export type DeliverOrderApiResponse =
 export type DeliverOrderApiArg = {
   id: string;
   deliverOrderInput: DeliverOrderInput;
+};
+export type ImportProductsApiResponse = /** status 200 Success */ ImportResult;
+export type ImportProductsApiArg = {
+  body: {
+    file: Blob;
+  } & {
+    /** Names the import in GET /imports/{id}/progress */
+    id?: string;
+    /** An ImportMapping as JSON */
+    mapping?: string;
+    dryRun?: "true" | "false";
+  };
+};
+export type ImportCustomersApiResponse = /** status 200 Success */ ImportResult;
+export type ImportCustomersApiArg = {
+  body: {
+    file: Blob;
+  } & {
+    /** Names the import in GET /imports/{id}/progress */
+    id?: string;
+    /** An ImportMapping as JSON */
+    mapping?: string;
+    dryRun?: "true" | "false";
+  };
+};
+export type GetImportProgressApiResponse =
+  /** status 200 Success */ ImportProgress;
+export type GetImportProgressApiArg = {
+  id: string;
 };
 export type ListIntegrationsApiResponse = /** status 200 Success */ {
   items: Integration[];
@@ -2504,6 +2559,134 @@ export type DeliverOrderInput = {
   /** Posts although `baseDeliveredQty` changed or the order was cancelled */
   allowChanged?: boolean;
 };
+export type ImportField =
+  | (
+      | "sku"
+      | "name"
+      | "variant"
+      | "price"
+      | "pricePerSqft"
+      | "pricePerSqyd"
+      | "pricePerBox"
+      | "cost"
+      | "costPerSqft"
+      | "costPerSqyd"
+      | "costPerBox"
+      | "unit"
+      | "coveragePerBox"
+      | "rollWidth"
+      | "openingStock"
+      | "openingBoxes"
+      | "manufacturer"
+      | "collection"
+      | "category"
+      | "barcode"
+      | "spec"
+      | "kind"
+      | "taxable"
+      | "archived"
+      | "externalId"
+      | "handle"
+      | "firstName"
+      | "lastName"
+      | "company"
+      | "email"
+      | "phone"
+      | "street"
+      | "city"
+      | "state"
+      | "postalCode"
+      | "notes"
+      | "taxExempt"
+      | null
+    )
+  | null;
+export type ImportRowIssue = {
+  rowNumber: number;
+  code:
+    | "missing_value"
+    | "not_a_number"
+    | "ambiguous_number"
+    | "out_of_range"
+    | "too_long"
+    | "unknown_value"
+    | "invalid_email"
+    | "invalid_phone"
+    | "scientific_notation"
+    | "duplicate"
+    | "extra_cells"
+    | "unit_mismatch"
+    | "box_and_roll"
+    | "service_with_stock"
+    | "unit_locked"
+    | "rounded"
+    | "stock_kept";
+  detail: string;
+  field?: ImportField;
+  column?: string;
+  value?: string;
+  firstRowNumber?: number;
+};
+export type ImportPreviewRow = {
+  rowNumber: number;
+  action: "create" | "update" | "unchanged";
+  name: string;
+  product?: {
+    sku: string;
+    unit: "sqft" | "unit";
+    price: number;
+    previousPrice: number | null;
+    cost: number | null;
+    coveragePerBox: number | null;
+    openingStock: number | null;
+  };
+  customer?: {
+    email: string | null;
+    phone: string | null;
+    address: string | null;
+  };
+};
+export type ImportResult = {
+  /** The mapping that was used, with the proposed values filled in */
+  mapping: {
+    sheetName?: string;
+    headerRowNumber?: number;
+    /** By column index */
+    columnFields?: ImportField[];
+    encoding?: "utf-8" | "windows-1252" | "cp437" | "cp850" | "macintosh";
+    decimalSeparator?: "." | ",";
+    repeatEmptyCells?: boolean;
+    /** Takes the file’s price as the cost, unless the row has a cost, and marks it up */
+    markupPercent?: number;
+    defaultManufacturer?: string;
+    defaultCategory?: string;
+    /** Receives the opening stock. Defaults to the first location */
+    locationId?: string;
+  };
+  /** Empty for a text file */
+  sheetNames: string[];
+  columns: {
+    title: string;
+    samples: string[];
+  }[];
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  /** Repeated headers, group titles and footnotes */
+  skippedCount: number;
+  errorCount: number;
+  noticeCount: number;
+  /** The first 1,000 refused rows */
+  errors: ImportRowIssue[];
+  /** The first 1,000 remarks on accepted rows */
+  notices: ImportRowIssue[];
+  /** The first 50 rows of each action */
+  rows: ImportPreviewRow[];
+};
+export type ImportProgress = {
+  processedCount: number;
+  totalCount: number;
+};
 export type IntegrationKind = "payment" | "pos" | "accounting";
 export type Integration = {
   kind: IntegrationKind;
@@ -3141,6 +3324,9 @@ export const {
   useGetPickListQuery,
   usePickOrderMutation,
   useDeliverOrderMutation,
+  useImportProductsMutation,
+  useImportCustomersMutation,
+  useGetImportProgressQuery,
   useListIntegrationsQuery,
   useSaveIntegrationMutation,
   useDisconnectIntegrationMutation,

@@ -8,6 +8,7 @@ import {customersModule} from './customers/routes.ts';
 import {fulfillmentModule} from './fulfillment/routes.ts';
 import {healthModule} from './health/routes.ts';
 import {imagesModule} from './images/routes.ts';
+import {importsModule} from './imports/routes.ts';
 import {integrationsModule} from './integrations/routes.ts';
 import {invitesModule} from './invites/routes.ts';
 import {leadsModule} from './leads/routes.ts';
@@ -51,6 +52,7 @@ export const serverModules: readonly ServerModule[] = [
   checkoutModule,
   commEntriesModule,
   fulfillmentModule,
+  importsModule,
   integrationsModule,
   leadsModule,
   messagesModule,

@@ -1,0 +1,47 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {IMPORT_LIMITS} from '../../../domain/imports.ts';
+import {ApiError, createFieldError} from '../../../http/apiError.ts';
+
+/** Trimmed text, or a number that a workbook stored as one. An empty cell is `''`. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As a spreadsheet shows it, starting at 1. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+/** Holds only rows that have a value. */
+export interface Sheet {
+  name?: string;
+  rows: SheetRow[];
+  /** Present for a text file. */
+  delimiter?: string;
+}
+
+/** The header is searched for in this many leading rows. */
+export const MAX_HEADER_ROW_COUNT = 50;
+
+/** A value that a spreadsheet program protected from being run as a formula, or from losing its leading zeros. */
+const ESCAPED_FORMULA_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+
+export function cleanCellText(text: string): string {
+  return text.trim().replace(ESCAPED_FORMULA_PATTERN, '').replace(TEXT_FORMULA_PATTERN, '$1').replace(/\r\n?/g, '\n');
+}
+
+export function createRowLimitError(): ApiError {
+  return new ApiError(413, 'too_many_rows', `file exceeds rowCount=${IMPORT_LIMITS.rowCount}`);
+}
+
+export function createUnreadableFileError(reason: string): ApiError {
+  return createFieldError('file', `Expected CSV, TSV or XLSX: ${reason}`, 'unreadable_file');
+}
+
+/** Yields to the event loop between chunks, so that other requests are served during a long read. */
+export async function* splitIntoChunks(bytes: Buffer, chunkLength: number): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += chunkLength) {
+    yield bytes.subarray(offset, offset + chunkLength);
+    await yieldToEventLoop();
+  }
+}

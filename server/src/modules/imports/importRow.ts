@@ -1,0 +1,178 @@
+import type {ImportField} from '../../domain/imports.ts';
+import {LIMITS} from '../../domain/limits.ts';
+import type {Cell, SheetRow} from './files/sheet.ts';
+import {parseNumberReadings} from './numbers.ts';
+import type {RowIssue} from './schemas.ts';
+import type {Table} from './table.ts';
+
+const REASONS: Record<RowIssue['code'], string> = {
+  missing_value: 'is empty',
+  not_a_number: 'is not a number',
+  ambiguous_number: 'has two readings; set mapping.decimalSeparator',
+  out_of_range: 'is out of range',
+  too_long: 'is too long',
+  unknown_value: 'is not a recognized value',
+  invalid_email: 'is not an email address',
+  invalid_phone: 'is not a phone number',
+  scientific_notation: 'lost digits to scientific notation',
+  duplicate: 'is a duplicate',
+  extra_cells: 'has more cells than the header',
+  unit_mismatch: 'cannot be converted to the unit of the row',
+  box_and_roll: 'cannot be combined with coveragePerBox',
+  service_with_stock: 'allows no coveragePerBox, rollWidth or stock',
+  unit_locked: 'has stock, so unit and kind cannot change',
+  rounded: `was rounded to ${LIMITS.decimalCount} decimals`,
+  stock_kept: 'was not posted, because the location already has movements of the product',
+};
+
+const BOOLEANS = new Map([
+  ...['yes', 'y', 'true', '1', 'x'].map(word => [word, true] as const),
+  ...['no', 'n', 'false', '0'].map(word => [word, false] as const),
+]);
+const NO_VALUE_PATTERN = /^([-–—]+|n\/?a|null)$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+
+/** Refuses one row. The import continues with the next. */
+export class RowError extends Error {
+  readonly issue: RowIssue;
+
+  constructor(issue: RowIssue) {
+    super(issue.detail);
+    this.issue = issue;
+  }
+}
+
+/** Reads the cells of one row by field. A reader returns `undefined` for an empty or unmapped cell. */
+export class ImportRow {
+  readonly rowNumber: number;
+  readonly notices: RowIssue[] = [];
+  readonly #table: Table;
+  readonly #cells: Cell[];
+
+  constructor(table: Table, {rowNumber, cells}: SheetRow) {
+    this.rowNumber = rowNumber;
+    this.#table = table;
+    this.#cells = cells;
+  }
+
+  #getCell(field: ImportField): Cell {
+    return this.#cells[this.#table.columnFields.indexOf(field)] ?? '';
+  }
+
+  #createIssue(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowIssue {
+    const column = field && this.#table.columnTitles[this.#table.columnFields.indexOf(field)];
+    const value = field && String(this.#getCell(field)).slice(0, LIMITS.nameLength);
+    const detail = [
+      field ? `field=${field}` : 'The row',
+      column && `column="${column}"`,
+      value && `value="${value}"`,
+      REASONS[code],
+      firstRowNumber && `first used in row ${firstRowNumber}`,
+    ];
+    return {
+      rowNumber: this.rowNumber,
+      code,
+      field,
+      column,
+      value,
+      firstRowNumber,
+      detail: detail.filter(Boolean).join(' '),
+    };
+  }
+
+  createError(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowError {
+    return new RowError(this.#createIssue(code, field, firstRowNumber));
+  }
+
+  addNotice(code: RowIssue['code'], field: ImportField): void {
+    this.notices.push(this.#createIssue(code, field));
+  }
+
+  /** In a text file, an unquoted delimiter inside a value shifts the later cells into the wrong columns. */
+  assertNoExtraCells(): void {
+    const extraCells = this.#cells.slice(this.#table.header.cells.length);
+    if (extraCells.some(cell => cell !== '')) {
+      throw this.createError('extra_cells');
+    }
+  }
+
+  isMapped(field: ImportField): boolean {
+    return this.#table.columnFields.includes(field);
+  }
+
+  hasValue(field: ImportField): boolean {
+    const text = String(this.#getCell(field));
+    return text !== '' && !NO_VALUE_PATTERN.test(text);
+  }
+
+  readText(field: ImportField, maxLength: number = LIMITS.nameLength): string | undefined {
+    const text = String(this.#getCell(field));
+    if (text.length > maxLength) {
+      throw this.createError('too_long', field);
+    }
+    return text || undefined;
+  }
+
+  /** Reads an identifier. Excel saves a long one as 4.27183E+11, from which the digits cannot be recovered. */
+  readCode(field: ImportField): string | undefined {
+    const text = this.readText(field);
+    if (text && SCIENTIFIC_NOTATION_PATTERN.test(text)) {
+      throw this.createError('scientific_notation', field);
+    }
+    return text;
+  }
+
+  /** Reads every column of a repeatable field. */
+  listTexts(field: ImportField): {title: string; text: string}[] {
+    return this.#table.columnTitles
+      .map((title, index) => ({title, text: String(this.#cells[index] ?? '')}))
+      .filter(({text}, index) => text !== '' && this.#table.columnFields[index] === field);
+  }
+
+  /** `choices` is keyed by lowercase text without spaces or punctuation. */
+  readChoice<Value>(field: ImportField, choices: ReadonlyMap<string, Value>): Value | undefined {
+    if (!this.hasValue(field)) {
+      return undefined;
+    }
+    const value = choices.get(
+      String(this.#getCell(field))
+        .toLowerCase()
+        .replace(/[\s./_-]/g, ''),
+    );
+    if (value === undefined) {
+      throw this.createError('unknown_value', field);
+    }
+    return value;
+  }
+
+  readBoolean(field: ImportField): boolean | undefined {
+    return this.readChoice(field, BOOLEANS);
+  }
+
+  /** Reads a number that is not negative. `unitPattern` matches a unit that may follow it. */
+  readNumber(field: ImportField, unitPattern?: RegExp): number | undefined {
+    if (!this.hasValue(field)) {
+      return undefined;
+    }
+    const cell = this.#getCell(field);
+    const value = typeof cell === 'number' ? cell : this.#parseNumber(field, cell.replace(unitPattern ?? '', ''));
+    if (value < 0) {
+      throw this.createError('out_of_range', field);
+    }
+    return value;
+  }
+
+  #parseNumber(field: ImportField, text: string): number {
+    const readings = parseNumberReadings(text);
+    const {decimalSeparator} = this.#table;
+    const distinctValues = new Set(Object.values(readings).filter(reading => reading !== undefined));
+    if (!decimalSeparator && distinctValues.size > 1) {
+      throw this.createError('ambiguous_number', field);
+    }
+    const value = decimalSeparator ? readings[decimalSeparator] : (readings['.'] ?? readings[',']);
+    if (value === undefined) {
+      throw this.createError('not_a_number', field);
+    }
+    return value;
+  }
+}
