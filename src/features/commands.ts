@@ -1,6 +1,6 @@
 import type {CommandDefinition} from '../sync/command';
 import {createProduct, updateProduct, addProductImage, removeProductImage} from './catalog/commands';
-import {createCustomer} from './customers/commands';
+import {createCustomer, updateCustomer, addCommEntry} from './customers/commands';
 import {createOrder} from './orders/commands';
 import {createQuote, convertQuote} from './quotes/commands';
 
@@ -11,6 +11,8 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   addProductImage,
   removeProductImage,
   createCustomer,
+  updateCustomer,
+  addCommEntry,
   createOrder,
   createQuote,
   convertQuote,

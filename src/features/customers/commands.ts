@@ -1,5 +1,6 @@
 import type {CommEntry, Customer} from '../../services/api.generated';
 import {defineCommand} from '../../sync/command';
+import type {FieldUpdate} from '../../sync/fieldUpdate';
 
 declare module '../../sync/records' {
   interface RecordTypes {
@@ -18,5 +19,34 @@ export const createCustomer = defineCommand<CustomerFields & {id: string}>({
   describe: (customer, _records, t) => ({
     icon: 'account-plus-outline',
     title: t('customers.commands.create', {name: customer.name}),
+  }),
+});
+
+export const updateCustomer = defineCommand<FieldUpdate<CustomerFields>>({
+  type: 'customer.update',
+  buildRequest: ({id, fields, base}) => ({method: 'PATCH', url: `/customers/${id}`, body: {...fields, base}}),
+  getWrittenIds: ({id}) => [id],
+  apply: (view, {id, fields}) => view.update('customers', id, () => fields),
+  describe: ({id}, records, t) => ({
+    icon: 'account-edit-outline',
+    title: t('customers.commands.update', {name: records.find('customers', id)?.name ?? t('customers.unknown')}),
+  }),
+});
+
+export const addCommEntry = defineCommand<Pick<CommEntry, 'id' | 'customerId' | 'channel' | 'summary'>>({
+  type: 'commEntry.create',
+  buildRequest: ({customerId, ...entry}, {occurredAt}) => ({
+    method: 'POST',
+    url: `/customers/${customerId}/comm-entries`,
+    body: {...entry, occurredAt},
+  }),
+  getWrittenIds: ({id}) => [id],
+  apply: (view, entry, {occurredAt, userId}) =>
+    view.insert('commEntries', {...entry, deliveryStatus: null, at: occurredAt, by: userId}),
+  describe: ({customerId}, records, t) => ({
+    icon: 'note-text-outline',
+    title: t('customers.commands.addNote', {
+      name: records.find('customers', customerId)?.name ?? t('customers.unknown'),
+    }),
   }),
 });
