@@ -1,5 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {Webhook} from 'standardwebhooks';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {BusinessContext} from '../../context.ts';
 import {ConnectionError} from '../../gateways/connectionError.ts';
 import {postGuardedJson} from '../../gateways/guardedHttp.ts';
@@ -18,7 +19,7 @@ export interface ConnectionCall<Response> {
   /** Appended to the connection's URL. */
   path?: string;
   body: object;
-  /** The same for every attempt at one operation. */
+  /** Sent as `Idempotency-Key`, and as `webhook-id` in a signed call. */
   idempotencyKey: string;
   responseSchema: z.ZodType<Response>;
 }
@@ -101,4 +102,14 @@ export async function postToConnection<Response>(
     }
     throw error;
   }
+}
+
+/** Checks the address and the credentials without changing anything in the outside system. */
+export async function pingConnection(context: BusinessContext, kind: IntegrationKind): Promise<void> {
+  await callConnection(context, kind, {
+    path: kind === 'payment' ? undefined : '/ping',
+    body: {type: 'ping'},
+    idempotencyKey: randomUUID(),
+    responseSchema: z.object({}),
+  });
 }

@@ -2,25 +2,38 @@ import {z} from 'zod';
 import {requireRecord} from '../../http/apiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {deleteIntegration} from './queries.ts';
+import {SYNC_JOBS} from './jobs.ts';
 import {
   INTEGRATION_KINDS,
   integrationSchema,
+  retrySchema,
   savedIntegrationSchema,
   saveIntegrationSchema,
+  SYNC_KINDS,
+  syncLogEntrySchema,
+  syncLogQuerySchema,
   type IntegrationKind,
 } from './schemas.ts';
-import {getIntegration, saveIntegration} from './service.ts';
+import {
+  disconnectIntegration,
+  getIntegration,
+  requestSync,
+  retryFailedRecords,
+  saveIntegration,
+  testIntegration,
+} from './service.ts';
+import {listSyncLog} from './syncQueries.ts';
 
-function parseKind(value: string): IntegrationKind {
+function parseKind<Kind extends IntegrationKind>(value: string, kinds: readonly Kind[]): Kind {
   return requireRecord(
-    INTEGRATION_KINDS.find(kind => kind === value),
+    kinds.find(kind => kind === value),
     'integrations',
     value,
   );
 }
 
 export const integrationsModule: ServerModule = {
+  jobHandlers: SYNC_JOBS,
   routes: [
     defineRoute({
       method: 'get',
@@ -39,7 +52,7 @@ export const integrationsModule: ServerModule = {
       permission: 'business.manage',
       body: saveIntegrationSchema,
       response: savedIntegrationSchema,
-      handle: (context, {params, body}) => saveIntegration(context, parseKind(params.kind), body),
+      handle: (context, {params, body}) => saveIntegration(context, parseKind(params.kind, INTEGRATION_KINDS), body),
     }),
     defineRoute({
       method: 'delete',
@@ -48,11 +61,47 @@ export const integrationsModule: ServerModule = {
       summary: 'Disconnect an outside system and erase its credentials',
       permission: 'business.manage',
       response: integrationSchema,
-      handle(context, {params}) {
-        const kind = parseKind(params.kind);
-        deleteIntegration(context, kind);
-        return getIntegration(context, kind);
-      },
+      handle: (context, {params}) => disconnectIntegration(context, parseKind(params.kind, INTEGRATION_KINDS)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/integrations/:kind/test',
+      operationId: 'testIntegration',
+      summary: 'Check the address and credentials of a connection',
+      permission: 'business.manage',
+      rateLimit: 'outgoingMessage',
+      response: integrationSchema,
+      handle: (context, {params}) => testIntegration(context, parseKind(params.kind, INTEGRATION_KINDS)),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/integrations/:kind/sync',
+      operationId: 'syncIntegration',
+      summary: 'Start a POS or accounting sync in the background',
+      permission: 'business.manage',
+      response: integrationSchema,
+      handle: (context, {params}) => requestSync(context, parseKind(params.kind, SYNC_KINDS)),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/integrations/:kind/log',
+      operationId: 'listSyncLog',
+      summary: 'List the records of a connection that have one status, newest first',
+      permission: 'business.manage',
+      query: syncLogQuerySchema,
+      response: z.object({items: z.array(syncLogEntrySchema)}),
+      handle: (context, {params, query}) => ({items: listSyncLog(context, parseKind(params.kind, SYNC_KINDS), query)}),
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/integrations/:kind/retry',
+      operationId: 'retrySyncRecords',
+      summary: 'Queue failed records again',
+      permission: 'business.manage',
+      body: retrySchema,
+      response: integrationSchema,
+      handle: (context, {params, body}) =>
+        retryFailedRecords(context, parseKind(params.kind, SYNC_KINDS), body.entryId),
     }),
   ],
 };

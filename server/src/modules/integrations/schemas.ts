@@ -1,9 +1,13 @@
 import {z} from 'zod';
 import {CONNECTION_ERROR_CODES} from '../../gateways/connectionError.ts';
+import {pageQuerySchema} from '../../http/schemas.ts';
 
 export const INTEGRATION_KINDS = ['payment', 'pos', 'accounting'] as const;
 export const integrationKindSchema = z.enum(INTEGRATION_KINDS).meta({id: 'IntegrationKind'});
 export type IntegrationKind = z.infer<typeof integrationKindSchema>;
+
+export const SYNC_KINDS = ['pos', 'accounting'] as const;
+export type SyncKind = (typeof SYNC_KINDS)[number];
 
 const errorCodeSchema = z.enum(CONNECTION_ERROR_CODES);
 
@@ -16,6 +20,9 @@ export const integrationSchema = z
     lastSyncAt: z.string().nullable(),
     lastError: z.string().nullable(),
     lastErrorCode: errorCodeSchema.nullable(),
+    pendingCount: z.number(),
+    failedCount: z.number(),
+    syncedCount: z.number(),
   })
   .meta({id: 'Integration'});
 export type Integration = z.infer<typeof integrationSchema>;
@@ -46,3 +53,25 @@ export const saveIntegrationSchema = z
   })
   .meta({id: 'SaveIntegrationInput'});
 export type SaveIntegrationInput = z.infer<typeof saveIntegrationSchema>;
+
+const syncStatusSchema = z.enum(['pending', 'synced', 'failed']);
+
+export const syncLogEntrySchema = z
+  .object({
+    id: z.number(),
+    resource: z.enum(['products', 'stock', 'sales', 'customers', 'invoices', 'credits', 'payments']),
+    label: z.string(),
+    status: syncStatusSchema,
+    error: z.string().nullable(),
+    updatedAt: z.string(),
+  })
+  .meta({id: 'SyncLogEntry'});
+export type SyncLogEntry = z.infer<typeof syncLogEntrySchema>;
+export type SyncResource = SyncLogEntry['resource'];
+
+export const syncLogQuerySchema = pageQuerySchema
+  .pick({limit: true})
+  .extend({status: syncStatusSchema.default('synced')});
+export type SyncLogQuery = z.infer<typeof syncLogQuerySchema>;
+
+export const retrySchema = z.object({entryId: z.number().int().optional().describe('Defaults to every failed entry.')});

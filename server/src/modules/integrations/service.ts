@@ -2,11 +2,13 @@ import {randomBytes} from 'node:crypto';
 import type {BusinessContext} from '../../context.ts';
 import {resolvePermittedAddresses} from '../../gateways/addressGuard.ts';
 import {ConnectionError} from '../../gateways/connectionError.ts';
-import {createFieldError} from '../../http/apiError.ts';
+import {ApiError, createFieldError} from '../../http/apiError.ts';
 import {encryptSecret} from '../../security/secrets.ts';
-import {findConnection, getWebhookUrl} from './connections.ts';
-import {findIntegrationRow, upsertIntegration} from './queries.ts';
-import type {Integration, IntegrationKind, SavedIntegration, SaveIntegrationInput} from './schemas.ts';
+import {findConnection, getWebhookUrl, pingConnection} from './connections.ts';
+import {scheduleSync} from './jobs.ts';
+import {deleteIntegration, findIntegrationRow, updateLastError, upsertIntegration} from './queries.ts';
+import type {Integration, IntegrationKind, SavedIntegration, SaveIntegrationInput, SyncKind} from './schemas.ts';
+import {countSyncRecords, deleteOutboundRecords, requeueFailedRecords} from './syncQueries.ts';
 
 export function getIntegration(context: BusinessContext, kind: IntegrationKind): Integration {
   const row = findIntegrationRow(context, kind);
@@ -19,7 +21,18 @@ export function getIntegration(context: BusinessContext, kind: IntegrationKind):
     lastSyncAt: row?.lastSyncAt ?? null,
     lastError: row?.lastError ?? null,
     lastErrorCode: row?.lastErrorCode ?? null,
+    pendingCount: countSyncRecords(context, kind, 'pending'),
+    failedCount: countSyncRecords(context, kind, 'failed'),
+    syncedCount: countSyncRecords(context, kind, 'synced'),
   };
+}
+
+export function disconnectIntegration(context: BusinessContext, kind: IntegrationKind): Integration {
+  context.database.runInTransaction(() => {
+    deleteIntegration(context, kind);
+    deleteOutboundRecords(context, kind);
+  });
+  return getIntegration(context, kind);
 }
 
 /** A host that does not resolve yet is accepted, because every call checks the address again. */
@@ -41,11 +54,7 @@ function savePaymentIntegration(context: BusinessContext, input: SaveIntegration
   return {...getIntegration(context, 'payment'), webhookSecret: keptSecret ? undefined : secret};
 }
 
-function saveSyncIntegration(
-  context: BusinessContext,
-  kind: IntegrationKind,
-  input: SaveIntegrationInput,
-): Integration {
+function saveSyncIntegration(context: BusinessContext, kind: SyncKind, input: SaveIntegrationInput): Integration {
   if (!input.url) {
     throw createFieldError('url', `Required for kind=${kind}`);
   }
@@ -56,7 +65,12 @@ function saveSyncIntegration(
   if (!apiKey) {
     throw createFieldError('apiKey', `Required for a new origin of kind=${kind}`, 'api_key_required');
   }
+  if (current?.url !== input.url) {
+    // Another address may be another system, which needs every record.
+    disconnectIntegration(context, kind);
+  }
   upsertIntegration(context, kind, input.url, encryptSecret(context.runtime.settings.secretKey, apiKey));
+  scheduleSync(context, kind);
   return getIntegration(context, kind);
 }
 
@@ -68,5 +82,41 @@ export async function saveIntegration(
   if (input.url) {
     await assertPermittedUrl(context, input.url);
   }
-  return kind === 'payment' ? savePaymentIntegration(context, input) : saveSyncIntegration(context, kind, input);
+  return context.database.runInTransaction(() =>
+    kind === 'payment' ? savePaymentIntegration(context, input) : saveSyncIntegration(context, kind, input),
+  );
+}
+
+function assertHasUrl(context: BusinessContext, kind: IntegrationKind): void {
+  if (!findIntegrationRow(context, kind)?.url) {
+    throw new ApiError(409, 'not_connected', `kind=${kind} has no url`);
+  }
+}
+
+/** A failed test is not an API error: the result has `status: 'error'` and the cause. */
+export async function testIntegration(context: BusinessContext, kind: IntegrationKind): Promise<Integration> {
+  assertHasUrl(context, kind);
+  try {
+    await pingConnection(context, kind);
+    updateLastError(context, kind, null);
+  } catch (error) {
+    if (!(error instanceof ConnectionError)) {
+      throw error;
+    }
+    updateLastError(context, kind, error);
+  }
+  return getIntegration(context, kind);
+}
+
+export function requestSync(context: BusinessContext, kind: SyncKind): Integration {
+  assertHasUrl(context, kind);
+  scheduleSync(context, kind);
+  return getIntegration(context, kind);
+}
+
+export function retryFailedRecords(context: BusinessContext, kind: SyncKind, entryId?: number): Integration {
+  return context.database.runInTransaction(() => {
+    requeueFailedRecords(context, kind, entryId);
+    return requestSync(context, kind);
+  });
 }
