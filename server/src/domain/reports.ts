@@ -1,0 +1,50 @@
+import type {Role} from './permissions.ts';
+import {addDaysToDate} from './time.ts';
+
+export const REPORT_NAMES = [
+  'salesByWeek',
+  'salesBySalesperson',
+  'salesByCategory',
+  'salesByProduct',
+  'margin',
+  'winRate',
+  'receivables',
+  'payments',
+  'tax',
+  'stockValue',
+] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
+
+/** A Sales user's reports cover only that user's orders and quotes. */
+const REPORTS_BY_ROLE: Record<Role, readonly ReportName[]> = {
+  admin: REPORT_NAMES,
+  sales: ['salesByWeek', 'salesByCategory', 'salesByProduct', 'winRate'],
+  inventory: [],
+  installer: [],
+};
+
+export const DAYS_PER_WEEK = 7;
+
+export function listPermittedReports(role: Role): readonly ReportName[] {
+  return REPORTS_BY_ROLE[role];
+}
+
+/** A snapshot report shows the present state and ignores the period. */
+export function isSnapshotReport(name: ReportName): boolean {
+  return name === 'receivables' || name === 'stockValue';
+}
+
+/** Returns the Monday on or before `localDate` (`yyyy-MM-dd`). */
+export function getWeekStart(localDate: string): string {
+  const daysSinceMonday = (new Date(localDate).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return addDaysToDate(localDate, -daysSinceMonday);
+}
+
+/** Returns the Monday of every week that overlaps the range, both ends included. */
+export function listWeekStarts(from: string, to: string): string[] {
+  const weekStarts: string[] = [];
+  for (let date = getWeekStart(from); date <= to; date = addDaysToDate(date, DAYS_PER_WEEK)) {
+    weekStarts.push(date);
+  }
+  return weekStarts;
+}
