@@ -468,6 +468,80 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.createCommEntryInput,
       }),
     }),
+    exportProducts: build.query<
+      ExportProductsApiResponse,
+      ExportProductsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/products`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    exportStock: build.query<ExportStockApiResponse, ExportStockApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/stock`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    exportCustomers: build.query<
+      ExportCustomersApiResponse,
+      ExportCustomersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/customers`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    exportInvoices: build.query<
+      ExportInvoicesApiResponse,
+      ExportInvoicesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/invoices`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    exportPayments: build.query<
+      ExportPaymentsApiResponse,
+      ExportPaymentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/payments`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.name}/export`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+          rows: queryArg.rows,
+          group: queryArg.group,
+        },
+      }),
+    }),
     listPickLists: build.query<ListPickListsApiResponse, ListPickListsApiArg>({
       query: (queryArg) => ({
         url: `/pick-lists`,
@@ -546,6 +620,43 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/integrations/${queryArg.kind}`,
         method: "DELETE",
+      }),
+    }),
+    testIntegration: build.mutation<
+      TestIntegrationApiResponse,
+      TestIntegrationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}/test`,
+        method: "POST",
+      }),
+    }),
+    syncIntegration: build.mutation<
+      SyncIntegrationApiResponse,
+      SyncIntegrationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}/sync`,
+        method: "POST",
+      }),
+    }),
+    listSyncLog: build.query<ListSyncLogApiResponse, ListSyncLogApiArg>({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}/log`,
+        params: {
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    retrySyncRecords: build.mutation<
+      RetrySyncRecordsApiResponse,
+      RetrySyncRecordsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/integrations/${queryArg.kind}/retry`,
+        method: "POST",
+        body: queryArg.body,
       }),
     }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
@@ -948,6 +1059,32 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/quotes/${queryArg.id}/decline`,
         method: "POST",
         body: queryArg.declineQuoteInput,
+      }),
+    }),
+    getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.name}`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+        },
+      }),
+    }),
+    listReportRecords: build.query<
+      ListReportRecordsApiResponse,
+      ListReportRecordsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.name}/records`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          locationId: queryArg.locationId,
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          group: queryArg.group,
+        },
       }),
     }),
     reserveOrder: build.mutation<ReserveOrderApiResponse, ReserveOrderApiArg>({
@@ -1465,6 +1602,64 @@ export type CreateCommEntryApiArg = {
   id: string;
   createCommEntryInput: CreateCommEntryInput;
 };
+export type ExportProductsApiResponse = /** status 200 Success */ string;
+export type ExportProductsApiArg = {
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ExportStockApiResponse = /** status 200 Success */ string;
+export type ExportStockApiArg = {
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ExportCustomersApiResponse = /** status 200 Success */ string;
+export type ExportCustomersApiArg = {
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ExportInvoicesApiResponse = /** status 200 Success */ string;
+export type ExportInvoicesApiArg = {
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ExportPaymentsApiResponse = /** status 200 Success */ string;
+export type ExportPaymentsApiArg = {
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ExportReportApiResponse = /** status 200 Success */ string;
+export type ExportReportApiArg = {
+  name: string;
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+  rows?: "groups" | "records";
+  /** The key of one group. Defaults to all groups. */
+  group?: string;
+};
 export type ListPickListsApiResponse = /** status 200 Success */ {
   items: PickList[];
   nextCursor: string | null;
@@ -1534,6 +1729,30 @@ export type DisconnectIntegrationApiResponse =
   /** status 200 Success */ Integration;
 export type DisconnectIntegrationApiArg = {
   kind: string;
+};
+export type TestIntegrationApiResponse = /** status 200 Success */ Integration;
+export type TestIntegrationApiArg = {
+  kind: string;
+};
+export type SyncIntegrationApiResponse = /** status 200 Success */ Integration;
+export type SyncIntegrationApiArg = {
+  kind: string;
+};
+export type ListSyncLogApiResponse = /** status 200 Success */ {
+  items: SyncLogEntry[];
+};
+export type ListSyncLogApiArg = {
+  kind: string;
+  limit?: number;
+  status?: "pending" | "synced" | "failed";
+};
+export type RetrySyncRecordsApiResponse = /** status 200 Success */ Integration;
+export type RetrySyncRecordsApiArg = {
+  kind: string;
+  body: {
+    /** Defaults to every failed entry. */
+    entryId?: number;
+  };
 };
 export type ListLeadsApiResponse = /** status 200 Success */ {
   items: Lead[];
@@ -1812,6 +2031,33 @@ export type DeclineQuoteApiResponse = /** status 200 Success */ Quote;
 export type DeclineQuoteApiArg = {
   id: string;
   declineQuoteInput: DeclineQuoteInput;
+};
+export type GetReportApiResponse = /** status 200 Success */ Report;
+export type GetReportApiArg = {
+  name: string;
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+};
+export type ListReportRecordsApiResponse = /** status 200 Success */ {
+  items: ReportRecord[];
+  nextCursor: string | null;
+};
+export type ListReportRecordsApiArg = {
+  name: string;
+  /** The first day, in each location's time zone. Defaults to the first record. */
+  from?: string;
+  /** The last day. Defaults to the latest record. */
+  to?: string;
+  /** Defaults to all of the user's locations. */
+  locationId?: string;
+  limit?: number;
+  cursor?: string;
+  /** The key of one group. Defaults to all groups. */
+  group?: string;
 };
 export type ReserveOrderApiResponse = /** status 200 Success */ Order;
 export type ReserveOrderApiArg = {
@@ -2709,6 +2955,9 @@ export type Integration = {
         | null
       )
     | null;
+  pendingCount: number;
+  failedCount: number;
+  syncedCount: number;
 };
 export type SavedIntegration = {
   kind: IntegrationKind;
@@ -2731,6 +2980,9 @@ export type SavedIntegration = {
         | null
       )
     | null;
+  pendingCount: number;
+  failedCount: number;
+  syncedCount: number;
   webhookSecret?: string;
 };
 export type SaveIntegrationInput = {
@@ -2739,6 +2991,21 @@ export type SaveIntegrationInput = {
   apiKey?: string;
   /** Payment. Keeps the current webhook secret instead of issuing one. */
   keepSecret?: boolean;
+};
+export type SyncLogEntry = {
+  id: number;
+  resource:
+    | "products"
+    | "stock"
+    | "sales"
+    | "customers"
+    | "invoices"
+    | "credits"
+    | "payments";
+  label: string;
+  status: "pending" | "synced" | "failed";
+  error: string | null;
+  updatedAt: string;
 };
 export type LeadStage =
   | "consultation"
@@ -3105,6 +3372,56 @@ export type DeclineQuoteInput = {
   occurredAt?: string;
   reason: string;
 };
+export type ReportFigures = {
+  /** Sales, margin, won value, balance, payments, tax or stock at cost. */
+  amount: number;
+  /** Sales before tax, quoted value, order value or stock at retail; 0 for payments. */
+  baseAmount: number;
+  recordCount: number;
+  /** The margin or the win rate as a fraction; otherwise null. */
+  rate: number | null;
+};
+export type ReportGroup = {
+  /** Sales, margin, won value, balance, payments, tax or stock at cost. */
+  amount: number;
+  /** Sales before tax, quoted value, order value or stock at retail; 0 for payments. */
+  baseAmount: number;
+  recordCount: number;
+  /** The margin or the win rate as a fraction; otherwise null. */
+  rate: number | null;
+  key: string;
+  label: string;
+};
+export type Report = {
+  name:
+    | "salesByWeek"
+    | "salesBySalesperson"
+    | "salesByCategory"
+    | "salesByProduct"
+    | "margin"
+    | "winRate"
+    | "receivables"
+    | "payments"
+    | "tax"
+    | "stockValue";
+  total: ReportFigures;
+  groups: ReportGroup[];
+};
+export type ReportRecord = {
+  key: string;
+  type: "order" | "quote" | "product";
+  /** The order, quote or product to open. */
+  id: string;
+  /** A document number or a SKU. */
+  number: string;
+  /** A customer or a product. */
+  name: string;
+  locationName: string;
+  date: string | null;
+  outcome: ("won" | "open" | "lost" | null) | null;
+  amount: number;
+  baseAmount: number;
+};
 export type ReserveOrderInput = {
   allowPartial?: boolean;
   allowNegative?: boolean;
@@ -3320,6 +3637,12 @@ export const {
   useReceivePaymentEventMutation,
   useListCommEntriesQuery,
   useCreateCommEntryMutation,
+  useExportProductsQuery,
+  useExportStockQuery,
+  useExportCustomersQuery,
+  useExportInvoicesQuery,
+  useExportPaymentsQuery,
+  useExportReportQuery,
   useListPickListsQuery,
   useGetPickListQuery,
   usePickOrderMutation,
@@ -3330,6 +3653,10 @@ export const {
   useListIntegrationsQuery,
   useSaveIntegrationMutation,
   useDisconnectIntegrationMutation,
+  useTestIntegrationMutation,
+  useSyncIntegrationMutation,
+  useListSyncLogQuery,
+  useRetrySyncRecordsMutation,
   useListLeadsQuery,
   useCreateLeadMutation,
   useGetLeadQuery,
@@ -3378,6 +3705,8 @@ export const {
   useSendQuoteMutation,
   useAcceptQuoteMutation,
   useDeclineQuoteMutation,
+  useGetReportQuery,
+  useListReportRecordsQuery,
   useReserveOrderMutation,
   useReturnGoodsMutation,
   useCancelOrderMutation,

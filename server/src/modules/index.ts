@@ -5,6 +5,7 @@ import {changeOrdersModule} from './changeOrders/routes.ts';
 import {checkoutModule} from './checkout/routes.ts';
 import {commEntriesModule} from './commEntries/routes.ts';
 import {customersModule} from './customers/routes.ts';
+import {exportsModule} from './exports/routes.ts';
 import {fulfillmentModule} from './fulfillment/routes.ts';
 import {healthModule} from './health/routes.ts';
 import {imagesModule} from './images/routes.ts';
@@ -24,6 +25,7 @@ import {profileModule} from './profile/routes.ts';
 import {purchaseOrdersModule} from './purchaseOrders/routes.ts';
 import {quoteLinksModule} from './quoteLinks/routes.ts';
 import {quotesModule} from './quotes/routes.ts';
+import {reportsModule} from './reports/routes.ts';
 import {reservationsModule} from './reservations/routes.ts';
 import {returnsModule} from './returns/routes.ts';
 import {sessionsModule} from './sessions/routes.ts';
@@ -51,6 +53,7 @@ export const serverModules: readonly ServerModule[] = [
   changeOrdersModule,
   checkoutModule,
   commEntriesModule,
+  exportsModule,
   fulfillmentModule,
   importsModule,
   integrationsModule,
@@ -65,6 +68,7 @@ export const serverModules: readonly ServerModule[] = [
   purchaseOrdersModule,
   quoteLinksModule,
   quotesModule,
+  reportsModule,
   reservationsModule,
   returnsModule,
   tasksModule,
