@@ -157,7 +157,8 @@ describe('refused files', () => {
   }
 
   test.each([
-    ['an empty file', 'empty_file', () => '\r\n'],
+    ['an empty file', 'empty_file', () => ''],
+    ['only empty rows', 'empty_file', () => ',,\r\n'],
     ['an unclosed quote', 'malformed_csv', () => 'sku,name,price\nA-1,"Oak,4.10\n'],
     ['a truncated workbook', 'unreadable_file', () => readImportFixture('price-book.xlsx').subarray(0, 2000)],
     ['an XLS workbook', 'unreadable_file', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],

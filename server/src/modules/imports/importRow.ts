@@ -56,7 +56,8 @@ export class ImportRow {
   }
 
   #getCell(field: ImportField): Cell {
-    return this.#cells[this.#table.columnFields.indexOf(field)] ?? '';
+    const columnIndex = this.#table.columnFields.indexOf(field);
+    return columnIndex === -1 ? '' : (this.#cells[columnIndex] ?? '');
   }
 
   #createIssue(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowIssue {
@@ -124,6 +125,9 @@ export class ImportRow {
 
   /** Reads every column of a repeatable field. */
   listTexts(field: ImportField): {title: string; text: string}[] {
+    if (!this.isMapped(field)) {
+      return [];
+    }
     return this.#table.columnTitles
       .map((title, index) => ({title, text: String(this.#cells[index] ?? '')}))
       .filter(({text}, index) => text !== '' && this.#table.columnFields[index] === field);
@@ -165,8 +169,8 @@ export class ImportRow {
   #parseNumber(field: ImportField, text: string): number {
     const readings = parseNumberReadings(text);
     const {decimalSeparator} = this.#table;
-    const distinctValues = new Set(Object.values(readings).filter(reading => reading !== undefined));
-    if (!decimalSeparator && distinctValues.size > 1) {
+    const isAmbiguous = readings['.'] !== undefined && readings[','] !== undefined && readings['.'] !== readings[','];
+    if (isAmbiguous && !decimalSeparator) {
       throw this.createError('ambiguous_number', field);
     }
     const value = decimalSeparator ? readings[decimalSeparator] : (readings['.'] ?? readings[',']);

@@ -7,18 +7,14 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,'’ ]\d{3})+)(\.\d*)?$/,
   ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([.'’ ]\d{3})+)(,\d*)?$/,
 };
+const GROUPING_PATTERNS: Record<DecimalSeparator, RegExp> = {'.': /[,'’ ]/g, ',': /[.'’ ]/g};
 const MAX_NUMBER_LENGTH = 40;
 
 function parseWithSeparator(text: string, separator: DecimalSeparator): number | undefined {
   if (text.length > MAX_NUMBER_LENGTH || !NUMBER_PATTERNS[separator].test(text)) {
     return undefined;
   }
-  return Number(
-    text
-      .split(separator)
-      .map(part => part.replace(/[^-\d]/g, ''))
-      .join('.'),
-  );
+  return Number(text.replace(GROUPING_PATTERNS[separator], '').replace(',', '.'));
 }
 
 /** Returns the value of `text` under each decimal separator. "1,800" has two different values. */

@@ -65,7 +65,8 @@ function roundDecimal(row: ImportRow, field: ImportField, value: Big, maxValue: 
 
 /** Vendors write 0 for a product that has no box or roll. */
 function readSize(row: ImportRow, field: ImportField, unitPattern: RegExp): number | undefined {
-  const size = roundDecimal(row, field, new Big(row.readNumber(field, unitPattern) ?? 0), LIMITS.maxQty);
+  const value = row.readNumber(field, unitPattern);
+  const size = value && roundDecimal(row, field, new Big(value), LIMITS.maxQty);
   return size === 0 ? undefined : size;
 }
 

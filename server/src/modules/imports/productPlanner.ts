@@ -59,13 +59,15 @@ function readSpecs(row: ImportRow): Product['specs'] {
 /** An empty cell keeps the value of the existing product. */
 function readProduct(
   row: ImportRow,
-  identity: Pick<Product, 'id' | 'sku'>,
+  sku: string,
   existing: Product | undefined,
   packaging: Packaging,
   mapping: ImportMapping,
 ): Product {
+  const {price, cost} = readPrices(row, packaging, existing, mapping.markupPercent);
   return {
-    ...identity,
+    id: existing?.id ?? createId(),
+    sku: existing?.sku ?? sku,
     name: readName(row, existing),
     manufacturer:
       row.readText('manufacturer') ?? mapping.defaultManufacturer ?? existing?.manufacturer ?? UNKNOWN_MANUFACTURER,
@@ -75,7 +77,8 @@ function readProduct(
     unit: packaging.unit,
     coveragePerBox: packaging.coveragePerBox,
     rollWidth: packaging.rollWidth,
-    ...readPrices(row, packaging, existing, mapping.markupPercent),
+    price,
+    cost,
     taxable: row.readBoolean('taxable') ?? existing?.taxable ?? true,
     barcode: row.readCode('barcode') ?? existing?.barcode ?? null,
     specs: {...existing?.specs, ...readSpecs(row)},
@@ -104,8 +107,7 @@ export function createProductPlanner(requestContext: RequestContext, mapping: Im
     assertFirstUse(row, 'sku', sku.toLowerCase());
     const existing = findProductBySku(context, sku);
     const packaging = readPackaging(row, existing);
-    const identity = {id: existing?.id ?? createId(), sku: existing?.sku ?? sku};
-    const product = readProduct(row, identity, existing, packaging, mapping);
+    const product = readProduct(row, sku, existing, packaging, mapping);
     const stock = readOpeningStock(row, packaging);
     if (product.kind === 'service' && (product.coveragePerBox || product.rollWidth || stock)) {
       throw row.createError('service_with_stock', 'sku');
@@ -115,8 +117,8 @@ export function createProductPlanner(requestContext: RequestContext, mapping: Im
     }
 
     // Opening stock is the first movement at the location, so a repeated import cannot double it.
-    const stockKey = {productId: product.id, locationId};
-    const openingStock = stock && !hasMovements(context, stockKey) ? stock.qty : null;
+    const isStocked = existing && hasMovements(context, {productId: existing.id, locationId});
+    const openingStock = stock && !isStocked ? stock.qty : null;
     if (stock && openingStock === null) {
       row.addNotice('stock_kept', stock.field);
     }
@@ -136,7 +138,13 @@ export function createProductPlanner(requestContext: RequestContext, mapping: Im
           saveProduct(context, product);
         }
         if (openingStock !== null) {
-          postMovement(context, {...stockKey, delta: openingStock, reason: 'adjust', note: 'Opening stock'});
+          postMovement(context, {
+            productId: product.id,
+            locationId,
+            delta: openingStock,
+            reason: 'adjust',
+            note: 'Opening stock',
+          });
         }
       },
     };

@@ -14,7 +14,7 @@ import type {ImportRequest, ImportResult} from './schemas.ts';
 import {readTable} from './table.ts';
 
 /** Bounds the time for which one batch blocks other requests. */
-const ROWS_PER_BATCH = 250;
+const ROWS_PER_BATCH = 500;
 const PLANNER_FACTORIES = {products: createProductPlanner, customers: createCustomerPlanner};
 
 /** Adds the row to `result`. Returns `undefined` when the row is refused. */

@@ -4,6 +4,7 @@ import {parse as parseSync} from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import {IMPORT_LIMITS} from '../../../domain/imports.ts';
+import {LIMITS} from '../../../domain/limits.ts';
 import {createFieldError} from '../../../http/apiError.ts';
 import {
   cleanCellText,
@@ -31,7 +32,7 @@ export type HeaderScorer = (cells: readonly string[]) => number;
 
 function decodeText(bytes: Buffer, chosenEncoding: string | undefined): string {
   const encoding =
-    chosenEncoding ?? chardet.detect(bytes, {includeEncodings: EXCEL_ENCODINGS, maxBytes: bytes.length}).encoding;
+    chosenEncoding ?? chardet.detect(bytes, {includeEncodings: EXCEL_ENCODINGS, maxBytes: LIMITS.uploadBytes}).encoding;
   if (!encoding) {
     throw createUnreadableFileError('the content is binary');
   }

@@ -27,7 +27,12 @@ const ESCAPED_FORMULA_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
 export function cleanCellText(text: string): string {
-  return text.trim().replace(ESCAPED_FORMULA_PATTERN, '').replace(TEXT_FORMULA_PATTERN, '$1').replace(/\r\n?/g, '\n');
+  return text
+    .replaceAll('\0', '')
+    .trim()
+    .replace(ESCAPED_FORMULA_PATTERN, '')
+    .replace(TEXT_FORMULA_PATTERN, '$1')
+    .replace(/\r\n?/g, '\n');
 }
 
 export function createRowLimitError(): ApiError {
