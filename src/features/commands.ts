@@ -3,6 +3,16 @@ import {createProduct, updateProduct, addProductImage, removeProductImage} from 
 import {createCustomer, updateCustomer, addCommEntry} from './customers/commands';
 import {createOrder} from './orders/commands';
 import {createQuote, convertQuote} from './quotes/commands';
+import {adjustStock, countStock, setReorderPoint} from './stock/commands';
+import {
+  createPurchaseOrder,
+  updatePurchaseOrder,
+  receivePurchaseOrder,
+  cancelPurchaseOrder,
+  closePurchaseOrder,
+} from './supply/purchaseOrderCommands';
+import {createTransfer, updateTransfer, receiveTransfer, cancelTransfer} from './supply/transferCommands';
+import {createVendor, updateVendor} from './supply/vendorCommands';
 
 /** Every command that the outbox can hold. */
 export const commandCreators: readonly {definition: CommandDefinition}[] = [
@@ -16,4 +26,18 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   createOrder,
   createQuote,
   convertQuote,
+  adjustStock,
+  countStock,
+  setReorderPoint,
+  createPurchaseOrder,
+  updatePurchaseOrder,
+  receivePurchaseOrder,
+  cancelPurchaseOrder,
+  closePurchaseOrder,
+  createTransfer,
+  updateTransfer,
+  receiveTransfer,
+  cancelTransfer,
+  createVendor,
+  updateVendor,
 ];

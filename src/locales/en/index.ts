@@ -6,6 +6,8 @@ import documents from './documents.json';
 import navigation from './navigation.json';
 import orders from './orders.json';
 import quotes from './quotes.json';
+import stock from './stock.json';
+import supply from './supply.json';
 import sync from './sync.json';
 
-export const en = {auth, catalog, common, customers, documents, navigation, orders, quotes, sync};
+export const en = {auth, catalog, common, customers, documents, navigation, orders, quotes, stock, supply, sync};

@@ -1,0 +1,95 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getStockId, isLowStock, sumProductQty, type ProductQty} from '../../../server/src/domain/stock';
+import {getUnreceivedQty, isAwaitingReceipt, isOpenSupply} from '../../../server/src/domain/supply';
+import {calculateReorderQty} from '../../../server/src/domain/supplyPlanning';
+import type {Product, PurchaseOrder, Transfer} from '../../services/api.generated';
+import type {RootState} from '../../store';
+import {selectRecords} from '../records/selectors';
+import {selectCurrentLocationId} from '../session/selectors';
+import {selectLocationStock} from '../stock/selectors';
+
+export type SupplyDocument = Transfer | PurchaseOrder;
+
+export interface PurchaseItem {
+  product: Product;
+  qty: number;
+}
+
+export function isTransfer(document: SupplyDocument): document is Transfer {
+  return 'fromLocationId' in document;
+}
+
+/** What an open document has yet to deliver. */
+export function listOutstandingQtys(document: SupplyDocument): ProductQty[] {
+  return isTransfer(document)
+    ? document.lines
+    : document.lines.map(line => ({productId: line.productId, qty: getUnreceivedQty(line)}));
+}
+
+const selectTransfers = (state: RootState) => selectRecords(state, 'transfers');
+const selectPurchaseOrders = (state: RootState) => selectRecords(state, 'purchaseOrders');
+
+function compareOpenThenNewest(left: SupplyDocument, right: SupplyDocument): number {
+  return Number(isOpenSupply(right)) - Number(isOpenSupply(left)) || right.createdAt.localeCompare(left.createdAt);
+}
+
+/** Documents without a date come last. */
+function compareExpectedTimes({expectedAt: left}: SupplyDocument, {expectedAt: right}: SupplyDocument): number {
+  return left !== null && right !== null ? left.localeCompare(right) : Number(left === null) - Number(right === null);
+}
+
+export const selectLocationTransfers = createSelector(
+  [selectTransfers, selectCurrentLocationId],
+  (transfers, locationId) =>
+    transfers
+      .filter(transfer => transfer.fromLocationId === locationId || transfer.toLocationId === locationId)
+      .sort(compareOpenThenNewest),
+);
+
+export const selectLocationPurchaseOrders = createSelector(
+  [selectPurchaseOrders, selectCurrentLocationId],
+  (purchaseOrders, locationId) =>
+    purchaseOrders.filter(purchaseOrder => purchaseOrder.locationId === locationId).sort(compareOpenThenNewest),
+);
+
+/** The transfers and purchase orders that are due at the current location, earliest first. */
+export const selectIncomingShipments = createSelector(
+  [selectLocationTransfers, selectLocationPurchaseOrders, selectCurrentLocationId],
+  (transfers, purchaseOrders, locationId): SupplyDocument[] =>
+    [...transfers.filter(transfer => transfer.toLocationId === locationId), ...purchaseOrders]
+      .filter(isAwaitingReceipt)
+      .sort(compareExpectedTimes),
+);
+
+export const selectOpenOrderSupply = createSelector(
+  [selectTransfers, selectPurchaseOrders, (_state: RootState, orderId: string) => orderId],
+  (transfers, purchaseOrders, orderId): SupplyDocument[] =>
+    [...transfers, ...purchaseOrders].filter(document => document.orderId === orderId && isOpenSupply(document)),
+);
+
+export const selectVendors = createSelector([(state: RootState) => selectRecords(state, 'vendors')], vendors =>
+  [...vendors].sort((left, right) => left.name.localeCompare(right.name)),
+);
+
+/** The low stock at the current location that neither incoming goods nor a draft purchase order resolves. */
+export const selectReorderItems = createSelector(
+  [
+    (state: RootState) => selectRecords(state, 'products'),
+    (state: RootState) => selectLocationStock(state, selectCurrentLocationId(state)),
+    selectLocationPurchaseOrders,
+    selectCurrentLocationId,
+  ],
+  (products, levels, purchaseOrders, locationId): PurchaseItem[] => {
+    const draftedQtys = purchaseOrders
+      .filter(({status, orderId}) => status === 'draft' && orderId === null)
+      .flatMap(listOutstandingQtys);
+    return products.flatMap(product => {
+      const level = levels[getStockId(product.id, locationId)];
+      const qty =
+        level && isLowStock(level) && !product.archived
+          ? calculateReorderQty(level, sumProductQty(draftedQtys, product.id), product.coveragePerBox)
+          : 0;
+      return qty > 0 ? [{product, qty}] : [];
+    });
+  },
+);
