@@ -27,7 +27,8 @@ async function replaceFile(path: string, writeContent: (temporaryPath: string) =
   const temporaryPath = `${fs.CachesDirectoryPath}/${generateUuid()}.tmp`;
   try {
     await writeContent(temporaryPath);
-    await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+    // The server holds the data, so iCloud backups need no copy of it.
+    await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {NSURLIsExcludedFromBackupKey: true});
     // moveFile fails on iOS if the destination exists. A crash between the two calls leaves `path` missing.
     await removeIfExists(absolutePath);
     await fs.moveFile(temporaryPath, absolutePath);

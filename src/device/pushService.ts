@@ -1,4 +1,12 @@
-import notifee, {AndroidImportance, type Event, EventType, type Notification, TriggerType} from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  type Event,
+  EventType,
+  type Notification,
+  TriggerType,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
 
 import type {PushMessage, PushService, Reminder} from './deviceServices';
 import {permissions} from './permissions';
@@ -31,6 +39,8 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
     await notifee.createTriggerNotification(buildNotification(reminder), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.showAtMs,
+      // An inexact alarm fires during Doze and needs no SCHEDULE_EXACT_ALARM permission.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
     });
   }
 }
@@ -52,6 +62,10 @@ export function createPushService(): PushService {
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+  if (Platform.OS === 'android') {
+    // iOS reports the tap that launched the app as an event; Android needs this query.
+    void notifee.getInitialNotification().then(detail => detail && handleEvent({type: EventType.PRESS, detail}));
+  }
 
   return {
     register: () => permissions.requestPermission('notifications'),

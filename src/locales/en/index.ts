@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import catalog from './catalog.json';
 import common from './common.json';
+import crash from './crash.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import navigation from './navigation.json';
@@ -10,4 +11,4 @@ import stock from './stock.json';
 import supply from './supply.json';
 import sync from './sync.json';
 
-export const en = {auth, catalog, common, customers, documents, navigation, orders, quotes, stock, supply, sync};
+export const en = {auth, catalog, common, crash, customers, documents, navigation, orders, quotes, stock, supply, sync};
