@@ -3,7 +3,22 @@ import {permissions} from './permissions';
 import {createPushService} from './pushService';
 
 jest.mock('./permissions', () => ({permissions: {requestPermission: jest.fn()}}));
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  AlarmType: {SET_AND_ALLOW_WHILE_IDLE: 1},
+  AndroidImportance: {HIGH: 4},
+  EventType: {DISMISSED: 0, PRESS: 1},
+  TriggerType: {TIMESTAMP: 0},
+  default: {
+    cancelTriggerNotifications: jest.fn(),
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+  },
+}));
 
 const HOUR_MS = 3_600_000;
 const MESSAGE = {id: 'a', title: 'Payment received', body: '$200.00', link: 'floorwright://orders/1'};
