@@ -1,8 +1,9 @@
 import type {CommandDefinition} from '../sync/command';
 import {createProduct, updateProduct, addProductImage, removeProductImage} from './catalog/commands';
 import {createCustomer, updateCustomer, addCommEntry} from './customers/commands';
+import {readNotification} from './notifications/commands';
 import {createOrder} from './orders/commands';
-import {createQuote, convertQuote} from './quotes/commands';
+import {createQuote, reviseQuote, acceptQuote, declineQuote, convertQuote} from './quotes/commands';
 import {adjustStock, countStock, setReorderPoint} from './stock/commands';
 import {
   createPurchaseOrder,
@@ -23,8 +24,12 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   createCustomer,
   updateCustomer,
   addCommEntry,
+  readNotification,
   createOrder,
   createQuote,
+  reviseQuote,
+  acceptQuote,
+  declineQuote,
   convertQuote,
   adjustStock,
   countStock,

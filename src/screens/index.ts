@@ -1,5 +1,11 @@
 import type {ScreenDefinition} from '../navigation/screenDefinition';
 import {catalogScreens} from './catalog/routes';
+import {notificationScreens} from './notifications/routes';
+import {quoteScreens} from './quotes/routes';
 
 /** The screens of a signed-in user. */
-export const screenDefinitions: readonly ScreenDefinition[] = [...catalogScreens];
+export const screenDefinitions: readonly ScreenDefinition[] = [
+  ...catalogScreens,
+  ...notificationScreens,
+  ...quoteScreens,
+];

@@ -2,5 +2,6 @@ import type {SeedStep} from './demoDealer.ts';
 import {seedCatalog} from './10-catalog.ts';
 import {seedCustomers} from './15-customers.ts';
 import {seedOpeningStock} from './20-stock.ts';
+import {seedQuotes} from './30-quotes.ts';
 
-export const seedSteps: readonly SeedStep[] = [seedCatalog, seedCustomers, seedOpeningStock];
+export const seedSteps: readonly SeedStep[] = [seedCatalog, seedCustomers, seedOpeningStock, seedQuotes];

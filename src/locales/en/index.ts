@@ -5,10 +5,29 @@ import crash from './crash.json';
 import customers from './customers.json';
 import documents from './documents.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
 import orders from './orders.json';
+import pdf from './pdf.json';
 import quotes from './quotes.json';
+import signature from './signature.json';
 import stock from './stock.json';
 import supply from './supply.json';
 import sync from './sync.json';
 
-export const en = {auth, catalog, common, crash, customers, documents, navigation, orders, quotes, stock, supply, sync};
+export const en = {
+  auth,
+  catalog,
+  common,
+  crash,
+  customers,
+  documents,
+  navigation,
+  notifications,
+  orders,
+  pdf,
+  quotes,
+  signature,
+  stock,
+  supply,
+  sync,
+};
