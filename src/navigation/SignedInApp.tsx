@@ -1,6 +1,7 @@
 import {Provider} from 'react-redux';
 import {WorkspaceContext} from '../context/WorkspaceContext';
 import {useOpenedWorkspace} from '../hooks/useOpenedWorkspace';
+import {NotificationServices} from '../screens/notifications/components/NotificationServices';
 import {LaunchScreen} from '../screens/shared/LaunchScreen';
 import type {Session} from '../services/sessionManager';
 import {MainTabs} from './MainTabs';
@@ -16,6 +17,7 @@ export function SignedInApp({session}: {session: Session}) {
       <Provider store={workspace.store}>
         <ThemedNavigationContainer>
           <MainTabs />
+          <NotificationServices />
         </ThemedNavigationContainer>
       </Provider>
     </WorkspaceContext.Provider>

@@ -8,6 +8,8 @@ declare global {
     interface RootParamList {
       Quotes: {status?: QuoteStatus} | undefined;
       Quote: {quoteId: string};
+      Order: {orderId: string};
+      Customer: {customerId: string};
     }
   }
 }

@@ -7,7 +7,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import type {QuoteAcceptance} from '../../../services/api.generated';
 import {SignatureView} from '../../shared/SignatureView';
 
-export function QuoteSignatureCard({acceptance: {signature, method, at}}: {acceptance: QuoteAcceptance}) {
+export function QuoteSignatureCard({acceptance: {signature, method, at}}: {acceptance: NonNullable<QuoteAcceptance>}) {
   const {t} = useTranslation();
   const {formatDayAndTime} = useFormatters();
   return (

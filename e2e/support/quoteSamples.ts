@@ -1,5 +1,5 @@
-import {priceContent, type DraftLine} from '../server/src/domain/documentContent';
-import type {QuoteDocumentSource} from '../server/src/domain/documents/quoteDocument';
+import {priceContent, type DraftLine} from '../../server/src/domain/documentContent.ts';
+import type {QuoteDocumentSource} from '../../server/src/domain/documents/quoteDocument.ts';
 
 export const CUSTOMER_NAME = 'Inès <script>document.title = "ran"</script> Carvalho-Müller de la Peña y Ørsted';
 const THUMBNAIL_URL = `data:image/svg+xml,${encodeURIComponent(

@@ -1,0 +1,54 @@
+import {expect, test} from './support/fixtures.ts';
+import {createQuote} from './support/quotes.ts';
+
+const SIGNATURE = {signerName: 'Lena Fischer', path: 'M10 10L90 40'};
+
+function readBanners(device) {
+  return device.page.evaluate(() => JSON.parse(localStorage.getItem('preview.notifications') ?? '[]'));
+}
+
+test('lists what was missed under the bell and opens its record', async ({openDevice, api}) => {
+  const {quote} = await createQuote(api);
+  await api.admin.post(`/quotes/${quote.id}/accept`, {signature: SIGNATURE});
+  const device = await openDevice({role: 'sales', size: 'phone'});
+
+  await device.press(/^Notifications, \d+ unread/);
+  await device.press(/^Lena Fischer accepted your quote/);
+
+  await device.expectText(/^Signed on site by Lena Fischer/);
+});
+
+test('shows a banner for a new notification, and a tap on it opens the record', async ({openDevice, api}) => {
+  const {quote} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await device.getByRole('button', /^Notifications, \d+ unread/).waitFor();
+
+  await api.admin.post(`/quotes/${quote.id}/accept`, {signature: SIGNATURE});
+  await expect.poll(() => readBanners(device)).toMatchObject([{title: 'Lena Fischer accepted your quote'}]);
+  const [{link}] = await readBanners(device);
+  await device.page.evaluate(detail => dispatchEvent(new CustomEvent('preview.openNotification', {detail})), link);
+
+  await device.expectText(/^Signed on site by Lena Fischer/);
+});
+
+test('marks all as read offline and saves that on reconnecting', async ({openDevice, api}) => {
+  const device = await openDevice({role: 'sales'});
+  await device.press(/^Notifications, \d+ unread/);
+  await device.goOffline();
+
+  await device.press('Mark all read');
+  await device.expectText('You’re up to date');
+  await device.goOnline();
+
+  await expect
+    .poll(async () => (await api.sales.get('/notifications')).items.filter(({readAt}) => !readAt))
+    .toEqual([]);
+});
+
+test('stores a push token after sign-in', async ({openDevice, server}) => {
+  await openDevice({role: 'sales'});
+
+  await expect
+    .poll(() => server.app.runtime.database.listRows('SELECT role FROM users WHERE push_token IS NOT NULL'))
+    .toEqual([{role: 'sales'}]);
+});

@@ -1,0 +1,111 @@
+import {getShortReference} from '../server/src/domain/reference.ts';
+import {VIEWPORTS} from './support/device.ts';
+import {expect, test} from './support/fixtures.ts';
+import {createQuote, openQuote} from './support/quotes.ts';
+import {drawSignature} from './support/signature.ts';
+
+async function signQuote(device) {
+  await device.press('Get signature');
+  await drawSignature(device.page);
+  await device.press('Accept quote');
+  await device.expectText(/^Signed on site/);
+}
+
+test('acceptance check 5: an expired quote cannot be converted but is duplicated at current prices', async ({
+  openDevice,
+  api,
+}) => {
+  const {product} = await createQuote(api, {quoteFields: {expiresAt: '2020-01-01T00:00:00Z'}});
+  await api.admin.send('PATCH', `/products/${product.id}`, {price: 10});
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await expect(device.getByRole('button', 'Convert to order')).toBeDisabled();
+
+  await device.press('Duplicate');
+  await device.expectText('Was $5.00, now $10.00');
+  await device.press('Create copy');
+
+  await expect(device.getByRole('button', 'Convert to order')).toBeEnabled();
+  await expect.poll(async () => (await api.listItems('/quotes'))[0]).toMatchObject({status: 'draft', total: 1944});
+});
+
+test('shows on the tablet that the customer opened and accepted the link on a phone', async ({
+  openDevice,
+  api,
+  server,
+  browser,
+}) => {
+  await createQuote(api);
+  const tablet = await openDevice({role: 'sales'});
+  await openQuote(tablet);
+  await tablet.press('Send');
+  await tablet.press('Send quote');
+  await expect.poll(() => server.inbox.messages.at(-1)?.to).toBe('lena@example.com');
+
+  const phone = await browser.newPage({viewport: VIEWPORTS.phone});
+  await phone.goto(`${server.url}/dev/inbox`);
+  await phone.getByRole('link', {name: 'Open link'}).first().click();
+  await tablet.expectText('Opened by the customer');
+  await drawSignature(phone);
+  await phone.getByRole('button', {name: 'Accept quote for $972.00'}).click();
+
+  await expect(phone.getByText('Quote accepted')).toBeVisible();
+  await tablet.expectText(/^Signed online by Lena Fischer/);
+  await phone.close();
+});
+
+test('orders the revision that was signed offline, not the one that the office saved meanwhile', async ({
+  openDevice,
+  api,
+}) => {
+  const {quote, product} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await device.goOffline();
+  await api.admin.post(`/quotes/${quote.id}/revisions`, {
+    lines: [{productId: product.id, requestedQty: 260}],
+    taxRate: 0,
+  });
+
+  await signQuote(device);
+  await device.press('Convert to order');
+  await device.goOnline();
+
+  await expect.poll(async () => (await api.listItems('/orders'))[0]).toMatchObject({quoteId: quote.id, total: 972});
+});
+
+test('asks for a missing phone number and saves it while sending', async ({openDevice, api, server}) => {
+  await createQuote(api);
+  const device = await openDevice({role: 'sales', size: 'phone'});
+  await openQuote(device);
+  await device.press('Send');
+  await device.choose('Text message');
+
+  await device.press('Send quote');
+  await device.expectText('Enter a mobile number to send a text.');
+  await device.fill('Mobile number', '(512) 555-0199');
+  await device.press('Send quote');
+
+  await expect.poll(() => server.inbox.messages.at(-1)).toMatchObject({channel: 'sms', to: '(512) 555-0199'});
+});
+
+test('refuses an empty signature', async ({openDevice, api}) => {
+  await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await device.press('Get signature');
+
+  await device.press('Accept quote');
+
+  await device.expectText('Sign in the box above.');
+});
+
+test('finds a quote by its reference', async ({openDevice, api}) => {
+  const {quote} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Quotes');
+
+  await device.fill('Customer, number or ref', getShortReference(quote.id));
+
+  await expect(device.page.getByRole('button', {name: /Q-\d{4} ·/})).toHaveText([/^Lena Fischer/]);
+});
