@@ -40,7 +40,7 @@ test('shows on the tablet that the customer opened and accepted the link on a ph
   await openQuote(tablet);
   await tablet.press('Send');
   await tablet.press('Send quote');
-  await expect.poll(() => server.inbox.messages.at(-1)?.to).toBe('lena@example.com');
+  await expect.poll(() => server.inbox.at(-1)?.to).toBe('lena@example.com');
 
   const phone = await browser.newPage({viewport: VIEWPORTS.phone});
   await phone.goto(`${server.url}/dev/inbox`);
@@ -86,7 +86,7 @@ test('asks for a missing phone number and saves it while sending', async ({openD
   await device.fill('Mobile number', '(512) 555-0199');
   await device.press('Send quote');
 
-  await expect.poll(() => server.inbox.messages.at(-1)).toMatchObject({channel: 'sms', to: '(512) 555-0199'});
+  await expect.poll(() => server.inbox.at(-1)).toMatchObject({channel: 'sms', to: '(512) 555-0199'});
 });
 
 test('refuses an empty signature', async ({openDevice, api}) => {
