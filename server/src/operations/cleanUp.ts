@@ -14,6 +14,7 @@ export function deleteExpiredRows(database: Database, now: string): void {
       'DELETE FROM refresh_tokens WHERE generation < (SELECT generation FROM sessions WHERE id = session_id) - ?',
       [RETAINED_TOKEN_GENERATION_COUNT],
     );
+    database.run('DELETE FROM password_resets WHERE expires_at < ?', [now]);
     database.run(`DELETE FROM background_jobs WHERE status <> 'pending' AND finished_at < ?`, [
       addDaysToTime(now, -FINISHED_JOB_RETENTION_DAYS),
     ]);
