@@ -7,10 +7,19 @@ interface SearchFieldProps {
   value: string;
   onChange(value: string): void;
   onSubmit?(): void;
+  /** Keeps the focus after Enter, so that a keyboard-style scanner can scan again. */
+  isFocusKept?: boolean;
   className?: string;
 }
 
-export function SearchField({placeholder, value, onChange, onSubmit = () => undefined, className}: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  onSubmit = () => undefined,
+  isFocusKept,
+  className,
+}: SearchFieldProps) {
   const {t} = useTranslation();
   return (
     <TextField
@@ -23,6 +32,7 @@ export function SearchField({placeholder, value, onChange, onSubmit = () => unde
       onChangeText={onChange}
       onSubmit={onSubmit}
       returnKeyType="search"
+      submitBehavior={isFocusKept ? 'submit' : 'blurAndSubmit'}
       autoCapitalize="none"
       autoCorrect={false}
       className={className}

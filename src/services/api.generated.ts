@@ -659,6 +659,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    saveJobSite: build.mutation<SaveJobSiteApiResponse, SaveJobSiteApiArg>({
+      query: (queryArg) => ({
+        url: `/customers/${queryArg.id}/job-sites`,
+        method: "POST",
+        body: queryArg.saveJobSiteInput,
+      }),
+    }),
     listLeads: build.query<ListLeadsApiResponse, ListLeadsApiArg>({
       query: (queryArg) => ({
         url: `/leads`,
@@ -1753,6 +1760,11 @@ export type RetrySyncRecordsApiArg = {
     /** Defaults to every failed entry. */
     entryId?: number;
   };
+};
+export type SaveJobSiteApiResponse = /** status 200 Success */ JobSite;
+export type SaveJobSiteApiArg = {
+  id: string;
+  saveJobSiteInput: SaveJobSiteInput;
 };
 export type ListLeadsApiResponse = /** status 200 Success */ {
   items: Lead[];
@@ -3007,6 +3019,18 @@ export type SyncLogEntry = {
   error: string | null;
   updatedAt: string;
 };
+export type JobSite = {
+  id: string;
+  version: number;
+  customerId: string;
+  address: string;
+  rooms: Room[];
+};
+export type SaveJobSiteInput = {
+  address: string;
+  rooms?: Room[];
+  removedRoomIds?: string[];
+};
 export type LeadStage =
   | "consultation"
   | "measured"
@@ -3657,6 +3681,7 @@ export const {
   useSyncIntegrationMutation,
   useListSyncLogQuery,
   useRetrySyncRecordsMutation,
+  useSaveJobSiteMutation,
   useListLeadsQuery,
   useCreateLeadMutation,
   useGetLeadQuery,

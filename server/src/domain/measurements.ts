@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import {sumDecimals} from './decimal.ts';
 
-const INCHES_PER_FOOT = 12;
+export const SQUARE_FEET_PER_SQUARE_YARD = 9;
+export const INCHES_PER_FOOT = 12;
 const SQUARE_INCHES_PER_SQUARE_FOOT = 144;
 
 /** Lengths are in inches: most inch values have no exact decimal form in feet. */

@@ -12,6 +12,7 @@ import {imagesModule} from './images/routes.ts';
 import {importsModule} from './imports/routes.ts';
 import {integrationsModule} from './integrations/routes.ts';
 import {invitesModule} from './invites/routes.ts';
+import {jobSitesModule} from './jobSites/routes.ts';
 import {leadsModule} from './leads/routes.ts';
 import {locationsModule} from './locations/routes.ts';
 import {messagesModule} from './messages/jobs.ts';
@@ -57,6 +58,7 @@ export const serverModules: readonly ServerModule[] = [
   fulfillmentModule,
   importsModule,
   integrationsModule,
+  jobSitesModule,
   leadsModule,
   messagesModule,
   notificationsModule,

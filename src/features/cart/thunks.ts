@@ -62,3 +62,12 @@ export function saveCartLine(line: DraftLine): AppThunk<Promise<void>> {
 export function removeCartLine(lineId: string): AppThunk<Promise<void>> {
   return updateCart(({lines}) => ({lines: lines.filter(line => line.id !== lineId)}));
 }
+
+/** A job-site address and tax rate belong to one customer, so replacing the customer resets them. */
+export function setCartCustomer(customerId: string): AppThunk<Promise<void>> {
+  return updateCart(cart =>
+    cart.customerId === null || cart.customerId === customerId
+      ? {customerId}
+      : {customerId, jobSiteAddress: null, taxRate: null},
+  );
+}

@@ -3,6 +3,7 @@ import type {Product} from '../../services/api.generated';
 
 export interface CatalogFilter {
   query: string;
+  kind?: Product['kind'];
   category?: string;
   manufacturer?: string;
   collection?: string;
@@ -35,12 +36,13 @@ export function buildCatalogIndex(products: readonly Product[]): IndexedProduct[
 }
 
 export function searchCatalog(index: readonly IndexedProduct[], filter: CatalogFilter): Product[] {
-  const {category, manufacturer, collection, isArchived = false} = filter;
+  const {kind, category, manufacturer, collection, isArchived = false} = filter;
   const terms = splitSearchTerms(filter.query);
   return index
     .filter(
       ({product, searchText}) =>
         product.archived === isArchived &&
+        (!kind || product.kind === kind) &&
         (!category || product.category === category) &&
         (!manufacturer || product.manufacturer === manufacturer) &&
         (!collection || product.collection === collection) &&

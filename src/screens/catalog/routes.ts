@@ -1,5 +1,6 @@
 import type {ScreenDefinition} from '../../navigation/screenDefinition';
 import {CatalogScreen} from './CatalogScreen';
+import {ProductScreen} from './ProductScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -12,4 +13,5 @@ declare global {
 
 export const catalogScreens: ScreenDefinition[] = [
   {name: 'Catalog', component: CatalogScreen, permission: 'catalog.read'},
+  {name: 'Product', component: ProductScreen, permission: 'catalog.read'},
 ];

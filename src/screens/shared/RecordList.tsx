@@ -1,5 +1,5 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import {useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
 import {RowSkeletons} from '../../components/Skeleton';
@@ -15,6 +15,7 @@ interface RecordListProps<Item> extends FlashListProps<Item> {
   /** Present while a search or a filter is active. */
   onClearFilters?(): void;
   skeleton?: ReactElement;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** A list with pull to refresh and the loading, unavailable, no-results and empty states. */
@@ -23,6 +24,7 @@ export function RecordList<Item extends {id: string}>({
   emptyState,
   onClearFilters,
   skeleton,
+  listRef,
   ...listProps
 }: RecordListProps<Item>) {
   const {t} = useTranslation();
@@ -39,6 +41,7 @@ export function RecordList<Item extends {id: string}>({
   if (listProps.data.length > 0) {
     return (
       <FlashList
+        ref={listRef}
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,39 +1,85 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Button, IconButton} from '../../../components/Button';
 import {ChipGroup} from '../../../components/Chips';
 import {SearchField} from '../../../components/SearchField';
-import {searchCatalog, type CatalogFilter} from '../../../features/catalog/search';
+import {findProductByCode, searchCatalog, type CatalogFilter} from '../../../features/catalog/search';
 import {selectCatalogIndex, selectCategories} from '../../../features/catalog/selectors';
+import {useRecords} from '../../../features/records/hooks';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
-import {RecordList} from '../../shared/RecordList';
-import {ProductCard} from './ProductCard';
+import {ScanButton} from '../../shared/ScanButton';
+import {useScanToCart} from '../useScanToCart';
+import {CatalogFilterSheet} from './CatalogFilterSheet';
+import {ProductGrid} from './ProductGrid';
 
-export function CatalogBrowser() {
+const NO_FILTER: CatalogFilter = {query: ''};
+const BARCODE_PATTERN = /^\d{8,14}$/;
+
+/** The search box, the filters and the grid. `children` float over the grid. */
+export function CatalogBrowser({onCreate, children}: {onCreate?(): void; children: ReactNode}) {
   const {t} = useTranslation();
-  const [filter, setFilter] = useState<CatalogFilter>({query: ''});
+  const {isPhone} = useLayout();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const filterSheet = useDisclosure();
+  const scanToCart = useScanToCart();
+  const allProducts = useRecords('products');
   const index = useAppSelector(selectCatalogIndex);
   const categories = useAppSelector(selectCategories);
-  const products = useMemo(() => searchCatalog(index, filter), [index, filter]);
+  // Typing stays responsive while the grid renders the results.
+  const appliedFilter = useDeferredValue(filter);
+  const products = useMemo(() => searchCatalog(index, appliedFilter), [index, appliedFilter]);
+  const sheetFilterLabel =
+    filter.collection ?? filter.manufacturer ?? (filter.isArchived ? t('catalog.archived') : undefined);
+  const filterButton = {
+    icon: 'tune-variant',
+    variant: sheetFilterLabel ? 'tinted' : 'secondary',
+    label: sheetFilterLabel ?? t('catalog.filters.open'),
+    onPress: filterSheet.open,
+  } as const;
+
+  /** A keyboard-style scanner types the barcode and then Enter. */
+  function submitSearch(): void {
+    const product = BARCODE_PATTERN.test(filter.query.trim()) && findProductByCode(allProducts, filter.query);
+    if (product) {
+      setFilter({...filter, query: ''});
+      scanToCart(product);
+    }
+  }
+
   return (
     <View className="flex-1 gap-2">
-      <SearchField
-        placeholder={t('catalog.search')}
-        value={filter.query}
-        onChange={query => setFilter({...filter, query})}
-      />
-      <ChipGroup
-        options={[{value: undefined, label: t('common.all')}, ...categories.map(value => ({value, label: value}))]}
-        value={filter.category}
-        onChange={category => setFilter({...filter, category})}
-      />
-      <RecordList
-        data={products}
-        numColumns={3}
-        partitionName="products"
-        renderItem={({item}) => <ProductCard product={item} />}
-        emptyState={{icon: 'view-grid-plus-outline', title: t('catalog.empty.title'), hint: t('catalog.empty.hint')}}
-      />
+      <View className="flex-row gap-2">
+        <SearchField
+          isFocusKept
+          placeholder={t('catalog.search')}
+          value={filter.query}
+          onChange={query => setFilter({...filter, query})}
+          onSubmit={submitSearch}
+          className="flex-1"
+        />
+        {isPhone ? <IconButton {...filterButton} /> : <Button {...filterButton} className="max-w-56" />}
+        <ScanButton onScan={scanToCart} />
+      </View>
+      {categories.length > 0 && (
+        <ChipGroup
+          options={[{value: undefined, label: t('common.all')}, ...categories.map(value => ({value, label: value}))]}
+          value={filter.category}
+          onChange={category => setFilter({...filter, category})}
+        />
+      )}
+      <ProductGrid products={products} filter={appliedFilter} onChangeFilter={setFilter} onCreate={onCreate} />
+      {children}
+      {filterSheet.isOpen && (
+        <CatalogFilterSheet
+          filter={filter}
+          matchCount={products.length}
+          onChange={setFilter}
+          onClose={filterSheet.close}
+        />
+      )}
     </View>
   );
 }

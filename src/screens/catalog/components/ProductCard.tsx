@@ -9,6 +9,7 @@ import {useImageUri} from '../../../hooks/useImageUri';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Product} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {StockBadge} from '../../inventory/components/StockBadge';
 import {SyncBadge} from '../../shared/SyncBadge';
 
 export const ProductCard = memo(function ProductCard({product}: {product: Product}) {
@@ -44,6 +45,7 @@ export const ProductCard = memo(function ProductCard({product}: {product: Produc
             {formatUnitPrice(product.price)}
             <Text variant="caption">{t(`catalog.perUnitShort.${product.unit}`)}</Text>
           </Text>
+          <StockBadge product={product} />
         </View>
       </View>
     </Pressable>

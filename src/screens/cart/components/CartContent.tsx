@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, View} from 'react-native';
+import type {DraftLine} from '../../../../server/src/domain/documentContent';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {Notice} from '../../../components/Notice';
+import {SwipeableRow} from '../../../components/SwipeableRow';
+import {useToast} from '../../../components/Toast';
+import {createOneOffLine, createProductLine} from '../../../features/cart/lineInput';
+import {selectActiveCart, selectPricedCart} from '../../../features/cart/selectors';
+import {removeCartLine, saveCartLine} from '../../../features/cart/thunks';
+import {formatDocumentNumber} from '../../../features/documents/documentNumber';
+import {useRecord} from '../../../features/records/hooks';
+import {useCanShowInternal} from '../../../features/session/hooks';
+import {useAction} from '../../../hooks/useAction';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {CoverageNotice} from '../../inventory/components/CoverageNotice';
+import {DocumentLineRow} from '../../shared/DocumentLineRow';
+import {ProductPickerSheet} from '../../shared/ProductPickerSheet';
+import {CartCustomer} from './CartCustomer';
+import {CartFooter} from './CartFooter';
+import {LineEditorSheet} from './LineEditorSheet';
+
+export function CartContent({onBrowse}: {onBrowse?(): void}) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const {runAction} = useAction();
+  const cart = useAppSelector(selectActiveCart);
+  const {lines} = useAppSelector(selectPricedCart);
+  const editedQuote = useRecord('quotes', cart?.editedQuote?.id);
+  const canShowStock = useCanShowInternal('catalog.read');
+  const [editedLine, setEditedLine] = useState<DraftLine>();
+  const servicePicker = useDisclosure();
+
+  function removeLine(line: DraftLine): Promise<boolean> {
+    return runAction(async () => {
+      await dispatch(removeCartLine(line.id));
+      setEditedLine(undefined);
+      const undo = {label: t('common.undo'), onPress: () => runAction(() => dispatch(saveCartLine(line)))};
+      showToast(t('cart.line.removed', {name: line.name}), {action: undo});
+    });
+  }
+
+  return (
+    <View className="flex-1 gap-3">
+      {editedQuote && (
+        <Notice
+          tone="info"
+          icon="pencil-outline"
+          message={t('cart.editingQuote', {number: formatDocumentNumber(editedQuote, t)})}
+        />
+      )}
+      <CartCustomer />
+      <ScrollView className="flex-1" contentContainerClassName="grow">
+        {lines.length === 0 && (
+          <EmptyState
+            icon="cart-outline"
+            title={t('cart.empty.title')}
+            hint={t('cart.empty.hint')}
+            action={onBrowse && {label: t('cart.empty.browse'), onPress: onBrowse}}
+          />
+        )}
+        {lines.map((line, index) => (
+          <SwipeableRow key={line.id} action={{label: t('common.remove'), onPress: () => removeLine(line)}}>
+            <Pressable
+              role="button"
+              onPress={() => setEditedLine(cart?.lines[index])}
+              className="gap-2 border-t border-border py-3 active:opacity-70">
+              <DocumentLineRow line={line} />
+              {canShowStock && <CoverageNotice line={line} />}
+            </Pressable>
+          </SwipeableRow>
+        ))}
+        <View className="flex-row justify-center gap-6 border-t border-border">
+          <Button variant="link" icon="hammer-wrench" label={t('cart.addService')} onPress={servicePicker.open} />
+          <Button
+            variant="link"
+            icon="tag-plus-outline"
+            label={t('cart.addOneOff')}
+            onPress={() => setEditedLine(createOneOffLine())}
+          />
+        </View>
+      </ScrollView>
+      <CartFooter />
+      {servicePicker.isOpen && (
+        <ProductPickerSheet
+          isServicesOnly
+          onSelect={service => setEditedLine(createProductLine(service))}
+          onClose={servicePicker.close}
+        />
+      )}
+      {editedLine && (
+        <LineEditorSheet
+          line={editedLine}
+          onRemove={lines.some(({id}) => id === editedLine.id) ? () => removeLine(editedLine) : undefined}
+          onClose={() => setEditedLine(undefined)}
+        />
+      )}
+    </View>
+  );
+}
