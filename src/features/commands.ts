@@ -1,6 +1,7 @@
 import type {CommandDefinition} from '../sync/command';
 import {createProduct, updateProduct, addProductImage, removeProductImage} from './catalog/commands';
 import {createCustomer, updateCustomer, addCommEntry} from './customers/commands';
+import {saveJobSite} from './jobSites/commands';
 import {readNotification} from './notifications/commands';
 import {createOrder} from './orders/commands';
 import {createQuote, reviseQuote, acceptQuote, declineQuote, convertQuote} from './quotes/commands';
@@ -24,6 +25,7 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   createCustomer,
   updateCustomer,
   addCommEntry,
+  saveJobSite,
   readNotification,
   createOrder,
   createQuote,

@@ -1,14 +1,17 @@
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../components/Toast';
+import {useDevice} from '../context/DeviceContext';
 import {useWorkspace} from '../context/WorkspaceContext';
 import {describeError} from '../locales/describeError';
+import {getProblem} from '../services/requestError';
 import type {Command} from '../sync/command';
 
 /** Runs one asynchronous action at a time, so that a double tap acts once, and shows its failure as a toast. */
 export function useAction(): {runAction(action: () => Promise<unknown>): Promise<boolean>; isRunning: boolean} {
   const {t} = useTranslation();
   const showToast = useToast();
+  const {crashReporter} = useDevice();
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
@@ -23,6 +26,9 @@ export function useAction(): {runAction(action: () => Promise<unknown>): Promise
         await action();
         return true;
       } catch (error) {
+        if (getProblem(error).code === 'unexpected') {
+          crashReporter.recordError(error);
+        }
         showToast(describeError(error, t), {tone: 'danger'});
         return false;
       } finally {
@@ -30,7 +36,7 @@ export function useAction(): {runAction(action: () => Promise<unknown>): Promise
         setIsRunning(false);
       }
     },
-    [showToast, t],
+    [crashReporter, showToast, t],
   );
   return {runAction, isRunning};
 }

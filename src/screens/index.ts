@@ -1,10 +1,12 @@
 import type {ScreenDefinition} from '../navigation/screenDefinition';
+import {cartScreens} from './cart/routes';
 import {catalogScreens} from './catalog/routes';
 import {notificationScreens} from './notifications/routes';
 import {quoteScreens} from './quotes/routes';
 
 /** The screens of a signed-in user. */
 export const screenDefinitions: readonly ScreenDefinition[] = [
+  ...cartScreens,
   ...catalogScreens,
   ...notificationScreens,
   ...quoteScreens,

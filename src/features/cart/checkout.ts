@@ -1,8 +1,10 @@
 import {extractTerms} from '../../../server/src/domain/documentContent';
 import type {AppThunk} from '../../store';
+import {saveJobSite} from '../jobSites/commands';
 import {createOrder} from '../orders/commands';
 import {createQuote} from '../quotes/commands';
 import {selectCurrentLocationId} from '../session/selectors';
+import {listMeasuredRooms, selectCartAddress} from './measurements';
 import {selectActiveCart, selectPricedCart} from './selectors';
 import {removeCart} from './storage';
 
@@ -24,6 +26,12 @@ export function checkOutCart(kind: 'quote' | 'order'): AppThunk<Promise<string>>
       customerId: cart.customerId,
       locationId: selectCurrentLocationId(state),
     };
+    const rooms = listMeasuredRooms(cart.lines);
+    if (rooms.length > 0) {
+      await submitCommand(
+        saveJobSite({customerId: cart.customerId, address: selectCartAddress(state), rooms, removedRoomIds: []}),
+      );
+    }
     await submitCommand(kind === 'quote' ? createQuote(document) : createOrder(document));
     await dispatch(removeCart(cart.id));
     return cart.id;

@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import cart from './cart.json';
 import catalog from './catalog.json';
 import common from './common.json';
 import crash from './crash.json';
@@ -16,6 +17,7 @@ import sync from './sync.json';
 
 export const en = {
   auth,
+  cart,
   catalog,
   common,
   crash,

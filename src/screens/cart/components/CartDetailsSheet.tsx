@@ -31,7 +31,7 @@ export function CartDetailsSheet({onClose}: {onClose(): void}) {
   const {control, handleSubmit, formState, setValue, watch} = useForm({
     resolver: yupResolver(createCartDetailsSchema(content.subtotal)),
     defaultValues: {
-      discountKind: content.discountAmount === null ? 'percent' : 'amount',
+      discountKind: content.discountAmount === null ? ('percent' as const) : ('amount' as const),
       discount: String(content.discountAmount ?? content.discountPercent ?? ''),
       jobSiteAddress: content.jobSiteAddress ?? '',
       taxPercent: typeof cart?.taxRate === 'number' ? String(multiplyDecimals(cart.taxRate, 100)) : '',

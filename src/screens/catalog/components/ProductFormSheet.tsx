@@ -48,7 +48,7 @@ export function ProductFormSheet({product, onCreated, onClose}: ProductFormSheet
   });
   const isGoods = watch('kind') === 'goods';
   const saleForm = watch('saleForm');
-  const saleForms = isGoods ? SALE_FORMS : SALE_FORMS.filter(form => form === 'area' || form === 'unit');
+  const saleForms = SALE_FORMS.filter(form => isGoods || form === 'area' || form === 'unit');
   const isSaleFormOffered = saleForms.includes(saleForm);
   useEffect(() => {
     if (!isSaleFormOffered) {
