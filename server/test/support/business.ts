@@ -14,12 +14,11 @@ export function createClient(server, tokens) {
   const getAccessToken = () => signAccessToken(server.app.runtime, tokens.user, session.id);
   const createMethod =
     method =>
-    async (path, body, headers = {}) =>
-      request(server.url)
-        [method](path)
-        .auth(await getAccessToken(), {type: 'bearer'})
-        .set(headers)
-        .send(body);
+    async (path, body, headers = {}) => {
+      const authorization = `Bearer ${await getAccessToken()}`;
+      const pendingRequest = request(server.url)[method](path);
+      return pendingRequest.set({authorization, ...headers}).send(body);
+    };
   const client = {
     ...Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map(method => [method, createMethod(method)])),
     user: tokens.user,

@@ -1,16 +1,15 @@
 import type {BusinessContext, RequestContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
 import type {DocumentContent, DraftLine, PricedLine} from '../../domain/documentContent.ts';
+import {FIRST_DOCUMENT_NUMBER, type DocumentPrefix} from '../../domain/documentNumbers.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor} from '../../http/schemas.ts';
 import type {DocumentQuery} from './schemas.ts';
 
-const FIRST_DOCUMENT_NUMBER = 1001;
-
 export type CostedLine = DraftLine & {cost: number | null};
 export type StoredContent = DocumentContent<CostedLine>;
 
-export function allocateDocumentNumber(context: BusinessContext, prefix: 'Q' | 'SO' | 'T' | 'PO'): string {
+export function allocateDocumentNumber(context: BusinessContext, prefix: DocumentPrefix): string {
   const {lastNumber} = context.database.getRow<{lastNumber: number}>(
     `INSERT INTO document_counters (business_id, prefix, last_number) VALUES (?, ?, ?)
      ON CONFLICT DO UPDATE SET last_number = last_number + 1 RETURNING last_number AS lastNumber`,

@@ -11,7 +11,6 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
 import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
-import {CounterSaleSheet} from '../../orders/components/CounterSaleSheet';
 import {DocumentTotals} from '../../shared/DocumentTotals';
 import {useCheckout} from '../useCheckout';
 import {CartDetailsSheet} from './CartDetailsSheet';
@@ -74,7 +73,6 @@ export function CartFooter() {
       {checkout.isChoosingCustomer && (
         <CustomerPickerSheet onSelect={checkout.continueWithCustomer} onClose={checkout.cancel} />
       )}
-      {checkout.counterOrderId && <CounterSaleSheet orderId={checkout.counterOrderId} onClose={checkout.cancel} />}
     </>
   );
 }
