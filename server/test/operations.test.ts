@@ -114,7 +114,7 @@ describe('full disk', () => {
     // At `max_page_count`, SQLite fails with SQLITE_FULL as it does on a full disk.
     for (const freePageCount of [0, 1, 2, 4, 8]) {
       database.connection.pragma(`max_page_count = ${pageCount + freePageCount}`);
-      expect((await salesClient.post('/orders', largeOrder)).serverError).toBe(true);
+      expect((await salesClient.post('/orders', largeOrder)).body).toMatchObject({status: 503, code: 'storage_full'});
       expect(tables.map(table => countRows(database, table))).toEqual([0, 0, 0, 0]);
     }
     database.connection.pragma(`max_page_count = ${pageCount * 100}`);
