@@ -1,4 +1,4 @@
-import type {Order} from '../../services/api.generated';
+import type {Order, PickList} from '../../services/api.generated';
 import {defineCommand} from '../../sync/command';
 import {buildNewDocumentRequest, predictDocument, type NewDocument} from '../documents/newDocument';
 import {predictNewOrder} from './newOrder';
@@ -6,6 +6,7 @@ import {predictNewOrder} from './newOrder';
 declare module '../../sync/records' {
   interface RecordTypes {
     orders: Order;
+    pickLists: PickList;
   }
 }
 

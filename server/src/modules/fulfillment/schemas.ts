@@ -14,7 +14,7 @@ export type Delivery = z.infer<typeof deliverySchema>;
 
 export const lineQuantitySchema = z.object({lineId: idSchema, qty: qtySchema});
 
-export function createLineListSchema<Line extends {lineId: string}>(lineSchema: z.ZodType<Line>) {
+function createLineListSchema<Line extends {lineId: string}>(lineSchema: z.ZodType<Line>) {
   return z
     .array(lineSchema)
     .min(1)

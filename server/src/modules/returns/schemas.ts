@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import {LIMITS} from '../../domain/limits.ts';
 import {actionSchema, idSchema, moneySchema, nameSchema, textSchema} from '../../http/schemas.ts';
-import {createLineListSchema, lineQuantitySchema, lotQuantitySchema} from '../fulfillment/schemas.ts';
+import {lineQuantitySchema, lotQuantitySchema} from '../fulfillment/schemas.ts';
 
 export const orderReturnSchema = z
   .object({
@@ -25,7 +26,10 @@ const creditInputSchema = actionSchema.extend({
 export const returnGoodsSchema = creditInputSchema
   .extend({
     id: idSchema.optional(),
-    lines: createLineListSchema(lineQuantitySchema.extend({lot: nameSchema.optional()})),
+    lines: z
+      .array(lineQuantitySchema.extend({lot: nameSchema.nullable().optional()}))
+      .min(1)
+      .max(LIMITS.linesPerDocument),
     restockingFee: moneySchema.optional(),
   })
   .meta({id: 'ReturnGoodsInput'});

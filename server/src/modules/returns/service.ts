@@ -1,7 +1,6 @@
 import {v7 as createId} from 'uuid';
 import type {RequestContext} from '../../context.ts';
 import {subtractDecimals, sumDecimals} from '../../domain/decimal.ts';
-import {getReturnableQty} from '../../domain/fulfillment.ts';
 import {calculateReturnValue, isWholeBoxes, listReturnableLots} from '../../domain/returns.ts';
 import {clampOccurredAt} from '../../domain/time.ts';
 import {ApiError, createFieldError} from '../../http/apiError.ts';
@@ -17,14 +16,15 @@ import type {CancelOrderInput, OrderReturn, ReturnGoodsInput} from './schemas.ts
 type ReturnLine = ReturnGoodsInput['lines'][number];
 
 /** Takes the quantity from the named lot, or else from the line's lots in the order of their delivery. */
-function allocateToLots(order: Order, {lineId, qty, lot}: ReturnLine): LotQuantity[] {
+function allocateToLots(order: Order, {lineId, qty, lot}: ReturnLine, allocated: LotQuantity[]): LotQuantity[] {
   const line = getStockLine(order, lineId);
-  const lots = listReturnableLots(order, lineId).filter(candidate => lot === undefined || candidate.lot === lot);
+  const history = {deliveries: order.deliveries, returns: [...order.returns, {lines: allocated}]};
+  const lots = listReturnableLots(history, lineId).filter(candidate => lot === undefined || candidate.lot === lot);
   const returnableQty = sumDecimals(lots.map(candidate => candidate.qty));
   if (qty > returnableQty) {
     throw new ApiError(409, 'over_return', `qty=${qty} exceeds returnableQty=${returnableQty} for lineId=${lineId}`);
   }
-  if (qty !== getReturnableQty(line) && !isWholeBoxes(qty, line.coveragePerBox)) {
+  if (qty !== returnableQty && !isWholeBoxes(qty, line.coveragePerBox)) {
     throw createFieldError('lines', `qty=${qty} is not a multiple of coveragePerBox=${line.coveragePerBox}`);
   }
   let remainingQty = qty;
@@ -59,7 +59,10 @@ function postReturn(context: RequestContext, order: Order, orderReturn: OrderRet
 export function returnGoods(context: RequestContext, orderId: string, input: ReturnGoodsInput): string {
   const {id = createId(), restock = true, restockingFee = 0, reason = ''} = input;
   const order = getAssignedOrder(context, orderId);
-  const lines = input.lines.flatMap(line => allocateToLots(order, line));
+  const lines: LotQuantity[] = [];
+  for (const line of input.lines) {
+    lines.push(...allocateToLots(order, line, lines));
+  }
   const returnValue = calculateReturnValue(order, lines);
   if (restockingFee > returnValue) {
     throw createFieldError('restockingFee', `restockingFee=${restockingFee} exceeds returnValue=${returnValue}`);

@@ -1,0 +1,62 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {isOpenAppointmentStatus} from '../../../server/src/domain/appointments';
+import {FULFILLMENT_STATUSES, hasUndeliveredGoods} from '../../../server/src/domain/fulfillment';
+import {getBalanceDue, getRefundDue} from '../../../server/src/domain/payments';
+import {isOpenSupply} from '../../../server/src/domain/supply';
+import type {Order} from '../../services/api.generated';
+import type {RootState} from '../../store';
+import {createLocationDocumentsSelector, searchDocuments} from '../documents/selectors';
+import {createRecordReader, selectRecords} from '../records/selectors';
+import {selectCurrentLocationId} from '../session/selectors';
+
+export const ORDER_FILTERS = ['all', ...FULFILLMENT_STATUSES, 'balanceDue', 'refundDue'] as const;
+export type OrderFilter = (typeof ORDER_FILTERS)[number];
+
+const selectLocationOrders = createLocationDocumentsSelector('orders');
+
+function matchesFilter(order: Order, filter: OrderFilter): boolean {
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'balanceDue':
+      return getBalanceDue(order) > 0;
+    case 'refundDue':
+      return getRefundDue(order) > 0;
+    default:
+      return order.fulfillment === filter;
+  }
+}
+
+/** Returns a new array on every call: compare it with `shallowEqual`. */
+export function selectMatchingOrders(state: RootState, filter: OrderFilter, query: string): readonly Order[] {
+  const orders = selectLocationOrders(state).filter(order => matchesFilter(order, filter));
+  return searchDocuments(orders, query, createRecordReader(state));
+}
+
+/** The current location's orders with goods to deliver: those with reserved goods first, then oldest first. */
+export const selectOpenPickLists = createSelector(
+  [(state: RootState) => selectRecords(state, 'pickLists'), selectCurrentLocationId],
+  (pickLists, locationId) =>
+    pickLists
+      .filter(pickList => pickList.locationId === locationId && pickList.fulfillment !== 'cancelled')
+      .filter(pickList => hasUndeliveredGoods(pickList.lines))
+      .sort(
+        (left, right) =>
+          Number(left.fulfillment === 'new') - Number(right.fulfillment === 'new') ||
+          left.createdAt.localeCompare(right.createdAt),
+      ),
+);
+
+/** The open records that a cancellation of the order flags. */
+export const selectOpenOrderWork = createSelector(
+  [
+    (state: RootState) => selectRecords(state, 'appointments'),
+    (state: RootState) => selectRecords(state, 'transfers'),
+    (state: RootState) => selectRecords(state, 'purchaseOrders'),
+    (_state: RootState, orderId: string) => orderId,
+  ],
+  (appointments, transfers, purchaseOrders, orderId) => ({
+    jobs: appointments.filter(job => job.orderId === orderId && isOpenAppointmentStatus(job.status)),
+    supplies: [...transfers, ...purchaseOrders].filter(supply => supply.orderId === orderId && isOpenSupply(supply)),
+  }),
+);
