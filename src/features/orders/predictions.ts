@@ -46,6 +46,9 @@ export function predictDelivery<Goods extends OrderGoods>(
   delivery: {id: string; lines: LineQuantity[]},
   meta: CommandMeta,
 ): Goods {
+  if (delivery.lines.length === 0) {
+    return advanceTo(goods, 'delivered', meta);
+  }
   if (goods.deliveries.some(({id}) => id === delivery.id)) {
     return goods;
   }

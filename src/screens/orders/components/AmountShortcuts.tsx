@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {getBalanceDue, getDepositDue} from '../../../../server/src/domain/payments';
+import {ChipGroup} from '../../../components/Chips';
+import {selectBusiness} from '../../../features/session/selectors';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppSelector} from '../../../hooks/useStore';
+import type {Order} from '../../../services/api.generated';
+import {parseDecimal} from '../../../utils/validation';
+
+/** Chips that fill an amount field with the business's deposit or with the balance. */
+export function AmountShortcuts({order, text, onSelect}: {order: Order; text: string; onSelect(text: string): void}) {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  const percent = useAppSelector(selectBusiness)?.depositPercent ?? 0;
+  const deposit = getDepositDue(order, percent);
+  const balance = getBalanceDue(order);
+  const depositOption = {
+    value: deposit,
+    label: t('payments.shortcuts.deposit', {percent, amount: formatMoney(deposit)}),
+  };
+  const balanceOption = {value: balance, label: t('payments.shortcuts.balance', {amount: formatMoney(balance)})};
+  return (
+    <ChipGroup
+      isWrapped
+      options={deposit > 0 && deposit < balance ? [depositOption, balanceOption] : [balanceOption]}
+      value={parseDecimal(text) ?? 0}
+      onChange={amount => onSelect(amount.toFixed(2))}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import {ScrollView} from 'react-native';
+import type {Order} from '../../../services/api.generated';
+import {HistoryCard} from './HistoryCard';
+import {ItemsCard} from './ItemsCard';
+import {OrderHeaderCard} from './OrderHeaderCard';
+import {PaymentCard} from './PaymentCard';
+
+export function OrderDetail({order}: {order: Order}) {
+  return (
+    <ScrollView
+      contentContainerClassName="gap-3"
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled">
+      <OrderHeaderCard order={order} />
+      <ItemsCard order={order} />
+      <PaymentCard order={order} />
+      <HistoryCard order={order} />
+    </ScrollView>
+  );
+}

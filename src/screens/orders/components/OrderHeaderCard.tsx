@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {getNextFulfillmentAction} from '../../../../server/src/domain/fulfillment';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {formatDocumentNumber} from '../../../features/documents/documentNumber';
+import {useRecord} from '../../../features/records/hooks';
+import {useLayout} from '../../../hooks/useLayout';
+import type {Order} from '../../../services/api.generated';
+import {joinDetails} from '../../../utils/formatters';
+import {ScheduleInstallButton} from '../../calendar/components/ScheduleInstallButton';
+import {ReserveButton} from '../../inventory/components/ReserveButton';
+import {SyncBadge} from '../../shared/SyncBadge';
+import type {GoodsAction} from '../useFulfillment';
+import {FulfillmentTimeline} from './FulfillmentTimeline';
+import {FulfillSheet} from './FulfillSheet';
+import {OrderMenu} from './OrderMenu';
+
+export function OrderHeaderCard({order}: {order: Order}) {
+  const {t} = useTranslation();
+  const {isPhone} = useLayout();
+  const customer = useRecord('customers', order.customerId);
+  const quote = useRecord('quotes', order.quoteId);
+  const [goodsAction, setGoodsAction] = useState<GoodsAction>();
+  const nextAction = getNextFulfillmentAction(order);
+  const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
+
+  const actions = (canScheduleInstall || nextAction !== null) && (
+    <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
+      {canScheduleInstall && <ScheduleInstallButton order={order} />}
+      {nextAction === 'reserve' && <ReserveButton order={order} />}
+      {(nextAction === 'pick' || nextAction === 'deliver') && (
+        <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
+      )}
+    </View>
+  );
+  return (
+    <Card className={`gap-4 ${isPhone ? 'p-4' : 'p-5'}`}>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 items-start">
+          <Text variant="label">
+            {joinDetails(
+              formatDocumentNumber(order, t),
+              quote && t('orders.fromQuote', {number: formatDocumentNumber(quote, t)}),
+            )}
+          </Text>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {customer?.name}
+          </Text>
+          <SyncBadge recordId={order.id} />
+        </View>
+        {!isPhone && actions}
+        <OrderMenu order={order} onSelectGoodsAction={setGoodsAction} />
+      </View>
+      <FulfillmentTimeline timeline={order.timeline} />
+      {isPhone && actions}
+      {goodsAction && <FulfillSheet goods={order} action={goodsAction} onClose={() => setGoodsAction(undefined)} />}
+    </Card>
+  );
+}
