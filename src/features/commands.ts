@@ -4,6 +4,8 @@ import {createCustomer, updateCustomer, addCommEntry} from './customers/commands
 import {saveJobSite} from './jobSites/commands';
 import {readNotification} from './notifications/commands';
 import {createOrder} from './orders/commands';
+import {pickOrder, deliverOrder, returnGoods, createChangeOrder, cancelOrder} from './orders/fulfillmentCommands';
+import {recordPayment, recordRefund} from './orders/paymentCommands';
 import {createQuote, reviseQuote, acceptQuote, declineQuote, convertQuote} from './quotes/commands';
 import {adjustStock, countStock, setReorderPoint} from './stock/commands';
 import {
@@ -28,6 +30,13 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   saveJobSite,
   readNotification,
   createOrder,
+  pickOrder,
+  deliverOrder,
+  returnGoods,
+  createChangeOrder,
+  cancelOrder,
+  recordPayment,
+  recordRefund,
   createQuote,
   reviseQuote,
   acceptQuote,

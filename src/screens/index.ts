@@ -2,6 +2,7 @@ import type {ScreenDefinition} from '../navigation/screenDefinition';
 import {cartScreens} from './cart/routes';
 import {catalogScreens} from './catalog/routes';
 import {notificationScreens} from './notifications/routes';
+import {orderScreens} from './orders/routes';
 import {quoteScreens} from './quotes/routes';
 
 /** The screens of a signed-in user. */
@@ -9,5 +10,6 @@ export const screenDefinitions: readonly ScreenDefinition[] = [
   ...cartScreens,
   ...catalogScreens,
   ...notificationScreens,
+  ...orderScreens,
   ...quoteScreens,
 ];

@@ -2681,7 +2681,10 @@ export type ChangeOrder = {
   reason: string;
   total: number;
   difference: number;
-  signature: Signature | (unknown | null);
+  signature: {
+    signerName: string;
+    path: string;
+  } | null;
   at: string;
   by: string;
 };
@@ -3460,7 +3463,7 @@ export type ReturnGoodsInput = {
   lines: {
     lineId: string;
     qty: number;
-    lot?: string;
+    lot?: string | null;
   }[];
   restockingFee?: number;
 };

@@ -1,3 +1,4 @@
 import type {FakeService} from './fakeService.ts';
+import {paymentGateway} from './paymentGateway.ts';
 
-export const fakeServices: readonly FakeService[] = [];
+export const fakeServices: readonly FakeService[] = [paymentGateway];

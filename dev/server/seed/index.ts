@@ -3,5 +3,6 @@ import {seedCatalog} from './10-catalog.ts';
 import {seedCustomers} from './15-customers.ts';
 import {seedOpeningStock} from './20-stock.ts';
 import {seedQuotes} from './30-quotes.ts';
+import {seedOrders} from './40-orders.ts';
 
-export const seedSteps: readonly SeedStep[] = [seedCatalog, seedCustomers, seedOpeningStock, seedQuotes];
+export const seedSteps: readonly SeedStep[] = [seedCatalog, seedCustomers, seedOpeningStock, seedQuotes, seedOrders];

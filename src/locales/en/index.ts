@@ -8,6 +8,7 @@ import documents from './documents.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
+import payments from './payments.json';
 import pdf from './pdf.json';
 import quotes from './quotes.json';
 import signature from './signature.json';
@@ -26,6 +27,7 @@ export const en = {
   navigation,
   notifications,
   orders,
+  payments,
   pdf,
   quotes,
   signature,

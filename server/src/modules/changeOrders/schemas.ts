@@ -9,7 +9,7 @@ export const changeOrderSchema = z
     reason: z.string(),
     total: z.number(),
     difference: z.number(),
-    signature: z.union([signatureSchema, z.null()]),
+    signature: z.object(signatureSchema.shape).nullable(),
     at: z.string(),
     by: z.string(),
   })

@@ -42,7 +42,7 @@ export function findPaymentConnection(context: BusinessContext): PaymentConnecti
   return connection && {url: connection.url, webhookUrl: getWebhookUrl(context), webhookSecret: connection.secret};
 }
 
-function createSignatureHeaders(secret: string, messageId: string, body: string): Record<string, string> {
+export function createSignatureHeaders(secret: string, messageId: string, body: string): Record<string, string> {
   // The receiver compares the timestamp with its wall clock, so the injected clock does not apply.
   const timestamp = new Date();
   return {

@@ -26,7 +26,7 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
     resolver: yupResolver(createLedgerEntrySchema(isRefund ? order.paid : getBalanceDue(order))),
     defaultValues: {
       amount: defaultAmount > 0 ? defaultAmount.toFixed(2) : '',
-      method: 'cash',
+      method: 'cash' as const,
       note: '',
       sendReceipt: Boolean(email),
     },

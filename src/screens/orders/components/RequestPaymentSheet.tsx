@@ -32,11 +32,14 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
   const customer = useRecord('customers', order.customerId);
   const {createRequest, isRunning} = usePaymentRequestActions(order);
   // One id per form, so that a retry after a lost response cannot send a second link.
-  const [requestId] = useState(createId);
+  const [requestId] = useState(() => createId());
   const balance = getBalanceDue(order);
   const {control, handleSubmit, setValue, formState} = useForm({
     resolver: yupResolver(createPaymentRequestSchema(balance)),
-    defaultValues: {amount: balance.toFixed(2), channel: customer?.phone && !customer.email ? 'sms' : 'email'},
+    defaultValues: {
+      amount: balance.toFixed(2),
+      channel: customer?.phone && !customer.email ? ('sms' as const) : ('email' as const),
+    },
   });
   const [amountText, channel] = useWatch({control, name: ['amount', 'channel']});
   const address = channel === 'email' ? customer?.email : customer?.phone;
