@@ -1,5 +1,4 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {isOpenAppointmentStatus} from '../../../server/src/domain/appointments';
 import {FULFILLMENT_STATUSES, hasUndeliveredGoods} from '../../../server/src/domain/fulfillment';
 import {getBalanceDue, getRefundDue} from '../../../server/src/domain/payments';
 import {isOpenSupply} from '../../../server/src/domain/supply';
@@ -50,13 +49,11 @@ export const selectOpenPickLists = createSelector(
 /** The open records that a cancellation of the order flags. */
 export const selectOpenOrderWork = createSelector(
   [
-    (state: RootState) => selectRecords(state, 'appointments'),
     (state: RootState) => selectRecords(state, 'transfers'),
     (state: RootState) => selectRecords(state, 'purchaseOrders'),
     (_state: RootState, orderId: string) => orderId,
   ],
-  (appointments, transfers, purchaseOrders, orderId) => ({
-    jobs: appointments.filter(job => job.orderId === orderId && isOpenAppointmentStatus(job.status)),
+  (transfers, purchaseOrders, orderId) => ({
     supplies: [...transfers, ...purchaseOrders].filter(supply => supply.orderId === orderId && isOpenSupply(supply)),
   }),
 );

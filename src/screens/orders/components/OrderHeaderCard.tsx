@@ -10,7 +10,6 @@ import {useRecord} from '../../../features/records/hooks';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
-import {ScheduleInstallButton} from '../../calendar/components/ScheduleInstallButton';
 import {ReserveButton} from '../../inventory/components/ReserveButton';
 import {SyncBadge} from '../../shared/SyncBadge';
 import type {GoodsAction} from '../useFulfillment';
@@ -29,7 +28,6 @@ export function OrderHeaderCard({order}: {order: Order}) {
 
   const actions = (canScheduleInstall || nextAction !== null) && (
     <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
-      {canScheduleInstall && <ScheduleInstallButton order={order} />}
       {nextAction === 'reserve' && <ReserveButton order={order} />}
       {(nextAction === 'pick' || nextAction === 'deliver') && (
         <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
