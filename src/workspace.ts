@@ -6,6 +6,7 @@ import type {ServerClock} from './services/serverClock';
 import type {Session} from './services/sessionManager';
 import {createStore, type AppStore, type ThunkServices} from './store';
 import {recordsReceived} from './sync/cacheSlice';
+import {ImageCache} from './sync/imageCache';
 import type {VersionedRecord} from './sync/records';
 import {SyncEngine} from './sync/syncEngine';
 
@@ -14,6 +15,7 @@ export interface Workspace {
   session: Session;
   store: AppStore;
   engine: SyncEngine;
+  imageCache: ImageCache;
   clock: ServerClock;
   storageScope: string;
 }
@@ -52,7 +54,18 @@ export async function openWorkspace(session: Session, device: WorkspaceDevice, c
     userId: session.identity.user.id,
   });
   await store.dispatch(restoreSession(session.identity));
-  await engine.start();
-  await store.dispatch(loadCarts());
-  return {session, store, engine, clock, storageScope};
+  try {
+    await engine.start();
+    await store.dispatch(loadCarts());
+  } catch (error) {
+    // A retry opens another engine on the same outbox.
+    engine.stop();
+    throw error;
+  }
+  const imageCache = new ImageCache({
+    fileStorage: device.fileStorage,
+    serverUrl: session.identity.serverUrl,
+    storageScope,
+  });
+  return {session, store, engine, imageCache, clock, storageScope};
 }

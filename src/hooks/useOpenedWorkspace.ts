@@ -3,6 +3,7 @@ import {useDevice} from '../context/DeviceContext';
 import {useSessionManager} from '../context/SessionContext';
 import type {Session} from '../services/sessionManager';
 import {startSyncTriggers} from '../sync/syncTriggers';
+import {startThumbnailPrefetch} from '../sync/thumbnailPrefetch';
 import {openWorkspace, type Workspace} from '../workspace';
 
 /** Opens the user's store and keeps it in sync while mounted. `retry` is present when device storage could not be read. */
@@ -23,11 +24,14 @@ export function useOpenedWorkspace(session: Session): {workspace?: Workspace; re
       return undefined;
     }
     const stopTriggers = startSyncTriggers(workspace.engine, workspace.session, device.connectivity);
+    const stopPrefetch = startThumbnailPrefetch(workspace.store, workspace.imageCache);
     return () => {
       stopTriggers();
+      stopPrefetch();
       workspace.engine.stop();
       if (sessionManager.getState().status === 'signedOut') {
-        void workspace.engine.clearCache();
+        // The cache is scoped to its user, so no other user reads one that could not be removed.
+        workspace.engine.clearCache().catch(() => undefined);
       }
     };
   }, [workspace, device, sessionManager]);

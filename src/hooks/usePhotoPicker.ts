@@ -25,7 +25,10 @@ export function usePhotoPicker(
       for (const uri of result.status === 'picked' ? result.uris : []) {
         const photoPath = `${storageScope}/uploads/${createId()}.jpg`;
         await fileStorage.copyFromUri(uri, photoPath);
-        await engine.submitCommand(createUpload(photoPath));
+        await engine.submitCommand(createUpload(photoPath)).catch(async (error: unknown) => {
+          await fileStorage.remove(photoPath);
+          throw error;
+        });
       }
     });
 }

@@ -65,6 +65,8 @@ export class AuthenticatedClient implements HttpClient {
           throw new RequestError(UNREACHABLE_PROBLEM);
         }
         if (!this.isRevoked) {
+          // A later refusal of this client must not close the next user's session.
+          this.isRevoked = true;
           await this.credentials.onRefused();
         }
         throw error;

@@ -1,6 +1,6 @@
 import axios, {type AxiosRequestConfig} from 'axios';
 import {PARTITION_HEADER, SERVER_TIME_HEADER} from '../../server/src/domain/protocol';
-import {RequestError, UNREACHABLE_PROBLEM, type Problem} from './requestError';
+import {isProblem, RequestError, UNREACHABLE_PROBLEM} from './requestError';
 import type {ServerClock} from './serverClock';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -29,7 +29,7 @@ export function createHttpClient(serverUrl: string, clock: ServerClock): HttpCli
       }
       clock.synchronize(serverTime);
       if (response.status >= 400) {
-        throw new RequestError(response.data as Problem);
+        throw new RequestError(isProblem(response.data) ? response.data : UNREACHABLE_PROBLEM);
       }
       return {body: response.data, partitionName: response.headers[PARTITION_HEADER]};
     },

@@ -18,7 +18,7 @@ export class RequestError extends Error {
   }
 }
 
-function isProblem(value: unknown): value is Problem {
+export function isProblem(value: unknown): value is Problem {
   return typeof value === 'object' && value !== null && 'status' in value && 'code' in value && 'detail' in value;
 }
 

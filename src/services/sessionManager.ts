@@ -52,8 +52,8 @@ export class SessionManager {
     const [storedSession, serverUrl] = await Promise.all([
       // An unreadable keychain entry, as after restoring a device backup, leads to sign-in.
       this.device.secureStorage.getItem(SESSION_KEY).catch(() => null),
-      this.device.keyValueStorage.getItem(SERVER_URL_KEY),
-      this.clock.restoreOffset(),
+      this.device.keyValueStorage.getItem(SERVER_URL_KEY).catch(() => null),
+      this.clock.restoreOffset().catch(() => undefined),
     ]);
     if (storedSession) {
       this.openSession(JSON.parse(storedSession));
@@ -101,8 +101,11 @@ export class SessionManager {
   }
 
   private async closeSession(serverUrl: string, wasRevoked: boolean): Promise<void> {
-    await this.device.secureStorage.removeItem(SESSION_KEY);
-    this.setState({status: 'signedOut', serverUrl, wasRevoked});
+    try {
+      await this.device.secureStorage.removeItem(SESSION_KEY);
+    } finally {
+      this.setState({status: 'signedOut', serverUrl, wasRevoked});
+    }
   }
 
   private setState(state: SessionState): void {

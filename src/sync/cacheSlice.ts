@@ -40,17 +40,21 @@ function mergeRecords(
 }
 
 function applyPage(cached: Partition, page: PartitionPage | undefined, cursor: string, hasMore: boolean): Partition {
-  // A partition without a cursor holds only records from responses, which a first page must not drop.
   const partition = page?.isReset && cached.cursor !== undefined ? EMPTY_PARTITION : cached;
   const isComplete = partition.isComplete || !hasMore;
   if (!page) {
     return isComplete === partition.isComplete ? partition : {...partition, isComplete};
   }
+  // A first page has no tombstones. Of the records that came from responses, it replaces those that it covers.
+  const keptRecords =
+    partition.version === 0
+      ? Object.fromEntries(Object.entries(partition.records).filter(([, record]) => record.version > page.version))
+      : partition.records;
   return {
     cursor,
     isComplete,
     version: page.version,
-    records: mergeRecords(partition.records, page.records, page.deletedIds),
+    records: mergeRecords(keptRecords, page.records, page.deletedIds),
   };
 }
 

@@ -10,9 +10,10 @@ export function outboxReducer(entries: readonly OutboxEntry[] = [], action: Unkn
     const entriesById = new Map([...entries, ...action.payload].map(entry => [entry.id, entry]));
     return [...entriesById.values()].sort((left, right) => left.sequence - right.sequence);
   }
-  if (entriesRemoved.match(action) && action.payload.length > 0) {
+  if (entriesRemoved.match(action)) {
     const removedIds = new Set(action.payload);
-    return entries.filter(entry => !removedIds.has(entry.id));
+    const keptEntries = entries.filter(entry => !removedIds.has(entry.id));
+    return keptEntries.length === entries.length ? entries : keptEntries;
   }
   return entries;
 }

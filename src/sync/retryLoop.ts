@@ -11,7 +11,7 @@ export class RetryLoop {
 
   constructor(
     private readonly step: () => Promise<'continue' | 'done'>,
-    private readonly onError: (error: unknown) => void,
+    private readonly onError?: (error: unknown) => void,
   ) {}
 
   /** Resolves when no work remains or a step has failed. */
@@ -38,7 +38,7 @@ export class RetryLoop {
         this.failureCount = 0;
       }
     } catch (error) {
-      this.onError(error);
+      this.onError?.(error);
       this.scheduleRetry();
     } finally {
       this.activeRun = undefined;
@@ -49,6 +49,7 @@ export class RetryLoop {
     if (!this.isStopped) {
       const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
       this.failureCount += 1;
+      clearTimeout(this.retryTimer);
       this.retryTimer = setTimeout(() => this.run(), delayMs);
     }
   }

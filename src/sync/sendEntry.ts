@@ -9,12 +9,23 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** Unreachable, signed out, rate limited and unavailable: none of these is a refusal of the command. */
 const RETRIED_STATUSES = [0, 401, 429, 503];
 
+const MISSING_FILE_PROBLEM: Problem = {status: 410, code: 'photo_missing', detail: 'attachmentPath does not exist'};
+
+/** React Native reports an unreadable form part as a network error, which would be retried forever. */
+async function assertFileExists(path: string, fileStorage: FileStorage): Promise<void> {
+  const directory = path.slice(0, path.lastIndexOf('/'));
+  if (!(await fileStorage.listFiles(directory)).some(file => `${directory}/${file.name}` === path)) {
+    throw new RequestError(MISSING_FILE_PROBLEM);
+  }
+}
+
 async function buildHttpRequest(entry: OutboxEntry, fileStorage: FileStorage): Promise<HttpRequest> {
   const {method, url, body, attachmentPath} = entry.request;
   const headers = {'idempotency-key': entry.id};
   if (attachmentPath === undefined) {
     return {method, url, headers, data: body};
   }
+  await assertFileExists(attachmentPath, fileStorage);
   const form = new FormData();
   Object.entries(body ?? {}).forEach(([field, value]) => form.append(field, String(value)));
   form.append('file', await fileStorage.getUploadPart(attachmentPath, 'image/jpeg'));

@@ -7,14 +7,18 @@ export interface SyncStatus {
   isCacheLoaded: boolean;
   /** When a pull last reached the end of the change feed. */
   lastSyncedAt: string | null;
-  sendingEntryId: string | null;
+  /** The changes that the server still held after the last pull. */
+  remainingCount: number;
+  /** At most one command and one upload. */
+  sendingEntryIds: string[];
 }
 
 const initialState: SyncStatus = {
   connection: 'connecting',
   isCacheLoaded: false,
   lastSyncedAt: null,
-  sendingEntryId: null,
+  remainingCount: 0,
+  sendingEntryIds: [],
 };
 
 export const statusSlice = createSlice({
@@ -24,7 +28,13 @@ export const statusSlice = createSlice({
     statusChanged(status, action: PayloadAction<Partial<SyncStatus>>) {
       Object.assign(status, action.payload);
     },
+    sendingStarted(status, {payload: entryId}: PayloadAction<string>) {
+      status.sendingEntryIds.push(entryId);
+    },
+    sendingEnded(status, {payload: entryId}: PayloadAction<string>) {
+      status.sendingEntryIds = status.sendingEntryIds.filter(id => id !== entryId);
+    },
   },
 });
 
-export const {statusChanged} = statusSlice.actions;
+export const {statusChanged, sendingStarted, sendingEnded} = statusSlice.actions;

@@ -6,14 +6,16 @@ import type {ServerClock} from '../services/serverClock';
 import {changesPulled, recordsReceived} from './cacheSlice';
 import {CacheStorage} from './cacheStorage';
 import type {Command} from './command';
+import {findNextCommand, findNextUpload} from './entryOrder';
 import {Outbox} from './outbox';
-import {findNextCommand, findNextUpload, type OutboxEntry} from './outboxEntry';
+import type {OutboxEntry} from './outboxEntry';
+import {entriesRemoved} from './outboxSlice';
 import {RetryLoop} from './retryLoop';
 import {sendEntry} from './sendEntry';
-import {statusChanged} from './statusSlice';
+import {sendingEnded, sendingStarted, statusChanged} from './statusSlice';
 import type {SyncStore} from './syncStore';
 
-const CACHE_WRITE_DELAY_MS = 1000;
+export const LARGE_WRITE_DELAY_MS = 30_000;
 
 export interface SyncEngineOptions {
   store: SyncStore;
@@ -26,20 +28,18 @@ export interface SyncEngineOptions {
 
 /** Sends the outbox, pulls the change feed and stores the cache, for one signed-in user. */
 export class SyncEngine {
-  readonly outbox: Outbox;
+  private readonly outbox: Outbox;
   private readonly cacheStorage: CacheStorage;
   private readonly commandLoop = new RetryLoop(
     () => this.sendOrPull(),
     error => this.reportFailure(error),
   );
-  private readonly uploadLoop = new RetryLoop(
-    () => this.sendNextUpload(),
-    error => this.reportFailure(error),
-  );
+  // An upload can time out on a connection that carries commands well, so it does not set the connection status.
+  private readonly uploadLoop = new RetryLoop(() => this.sendNextUpload());
   private cacheLoad: Promise<void> | undefined;
-  private cacheWriteTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Acknowledged entries whose effects a completed pull has brought into the cache. */
-  private pulledEntries: readonly OutboxEntry[] = [];
+  private largeWriteTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Entries whose effects a pull has brought. They have left the store, and leave storage once the cache is written. */
+  private readonly pulledEntries = new Set<OutboxEntry>();
   private isStopped = false;
 
   constructor(private readonly options: SyncEngineOptions) {
@@ -58,11 +58,18 @@ export class SyncEngine {
     this.isStopped = true;
     this.commandLoop.stop();
     this.uploadLoop.stop();
-    clearTimeout(this.cacheWriteTimer);
+    clearTimeout(this.largeWriteTimer);
   }
 
   clearCache(): Promise<void> {
     return this.cacheStorage.clear();
+  }
+
+  /** Also writes the large partitions. Call it before the system may suspend the app. */
+  flushCache(): Promise<void> {
+    clearTimeout(this.largeWriteTimer);
+    this.largeWriteTimer = undefined;
+    return this.writeCache({deferLarge: false});
   }
 
   /** Resolves when the command is stored on the device, and rejects when it is not. */
@@ -71,7 +78,19 @@ export class SyncEngine {
     void this.synchronize();
   }
 
-  /** Sends what is pending and pulls. Resolves, also offline, when the attempt has ended. */
+  /** Sends a rejected entry again, as `command` if given. */
+  async retryEntry(entry: OutboxEntry, command?: Command): Promise<void> {
+    await this.outbox.requeueEntry(entry, command);
+    void this.synchronize();
+  }
+
+  /** `entries` are rejected, or blocked by a rejected one, so none is being sent. */
+  async discardEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    await this.outbox.removeEntries(entries);
+    void this.synchronize();
+  }
+
+  /** Sends the pending commands and pulls. Resolves, also offline, when the attempt has ended. Uploads may continue. */
   async synchronize(): Promise<void> {
     await this.commandLoop.run();
   }
@@ -97,6 +116,9 @@ export class SyncEngine {
   /** Pulls only when no command is waiting, so a pull never overlaps a command whose outcome is unknown. */
   private async sendOrPull(): Promise<'continue' | 'done'> {
     await this.cacheLoad;
+    if (this.isStopped) {
+      return 'done';
+    }
     const entry = findNextCommand(this.outbox.getEntries());
     if (entry) {
       await this.sendAndSaveOutcome(entry);
@@ -118,19 +140,16 @@ export class SyncEngine {
 
   private async sendAndSaveOutcome(entry: OutboxEntry): Promise<void> {
     const {store, client, device} = this.options;
-    store.dispatch(statusChanged({sendingEntryId: entry.id}));
-    const sentEntry = await sendEntry(entry, client, device.fileStorage).finally(() =>
-      store.dispatch(statusChanged({sendingEntryId: null})),
-    );
-    await this.outbox.saveEntry(sentEntry);
-    if (sentEntry.result) {
-      store.dispatch(
-        recordsReceived({partitionName: sentEntry.result.partitionName, records: [sentEntry.result.record]}),
-      );
-    }
-    store.dispatch(statusChanged({connection: 'online'}));
-    if (sentEntry.status === 'pending') {
-      throw new Error(`The server failed on type=${entry.type}, serverErrorCount=${sentEntry.serverErrorCount}`);
+    store.dispatch(sendingStarted(entry.id));
+    try {
+      const sentEntry = await sendEntry(entry, client, device.fileStorage);
+      await this.outbox.saveOutcome(sentEntry);
+      store.dispatch(statusChanged({connection: 'online'}));
+      if (sentEntry.status === 'pending') {
+        throw new Error(`The server failed on type=${entry.type}, serverErrorCount=${sentEntry.serverErrorCount}`);
+      }
+    } finally {
+      store.dispatch(sendingEnded(entry.id));
     }
   }
 
@@ -144,23 +163,29 @@ export class SyncEngine {
     store.dispatch(changesPulled(body));
     store.dispatch(statusChanged({connection: 'online'}));
     if (!body.hasMore) {
-      this.pulledEntries = acknowledgedEntries;
+      acknowledgedEntries.forEach(entry => this.pulledEntries.add(entry));
+      store.dispatch(entriesRemoved(acknowledgedEntries.map(entry => entry.id)));
       store.dispatch(statusChanged({lastSyncedAt: clock.getTime()}));
     }
-    if (!this.isStopped) {
-      this.cacheWriteTimer ??= setTimeout(() => this.writeCache(), CACHE_WRITE_DELAY_MS);
-    }
+    void this.writeCache({deferLarge: true});
     return body.hasMore ? 'continue' : 'done';
   }
 
-  private async writeCache(): Promise<void> {
-    const {pulledEntries} = this;
-    this.cacheWriteTimer = undefined;
+  private async writeCache(options: {deferLarge: boolean}): Promise<void> {
+    // Before the load has ended, the store holds less than the files do.
+    if (this.isStopped || !this.options.store.getState().syncStatus.isCacheLoaded) {
+      return;
+    }
+    const pulledEntries = [...this.pulledEntries];
     try {
-      await this.cacheStorage.writeChangedPartitions();
-      await this.outbox.removeEntries(pulledEntries);
+      if (await this.cacheStorage.writeChangedPartitions(options)) {
+        pulledEntries.forEach(entry => this.pulledEntries.delete(entry));
+        await this.outbox.removeEntries(pulledEntries);
+      } else if (!this.isStopped) {
+        this.largeWriteTimer ??= setTimeout(() => this.flushCache(), LARGE_WRITE_DELAY_MS);
+      }
     } catch {
-      // The acknowledged entries keep their records until a later write succeeds.
+      // The stored entries keep their records until a later write succeeds.
     }
   }
 }

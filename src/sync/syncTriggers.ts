@@ -35,7 +35,9 @@ export function startSyncTriggers(
   socket.on(PULL_EVENT, synchronize).on('connect', synchronize).on('disconnect', synchronize);
   socket.on('connect_error', () => socket.active || setTimeout(synchronize, MAX_RECONNECT_DELAY_MS));
   const unsubscribeFromNetwork = connectivity.subscribe(identity.serverUrl, synchronize);
-  const appStateSubscription = AppState.addEventListener('change', state => state === 'active' && synchronize());
+  const appStateSubscription = AppState.addEventListener('change', state =>
+    state === 'active' ? synchronize() : engine.flushCache(),
+  );
   const pollTimer = setInterval(synchronize, POLL_INTERVAL_MS);
   void synchronize();
 

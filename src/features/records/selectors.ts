@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
 import type {CommandDefinition, RecordReader} from '../../sync/command';
-import {buildOverlay} from '../../sync/overlay';
+import {createOverlayBuilder} from '../../sync/overlay';
 import type {CollectionName, RecordsById, RecordTypes} from '../../sync/records';
 import {commandCreators} from '../commands';
 
@@ -9,9 +9,9 @@ export const COMMAND_DEFINITIONS: ReadonlyMap<string, CommandDefinition> = new M
   commandCreators.map(({definition}) => [definition.type, definition]),
 );
 
-const selectOverlay = createSelector(
+export const selectOverlay = createSelector(
   [(state: RootState) => state.cache, (state: RootState) => state.outbox],
-  (cache, entries) => buildOverlay(cache, entries, COMMAND_DEFINITIONS),
+  createOverlayBuilder(COMMAND_DEFINITIONS),
 );
 
 /** The server's record with the queued commands applied. */
