@@ -5,8 +5,8 @@ import type {RecordsById} from './records';
 import type {SyncStore} from './syncStore';
 
 function listThumbnailUrls(products: RecordsById<Product>): string[] {
-  return Object.values(products).flatMap(({isArchived, imageUrls: [imageUrl]}) =>
-    imageUrl && !isArchived ? getThumbnailUrl(imageUrl) : [],
+  return Object.values(products).flatMap(({archived, imageUrls: [imageUrl]}) =>
+    imageUrl && !archived ? getThumbnailUrl(imageUrl) : [],
   );
 }
 

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {ConfirmSheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useWorkspace} from '../../../context/WorkspaceContext';
+import {selectDiscardImpact} from '../../../features/sync/selectors';
+import {useAction} from '../../../hooks/useAction';
+import {useAppSelector} from '../../../hooks/useStore';
+import type {OutboxEntry} from '../../../sync/outboxEntry';
+import {useEntryDescription} from '../useEntryDescription';
+import {QueuedEntryRow} from './QueuedEntryRow';
+
+function EntryGroup({title, entries}: {title: string; entries: readonly OutboxEntry[]}) {
+  return entries.length === 0 ? null : (
+    <View className="gap-2">
+      <Text variant="strong">{title}</Text>
+      <Card>
+        {entries.map((entry, index) => (
+          <QueuedEntryRow key={entry.id} entry={entry} isFirst={index === 0} hasBadge={false} />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+export function DiscardEntrySheet({entry, onClose}: {entry: OutboxEntry; onClose(): void}) {
+  const {t} = useTranslation();
+  const {engine} = useWorkspace();
+  const {runAction} = useAction();
+  const {title} = useEntryDescription(entry);
+  const {discardedEntries, releasedEntries} = useAppSelector(state => selectDiscardImpact(state, entry));
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('sync.discard.title')}
+      message={t('sync.discard.message', {title})}
+      confirmLabel={t('sync.discard.confirm', {count: discardedEntries.length + 1})}
+      onConfirm={() => runAction(() => engine.discardEntries([entry, ...discardedEntries]))}
+      onClose={onClose}>
+      <EntryGroup title={t('sync.discard.dependents', {count: discardedEntries.length})} entries={discardedEntries} />
+      <EntryGroup title={t('sync.discard.released', {count: releasedEntries.length})} entries={releasedEntries} />
+    </ConfirmSheet>
+  );
+}
