@@ -161,7 +161,7 @@ export class SyncEngine {
     );
     const {body} = await client.send<PullResponse>({method: 'POST', url: '/sync/pull', data: {cursors}});
     store.dispatch(changesPulled(body));
-    store.dispatch(statusChanged({connection: 'online'}));
+    store.dispatch(statusChanged({connection: 'online', remainingCount: body.remainingCount}));
     if (!body.hasMore) {
       acknowledgedEntries.forEach(entry => this.pulledEntries.add(entry));
       store.dispatch(entriesRemoved(acknowledgedEntries.map(entry => entry.id)));

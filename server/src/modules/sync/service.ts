@@ -2,8 +2,8 @@ import type {RequestContext} from '../../context.ts';
 import {getPartitionName} from '../../domain/protocol.ts';
 import {findVisibleRecord, type Collection} from '../../feed/collection.ts';
 import {listLocations} from '../locations/queries.ts';
-import {createInitialCursor, formatCursor, parseCursor, type Cursor} from './cursor.ts';
-import {listChanges} from './queries.ts';
+import {createInitialCursor, formatCursor, parseCursor} from './cursor.ts';
+import {countChanges, listChanges, type ChangeQuery} from './queries.ts';
 import type {PartitionPage, PullResponse} from './schemas.ts';
 
 /** Bounds the time for which one pull blocks other requests. */
@@ -26,44 +26,68 @@ function listReadablePartitions(context: RequestContext): Partition[] {
     );
 }
 
-function readPage(context: RequestContext, partition: Partition, cursor: Cursor, limit: number) {
-  const changes = listChanges(context, {
-    partitionName: partition.name,
-    afterVersion: cursor.version,
-    historyStart: cursor.historyStart,
-    openCondition: partition.collection.openCondition,
-    limit: limit + 1,
-  });
-  const page: Omit<PartitionPage, 'isReset'> = {records: [], deletedIds: [], version: cursor.version};
-  for (const {recordId, version} of changes.slice(0, limit)) {
-    const record = findVisibleRecord(context, partition.collection, recordId, version);
+function readPage(context: RequestContext, collection: Collection, query: ChangeQuery, limit: number) {
+  const page: Omit<PartitionPage, 'isReset'> = {records: [], deletedIds: [], version: query.afterVersion};
+  for (const {recordId, version} of limit > 0 ? listChanges(context, query, limit) : []) {
+    const record = findVisibleRecord(context, collection, recordId, version);
     if (record) {
       page.records.push(record as PartitionPage['records'][number]);
-    } else if (cursor.version > 0) {
+    } else if (query.afterVersion > 0) {
       page.deletedIds.push(recordId);
     }
     page.version = version;
   }
-  return {page, changeCount: Math.min(changes.length, limit), hasMore: changes.length > limit};
+  return page;
 }
 
-export function pullChanges(context: RequestContext, cursors: Record<string, string>): PullResponse {
+/** The position of the device in each partition, with the fewest waiting changes first. */
+function listBacklogs(context: RequestContext, cursors: Record<string, string>) {
   const initialCursor = createInitialCursor(context);
-  const response: PullResponse = {cursors: {}, hasMore: false, incompletePartitions: [], changes: {}};
-  let remainingCount = RECORDS_PER_PULL;
-  for (const partition of listReadablePartitions(context)) {
-    const sentCursor = parseCursor(cursors[partition.name]);
-    const cursor = sentCursor?.scope === initialCursor.scope ? sentCursor : initialCursor;
-    const isReset = cursor === initialCursor;
-    const {page, changeCount, hasMore} = readPage(context, partition, cursor, remainingCount);
-    remainingCount -= changeCount;
-    response.cursors[partition.name] = formatCursor({...cursor, version: page.version});
-    if (isReset || changeCount > 0) {
-      response.changes[partition.name] = {...page, isReset};
+  return listReadablePartitions(context)
+    .map(({name, collection}) => {
+      const sentCursor = parseCursor(cursors[name]);
+      const cursor = sentCursor?.scope === initialCursor.scope ? sentCursor : initialCursor;
+      const query = {
+        partitionName: name,
+        afterVersion: cursor.version,
+        historyStart: cursor.historyStart,
+        openCondition: collection.openCondition,
+      };
+      return {
+        name,
+        collection,
+        cursor,
+        query,
+        isReset: cursor === initialCursor,
+        changeCount: countChanges(context, query),
+      };
+    })
+    .toSorted((left, right) => left.changeCount - right.changeCount);
+}
+
+/** Shares a page evenly between the partitions, so that a large catalog delays no other collection. */
+export function pullChanges(context: RequestContext, cursors: Record<string, string>): PullResponse {
+  const response: PullResponse = {
+    cursors: {},
+    hasMore: false,
+    remainingCount: 0,
+    incompletePartitions: [],
+    changes: {},
+  };
+  const backlogs = listBacklogs(context, cursors);
+  let capacity = RECORDS_PER_PULL;
+  for (const [index, {name, collection, cursor, query, isReset, changeCount}] of backlogs.entries()) {
+    const limit = Math.min(changeCount, Math.ceil(capacity / (backlogs.length - index)));
+    const page = readPage(context, collection, query, limit);
+    capacity -= limit;
+    response.cursors[name] = formatCursor({...cursor, version: page.version});
+    if (isReset || limit > 0) {
+      response.changes[name] = {...page, isReset};
     }
-    if (hasMore) {
+    if (changeCount > limit) {
       response.hasMore = true;
-      response.incompletePartitions.push(partition.name);
+      response.remainingCount += changeCount - limit;
+      response.incompletePartitions.push(name);
     }
   }
   return response;

@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
+import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {SearchField} from '../../../components/SearchField';
@@ -15,14 +16,17 @@ interface CustomerListProps {
   selectedId?: string;
   onSelect(customerId: string): void;
   onQueryChange?(query: string): void;
+  /** Adds a button beside the search field and to the empty state. */
+  onCreate?(): void;
 }
 
 /** The search field and the customers that match it. */
-export function CustomerList({selectedId, onSelect, onQueryChange}: CustomerListProps) {
+export function CustomerList({selectedId, onSelect, onQueryChange, onCreate}: CustomerListProps) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const allCustomers = useAppSelector(selectCustomersByName);
   const customers = useMemo(() => searchCustomers(allCustomers, query), [allCustomers, query]);
+  const createAction = onCreate && {label: t('customers.new'), onPress: onCreate};
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -31,7 +35,10 @@ export function CustomerList({selectedId, onSelect, onQueryChange}: CustomerList
 
   return (
     <View className="flex-1 gap-3">
-      <SearchField placeholder={t('customers.search')} value={query} onChange={changeQuery} />
+      <View className="flex-row gap-2">
+        <SearchField placeholder={t('customers.search')} value={query} onChange={changeQuery} className="flex-1" />
+        {createAction && <IconButton variant="primary" icon="plus" {...createAction} />}
+      </View>
       <Card className="flex-1">
         <RecordList
           partitionName="customers"
@@ -42,6 +49,7 @@ export function CustomerList({selectedId, onSelect, onQueryChange}: CustomerList
             icon: 'account-multiple-outline',
             title: t('customers.empty.title'),
             hint: t('customers.empty.hint'),
+            action: createAction,
           }}
           renderItem={({item: customer, index}) => (
             <ListRow

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {selectCustomersByName} from '../../features/customers/selectors';
+import {useRecord} from '../../features/records/hooks';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLayout} from '../../hooks/useLayout';
+import {useAppSelector} from '../../hooks/useStore';
+import {Screen} from '../shared/Screen';
+import {SplitView} from '../shared/SplitView';
+import {CustomerDetail} from './components/CustomerDetail';
+import {CustomerFormSheet} from './components/CustomerFormSheet';
+import {CustomerList} from './components/CustomerList';
+
+export function CustomersScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {hasTwoPanes, isPhone} = useLayout();
+  const form = useDisclosure();
+  const [selectedId, setSelectedId] = useState<string>();
+  const firstCustomer = useAppSelector(state => selectCustomersByName(state)[0]);
+  const customer = useRecord('customers', selectedId) ?? firstCustomer;
+
+  // The shown customer stays selected, with any open form, when a sync adds one that sorts before it.
+  if (customer && customer.id !== selectedId) {
+    setSelectedId(customer.id);
+  }
+
+  function openCustomer(customerId: string): void {
+    setSelectedId(customerId);
+    if (!hasTwoPanes) {
+      navigation.navigate('Customer', {customerId});
+    }
+  }
+
+  return (
+    <Screen title={t('customers.title')}>
+      <SplitView
+        list={
+          <View className={`flex-1 ${isPhone ? 'pb-3' : ''}`}>
+            <CustomerList
+              selectedId={hasTwoPanes ? selectedId : undefined}
+              onSelect={openCustomer}
+              onCreate={form.open}
+            />
+          </View>
+        }
+        detail={customer && <CustomerDetail key={customer.id} customer={customer} />}
+      />
+      {form.isOpen && <CustomerFormSheet onSaved={openCustomer} onClose={form.close} />}
+    </Screen>
+  );
+}
