@@ -1,5 +1,6 @@
 import {ScrollView} from 'react-native';
 import type {Customer} from '../../../services/api.generated';
+import {JobSitesCard} from '../../cart/components/JobSitesCard';
 import {CustomerDocuments} from './CustomerDocuments';
 import {CustomerHeaderCard} from './CustomerHeaderCard';
 import {CustomerLogCard} from './CustomerLogCard';
@@ -10,6 +11,7 @@ export function CustomerDetail({customer}: {customer: Customer}) {
       <CustomerHeaderCard customer={customer} />
       <CustomerLogCard customerId={customer.id} />
       <CustomerDocuments customerId={customer.id} />
+      <JobSitesCard customerId={customer.id} />
     </ScrollView>
   );
 }

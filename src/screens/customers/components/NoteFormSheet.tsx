@@ -18,15 +18,17 @@ const noteSchema = yup.object({
   summary: createRequiredTextSchema(LIMITS.textLength),
 });
 
+type NoteFormValues = yup.InferType<typeof noteSchema>;
+
 export function NoteFormSheet({customerId, onClose}: {customerId: string; onClose(): void}) {
   const {t} = useTranslation();
   const submitCommand = useSubmitCommand();
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, formState} = useForm<NoteFormValues>({
     resolver: yupResolver(noteSchema),
     defaultValues: {channel: 'note', summary: ''},
   });
 
-  async function saveNote(values: yup.InferType<typeof noteSchema>): Promise<void> {
+  async function saveNote(values: NoteFormValues): Promise<void> {
     if (await submitCommand(addCommEntry({...values, id: createId(), customerId}))) {
       onClose();
     }
