@@ -2219,6 +2219,7 @@ export type PullResponse = {
     [key: string]: string;
   };
   hasMore: boolean;
+  remainingCount: number;
   incompletePartitions: string[];
   changes: {
     [key: string]: PartitionPage;
