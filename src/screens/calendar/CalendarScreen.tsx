@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {usePermission} from '../../features/session/hooks';
+import {useLayout} from '../../hooks/useLayout';
+import {useToday} from '../../hooks/useToday';
+import {HeaderAction} from '../shared/HeaderAction';
+import {LoadedContent} from '../shared/LoadedContent';
+import {Screen} from '../shared/Screen';
+import type {AppointmentDraft} from './appointmentForm';
+import {Agenda} from './components/Agenda';
+import {AppointmentFormSheet} from './components/AppointmentFormSheet';
+import {CalendarToolbar} from './components/CalendarToolbar';
+import {TimeGrid} from './components/TimeGrid';
+import {useCalendarColumns, type CalendarView} from './useCalendarColumns';
+
+export function CalendarScreen() {
+  const {t} = useTranslation();
+  const {isPhone} = useLayout();
+  const canSchedule = usePermission('schedule.manage');
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [view, setView] = useState<CalendarView>(canSchedule && !isPhone ? 'installers' : 'week');
+  const [draft, setDraft] = useState<AppointmentDraft>();
+  const date = selectedDate ?? today;
+  const columns = useCalendarColumns(view, date);
+  const openDraft = canSchedule ? setDraft : undefined;
+
+  return (
+    <Screen
+      title={t('calendar.title')}
+      actions={canSchedule && <HeaderAction icon="plus" label={t('calendar.new')} onPress={() => setDraft({date})} />}>
+      <View className="flex-1 gap-3">
+        <CalendarToolbar view={view} date={date} onChangeView={setView} onChangeDate={setSelectedDate} />
+        <LoadedContent partitionName="appointments">
+          {isPhone ? (
+            <Agenda columns={columns} onCreate={openDraft} />
+          ) : (
+            <Card className="flex-1">
+              <TimeGrid columns={columns} onCreate={openDraft} />
+            </Card>
+          )}
+        </LoadedContent>
+      </View>
+      {draft && <AppointmentFormSheet draft={draft} onBooked={setSelectedDate} onClose={() => setDraft(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import {createContext, type ReactNode} from 'react';
+import {useAppointmentReminders} from '../../../features/appointments/useAppointmentReminders';
+import {useDeviceCalendar, type DeviceCalendarSetting} from '../../../features/appointments/useDeviceCalendar';
+
+export const DeviceCalendarContext = createContext<DeviceCalendarSetting | null>(null);
+
+/** Keeps the reminders and the device calendar current, whichever screen is open. */
+export function AppointmentServices({children}: {children: ReactNode}) {
+  useAppointmentReminders();
+  return <DeviceCalendarContext.Provider value={useDeviceCalendar()}>{children}</DeviceCalendarContext.Provider>;
+}

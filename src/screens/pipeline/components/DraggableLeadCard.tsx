@@ -1,0 +1,66 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+import {Gesture, GestureDetector, PointerType} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+import type {Lead} from '../../../services/api.generated';
+import type {DragHandlers, Point} from '../useBoardDrag';
+import {LeadCard} from './LeadCard';
+
+const LONG_PRESS_DELAY_MS = 200;
+
+interface DraggableLeadCardProps {
+  lead: Lead;
+  dragHandlers: DragHandlers;
+  onOpen(leadId: string): void;
+  onOpenMoveMenu(lead: Lead): void;
+}
+
+/** A finger drags after a long press, so that a swipe still scrolls. A mouse or a trackpad drags at once. */
+export function DraggableLeadCard({lead, dragHandlers, onOpen, onOpenMoveMenu}: DraggableLeadCardProps) {
+  const {t} = useTranslation();
+  const {pointer} = dragHandlers;
+  const wasDragged = useRef(false);
+
+  function startDrag(grabOffset: Point): void {
+    wasDragged.current = true;
+    dragHandlers.startDrag(lead, grabOffset);
+  }
+
+  function endDrag(dropX: number | null): void {
+    dragHandlers.endDrag(lead, dropX);
+  }
+
+  function createDragGesture() {
+    return Gesture.Pan()
+      .onStart(event => {
+        pointer.set({x: event.absoluteX, y: event.absoluteY});
+        scheduleOnRN(startDrag, {x: event.x, y: event.y});
+      })
+      .onUpdate(event => pointer.set({x: event.absoluteX, y: event.absoluteY}))
+      .onEnd((event, isCompleted) => scheduleOnRN(endDrag, isCompleted ? event.absoluteX : null));
+  }
+
+  const touchDrag = createDragGesture().activateAfterLongPress(LONG_PRESS_DELAY_MS);
+  const mouseDrag = createDragGesture().onTouchesDown((event, stateManager) => {
+    'worklet';
+    if (event.pointerType !== PointerType.MOUSE) {
+      stateManager.fail();
+    }
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Race(touchDrag, mouseDrag)}>
+      <Pressable
+        role="button"
+        accessibilityHint={t('pipeline.cardHint')}
+        accessibilityActions={[{name: 'move', label: t('pipeline.moveTo')}]}
+        onAccessibilityAction={() => onOpenMoveMenu(lead)}
+        onPressIn={() => (wasDragged.current = false)}
+        onPress={() => !wasDragged.current && onOpen(lead.id)}
+        className="select-none active:opacity-70">
+        <LeadCard lead={lead} />
+      </Pressable>
+    </GestureDetector>
+  );
+}
