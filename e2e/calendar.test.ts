@@ -21,7 +21,7 @@ for (const timezoneId of ['America/New_York', 'Asia/Tokyo']) {
     openDevice,
     api,
   }) => {
-    await api.admin.patch(`/locations/${(await api.getLocation()).id}`, {timeZone: 'America/New_York'});
+    await api.admin.send('PATCH', `/locations/${(await api.getLocation()).id}`, {timeZone: 'America/New_York'});
     const device = await openDevice({role: 'sales', timezoneId});
     await openBookingForm(device, 'Rosa Delgado');
     await device.fill('Start date', '2027-03-15');
@@ -44,7 +44,7 @@ test('the day view of March 14, which has 23 hours, is right on a device in anot
   openDevice,
   api,
 }) => {
-  const {id: locationId} = await api.admin.patch(`/locations/${(await api.getLocation()).id}`, {
+  const {id: locationId} = await api.admin.send('PATCH', `/locations/${(await api.getLocation()).id}`, {
     timeZone: 'America/New_York',
   });
   const {id: customerId} = await api.getCustomer('Noah Lindqvist');
@@ -91,7 +91,7 @@ test('the device calendar follows a move and a cancellation, without duplicates'
   await device.page.reload();
 
   await api.sales.post(`/appointments/${(await getJob(api, 'Grace Adeyemi')).id}/cancel`, {});
-  await api.sales.patch(`/appointments/${(await getJob(api, 'Priya Raman')).id}`, {address: '1 New Street'});
+  await api.sales.send('PATCH', `/appointments/${(await getJob(api, 'Priya Raman')).id}`, {address: '1 New Street'});
 
   await expect
     .poll(() => listDeviceEvents(device.page))

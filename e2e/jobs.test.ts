@@ -66,7 +66,7 @@ test('a job reassigned while its installer is offline leaves the device, and the
   await device.choose('Subfloor not ready');
   await device.press('Report problem');
   await addNoteAndPhoto(device, 'Moisture reads 7%.');
-  await api.sales.patch(`/appointments/${(await getJob(api, 'Tomás Herrera')).id}`, {assigneeIds: []});
+  await api.sales.send('PATCH', `/appointments/${(await getJob(api, 'Tomás Herrera')).id}`, {assigneeIds: []});
 
   await device.goOnline();
 

@@ -1,6 +1,7 @@
 import {Provider} from 'react-redux';
 import {WorkspaceContext} from '../context/WorkspaceContext';
 import {useOpenedWorkspace} from '../hooks/useOpenedWorkspace';
+import {AppointmentServices} from '../screens/calendar/components/AppointmentServices';
 import {NotificationServices} from '../screens/notifications/components/NotificationServices';
 import {LaunchScreen} from '../screens/shared/LaunchScreen';
 import type {Session} from '../services/sessionManager';
@@ -16,7 +17,9 @@ export function SignedInApp({session}: {session: Session}) {
     <WorkspaceContext.Provider value={workspace}>
       <Provider store={workspace.store}>
         <ThemedNavigationContainer>
-          <MainTabs />
+          <AppointmentServices>
+            <MainTabs />
+          </AppointmentServices>
           <NotificationServices />
         </ThemedNavigationContainer>
       </Provider>
