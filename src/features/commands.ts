@@ -1,7 +1,16 @@
 import type {CommandDefinition} from '../sync/command';
+import {
+  createAppointment,
+  updateAppointment,
+  changeJobStatus,
+  addJobNote,
+  addJobPhoto,
+  signOffJob,
+} from './appointments/commands';
 import {createProduct, updateProduct, addProductImage, removeProductImage} from './catalog/commands';
 import {createCustomer, updateCustomer, addCommEntry} from './customers/commands';
 import {saveJobSite} from './jobSites/commands';
+import {createLead, updateLead, moveLead} from './leads/commands';
 import {readNotification} from './notifications/commands';
 import {createOrder} from './orders/commands';
 import {pickOrder, deliverOrder, returnGoods, createChangeOrder, cancelOrder} from './orders/fulfillmentCommands';
@@ -17,9 +26,16 @@ import {
 } from './supply/purchaseOrderCommands';
 import {createTransfer, updateTransfer, receiveTransfer, cancelTransfer} from './supply/transferCommands';
 import {createVendor, updateVendor} from './supply/vendorCommands';
+import {createTask, updateTask, setTaskCompletion} from './tasks/commands';
 
 /** Every command that the outbox can hold. */
 export const commandCreators: readonly {definition: CommandDefinition}[] = [
+  createAppointment,
+  updateAppointment,
+  changeJobStatus,
+  addJobNote,
+  addJobPhoto,
+  signOffJob,
   createProduct,
   updateProduct,
   addProductImage,
@@ -28,6 +44,9 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   updateCustomer,
   addCommEntry,
   saveJobSite,
+  createLead,
+  updateLead,
+  moveLead,
   readNotification,
   createOrder,
   pickOrder,
@@ -56,4 +75,7 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   cancelTransfer,
   createVendor,
   updateVendor,
+  createTask,
+  updateTask,
+  setTaskCompletion,
 ];

@@ -4,5 +4,13 @@ import {seedCustomers} from './15-customers.ts';
 import {seedOpeningStock} from './20-stock.ts';
 import {seedQuotes} from './30-quotes.ts';
 import {seedOrders} from './40-orders.ts';
+import {seedFieldWork} from './50-field.ts';
 
-export const seedSteps: readonly SeedStep[] = [seedCatalog, seedCustomers, seedOpeningStock, seedQuotes, seedOrders];
+export const seedSteps: readonly SeedStep[] = [
+  seedCatalog,
+  seedCustomers,
+  seedOpeningStock,
+  seedQuotes,
+  seedOrders,
+  seedFieldWork,
+];

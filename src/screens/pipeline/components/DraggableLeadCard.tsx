@@ -20,15 +20,17 @@ interface DraggableLeadCardProps {
 export function DraggableLeadCard({lead, dragHandlers, onOpen, onOpenMoveMenu}: DraggableLeadCardProps) {
   const {t} = useTranslation();
   const {pointer} = dragHandlers;
-  const wasDragged = useRef(false);
+  const isDragging = useRef(false);
 
   function startDrag(grabOffset: Point): void {
-    wasDragged.current = true;
+    isDragging.current = true;
     dragHandlers.startDrag(lead, grabOffset);
   }
 
   function endDrag(dropX: number | null): void {
     dragHandlers.endDrag(lead, dropX);
+    // The release that ends a drag can also arrive as a press, in the same tick.
+    setTimeout(() => (isDragging.current = false), 0);
   }
 
   function createDragGesture() {
@@ -56,8 +58,7 @@ export function DraggableLeadCard({lead, dragHandlers, onOpen, onOpenMoveMenu}: 
         accessibilityHint={t('pipeline.cardHint')}
         accessibilityActions={[{name: 'move', label: t('pipeline.moveTo')}]}
         onAccessibilityAction={() => onOpenMoveMenu(lead)}
-        onPressIn={() => (wasDragged.current = false)}
-        onPress={() => !wasDragged.current && onOpen(lead.id)}
+        onPress={() => !isDragging.current && onOpen(lead.id)}
         className="select-none active:opacity-70">
         <LeadCard lead={lead} />
       </Pressable>
