@@ -3,6 +3,8 @@ import {WorkspaceContext} from '../context/WorkspaceContext';
 import {useOpenedWorkspace} from '../hooks/useOpenedWorkspace';
 import {AppointmentServices} from '../screens/calendar/components/AppointmentServices';
 import {NotificationServices} from '../screens/notifications/components/NotificationServices';
+import {AccountLinkPrompt} from '../screens/account/components/AccountLinkPrompt';
+import {BusinessColorEffect} from '../screens/settings/components/BusinessColorEffect';
 import {LaunchScreen} from '../screens/shared/LaunchScreen';
 import type {Session} from '../services/sessionManager';
 import {MainTabs} from './MainTabs';
@@ -21,6 +23,8 @@ export function SignedInApp({session}: {session: Session}) {
             <MainTabs />
           </AppointmentServices>
           <NotificationServices />
+          <AccountLinkPrompt />
+          <BusinessColorEffect />
         </ThemedNavigationContainer>
       </Provider>
     </WorkspaceContext.Provider>

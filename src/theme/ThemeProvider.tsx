@@ -1,17 +1,37 @@
 import {vars} from 'nativewind';
-import {createContext, useContext, useMemo, type ReactNode} from 'react';
+import {createContext, useContext, useEffect, useMemo, useState, type ReactNode} from 'react';
 import {useColorScheme, View} from 'react-native';
+import {useDevice} from '../context/DeviceContext';
+import {useRequiredContext} from '../hooks/useRequiredContext';
+import {buildBusinessPalette} from './businessPalette';
 import {PALETTES, type Palette} from './palette';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+const APPEARANCE_KEY = 'appearance';
 
 interface Theme {
   isDark: boolean;
   colors: Palette;
 }
 
+interface ThemeSettings {
+  /** A setting of the device, shared by everyone who signs in on it. */
+  appearance: Appearance;
+  changeAppearance(appearance: Appearance): Promise<void>;
+  setBusinessColor(color: string | undefined): void;
+}
+
 const ThemeContext = createContext<Theme>({isDark: false, colors: PALETTES.light});
+const ThemeSettingsContext = createContext<ThemeSettings | null>(null);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
+}
+
+export function useThemeSettings(): ThemeSettings {
+  return useRequiredContext(ThemeSettingsContext, 'ThemeSettingsContext');
 }
 
 /** Defines the variables behind the color classes. A `Modal` has its own view root and needs its own scope. */
@@ -29,11 +49,36 @@ export function ThemeScope({children}: {children: ReactNode}) {
 }
 
 export function ThemeProvider({children}: {children: ReactNode}) {
-  const isDark = useColorScheme() === 'dark';
-  const theme = useMemo(() => ({isDark, colors: isDark ? PALETTES.dark : PALETTES.light}), [isDark]);
+  const {keyValueStorage, crashReporter} = useDevice();
+  const systemAppearance = useColorScheme();
+  const [appearance, setAppearance] = useState<Appearance>('system');
+  const [businessColor, setBusinessColor] = useState<string>();
+  const isDark = (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+
+  useEffect(() => {
+    keyValueStorage.getItem(APPEARANCE_KEY).then(
+      storedValue => setAppearance(APPEARANCES.find(value => value === storedValue) ?? 'system'),
+      error => crashReporter.recordError(error),
+    );
+  }, [keyValueStorage, crashReporter]);
+
+  const theme = useMemo(() => ({isDark, colors: buildBusinessPalette(businessColor, isDark)}), [businessColor, isDark]);
+  const settings = useMemo<ThemeSettings>(
+    () => ({
+      appearance,
+      setBusinessColor,
+      changeAppearance(value) {
+        setAppearance(value);
+        return keyValueStorage.setItem(APPEARANCE_KEY, value);
+      },
+    }),
+    [appearance, keyValueStorage],
+  );
   return (
-    <ThemeContext.Provider value={theme}>
-      <ThemeScope>{children}</ThemeScope>
-    </ThemeContext.Provider>
+    <ThemeSettingsContext.Provider value={settings}>
+      <ThemeContext.Provider value={theme}>
+        <ThemeScope>{children}</ThemeScope>
+      </ThemeContext.Provider>
+    </ThemeSettingsContext.Provider>
   );
 }

@@ -2,12 +2,14 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormFields';
 import {Notice} from '../../components/Notice';
 import {useDevice} from '../../context/DeviceContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLogInMutation} from '../../services/api.generated';
+import {PasteLinkSheet} from '../account/components/PasteLinkSheet';
 import {AuthLayout} from './components/AuthLayout';
 import {ServerAddressSheet} from './components/ServerAddressSheet';
 import {signInSchema} from './schemas';
@@ -20,11 +22,20 @@ export function SignInScreen() {
   const [logIn] = useLogInMutation();
   const {signIn, errorMessage, serverUrl, wasRevoked} = useSignIn();
   const serverSheet = useDisclosure();
-  const {control, handleSubmit, formState} = useForm({
+  const linkSheet = useDisclosure();
+  const {control, handleSubmit, formState, getValues} = useForm({
     resolver: yupResolver(signInSchema),
     defaultValues: {email: '', password: ''},
   });
   const submit = handleSubmit(values => signIn(() => logIn({body: {...values, deviceName}}).unwrap()));
+
+  function openForgotPassword(): void {
+    if (serverUrl) {
+      navigation.navigate('ForgotPassword', {email: getValues('email')});
+    } else {
+      serverSheet.open();
+    }
+  }
 
   return (
     <AuthLayout hasPicture title={t('auth.appName')} subtitle={t('auth.tagline')}>
@@ -55,6 +66,10 @@ export function SignInScreen() {
         label={t('auth.createBusiness')}
         onPress={() => navigation.navigate('CreateBusiness')}
       />
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <Button variant="link" label={t('account.forgot.open')} onPress={openForgotPassword} />
+        <Button variant="link" label={t('account.invite.open')} onPress={linkSheet.open} />
+      </View>
       <Button
         variant="plain"
         icon="server-outline"
@@ -62,6 +77,7 @@ export function SignInScreen() {
         onPress={serverSheet.open}
       />
       {serverSheet.isOpen && <ServerAddressSheet serverUrl={serverUrl} onClose={serverSheet.close} />}
+      {linkSheet.isOpen && <PasteLinkSheet onClose={linkSheet.close} />}
     </AuthLayout>
   );
 }

@@ -1,0 +1,25 @@
+import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../../components/Sheet';
+
+/** Asks before the screen is left while `isEnabled`. */
+export function DiscardPrompt({isEnabled}: {isEnabled: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(isEnabled, ({data}) => setBlockedAction(data.action));
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('import.discard.title')}
+      message={t('import.discard.message')}
+      confirmLabel={t('import.discard.confirm')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {formatNumber} from '../../../../server/src/domain/formatting';
+import {Button} from '../../../components/Button';
+import {SectionCard} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import type {Business} from '../../../services/api.generated';
+import {BrandingCard} from './BrandingCard';
+import {QuoteDefaultsSheet} from './QuoteDefaultsSheet';
+import {WastePresetsSheet} from './WastePresetsSheet';
+
+function FigureTile({label, value}: {label: string; value: string}) {
+  return (
+    <View className="min-w-24 flex-1 justify-between gap-1 rounded-field bg-muted p-3">
+      <Text variant="label">{label}</Text>
+      <Text variant="title" isTabular>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function BusinessPane({business}: {business: Business}) {
+  const {t} = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'quotes' | 'waste'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  return (
+    <>
+      <BrandingCard business={business} />
+      <SectionCard
+        title={t('settings.quotes.title')}
+        action={<Button variant="link" label={t('settings.quotes.edit')} onPress={() => setOpenSheet('quotes')} />}>
+        <View className="flex-row gap-3 px-4 pb-4">
+          <FigureTile
+            label={t('settings.quotes.expiry')}
+            value={t('settings.quotes.dayCount', {count: business.quoteExpiryDays})}
+          />
+          <FigureTile label={t('settings.quotes.deposit')} value={`${formatNumber(business.depositPercent)}%`} />
+        </View>
+        <ListRow title={t('settings.quotes.terms')} subtitle={business.terms || t('settings.notSet')} />
+        <ListRow
+          title={t('settings.quotes.paymentInstructions')}
+          subtitle={business.paymentInstructions || t('settings.notSet')}
+        />
+      </SectionCard>
+      <SectionCard
+        title={t('settings.waste.title')}
+        action={<Button variant="link" label={t('settings.waste.edit')} onPress={() => setOpenSheet('waste')} />}>
+        <View className="flex-row flex-wrap gap-3 px-4 pb-4">
+          {business.wastePresets.map((preset, index) => (
+            <FigureTile key={index} label={preset.name} value={`${formatNumber(preset.percent)}%`} />
+          ))}
+          {business.wastePresets.length === 0 && <Text color="secondary">{t('settings.waste.hint')}</Text>}
+        </View>
+      </SectionCard>
+      {openSheet === 'quotes' && <QuoteDefaultsSheet business={business} onClose={closeSheet} />}
+      {openSheet === 'waste' && <WastePresetsSheet business={business} onClose={closeSheet} />}
+    </>
+  );
+}
