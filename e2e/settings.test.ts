@@ -46,7 +46,7 @@ test('a new location stores its tax percentage as a rate', async ({openDevice, a
 });
 
 test('a chosen logo is uploaded', async ({openDevice, api}) => {
-  await api.admin.delete('/business/logo');
+  await api.admin.send('DELETE', '/business/logo');
   const device = await openDevice({role: 'admin'});
   await device.openTab('Settings');
 

@@ -21,7 +21,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>) {
   const flow = useImportFlow(kind);
   const {state} = flow;
   return (
-    <Screen title={t(`import.title.${kind}`)}>
+    <Screen title={t(`imports.title.${kind}`)}>
       <View className="flex-1 gap-3">
         <StepIndicator completedCount={COMPLETED_STEP_COUNTS[state.step]} />
         {flow.errorMessage && <Notice tone="danger" icon="alert-circle-outline" message={flow.errorMessage} />}

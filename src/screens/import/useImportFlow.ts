@@ -56,7 +56,7 @@ export function useImportFlow(kind: ImportKind) {
       await step();
     } catch (error) {
       const isPastLimit = getProblem(error).status === 413;
-      setErrorMessage(isPastLimit ? t('import.file.pastLimit', LIMIT_LABELS) : describeError(error, t));
+      setErrorMessage(isPastLimit ? t('imports.file.pastLimit', LIMIT_LABELS) : describeError(error, t));
     } finally {
       setIsBusy(false);
     }
@@ -68,7 +68,7 @@ export function useImportFlow(kind: ImportKind) {
       return;
     }
     if ((document.sizeBytes ?? 0) > LIMITS.uploadBytes) {
-      setErrorMessage(t('import.file.pastLimit', LIMIT_LABELS));
+      setErrorMessage(t('imports.file.pastLimit', LIMIT_LABELS));
       return;
     }
     await fileStorage.copyFromUri(document.uri, filePath);
@@ -82,7 +82,7 @@ export function useImportFlow(kind: ImportKind) {
       setState({step: 'done', fileName, result: await sendFile(result.mapping, importId)});
     } catch {
       setState({step: 'preview', fileName, result});
-      setErrorMessage(t('import.apply.interrupted'));
+      setErrorMessage(t('imports.apply.interrupted'));
     }
     void engine.synchronize();
   }

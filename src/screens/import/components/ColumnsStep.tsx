@@ -32,19 +32,19 @@ function ColumnsCard({kind, columns, columnFields, onChange}: ColumnsCardProps) 
   const {t} = useTranslation();
   const options = [null, ...IMPORT_FIELDS[kind]].map(value => ({
     value,
-    label: value ? t(`import.fields.${value}`) : t('import.columns.ignore'),
+    label: value ? t(`imports.fields.${value}`) : t('imports.columns.ignore'),
   }));
   return (
-    <SectionCard title={t('import.columns.title')}>
+    <SectionCard title={t('imports.columns.title')}>
       {columns.map(({title, samples}, index) => {
-        const label = title || t('import.columns.untitled', {number: index + 1});
+        const label = title || t('imports.columns.untitled', {number: index + 1});
         const isEmpty = title === '' && samples.length === 0;
         return isEmpty ? null : (
           <View key={index} className="flex-row items-center gap-3 border-t border-border px-4 py-3">
             <View className="flex-1 gap-0.5">
               <Text variant="strong">{label}</Text>
               <Text variant="caption" numberOfLines={2}>
-                {joinDetails(...samples) || t('import.columns.empty')}
+                {joinDetails(...samples) || t('imports.columns.empty')}
               </Text>
             </View>
             <SelectField
@@ -107,9 +107,9 @@ export function ColumnsStep({kind, file, flow}: {kind: ImportKind; file: ReadFil
         </View>
       </KeyboardAwareScrollView>
       <StepButtons
-        back={{label: t('import.columns.back'), onPress: () => flow.changeStep({step: 'file'})}}
-        next={{label: t('import.columns.next'), onPress: preview, isBusy: flow.isBusy}}
-        disabledReason={hasIdentifyingColumn(kind, columnFields) ? undefined : t(`import.columns.required.${kind}`)}
+        back={{label: t('imports.columns.back'), onPress: () => flow.changeStep({step: 'file'})}}
+        next={{label: t('imports.columns.next'), onPress: preview, isBusy: flow.isBusy}}
+        disabledReason={hasIdentifyingColumn(kind, columnFields) ? undefined : t(`imports.columns.required.${kind}`)}
       />
     </>
   );

@@ -15,9 +15,9 @@ export function DiscardPrompt({isEnabled}: {isEnabled: boolean}) {
   return (
     <ConfirmSheet
       isDestructive
-      title={t('import.discard.title')}
-      message={t('import.discard.message')}
-      confirmLabel={t('import.discard.confirm')}
+      title={t('imports.discard.title')}
+      message={t('imports.discard.message')}
+      confirmLabel={t('imports.discard.confirm')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

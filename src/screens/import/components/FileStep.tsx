@@ -29,21 +29,21 @@ export function FileStep({kind, onChangeKind, flow}: FileStepProps) {
       <View pointerEvents={flow.isBusy ? 'none' : 'auto'}>
         <ChipGroup
           isWrapped
-          options={KINDS.map(value => ({value, label: t(`import.kinds.${value}`)}))}
+          options={KINDS.map(value => ({value, label: t(`imports.kinds.${value}`)}))}
           value={kind}
           onChange={onChangeKind}
         />
       </View>
-      <OnlineOnly reason={t('import.offline')} className="grow">
+      <OnlineOnly reason={t('imports.offline')} className="grow">
         {isDisabled => (
           <Card className="grow">
             <EmptyState
               icon="file-table-outline"
-              title={t(`import.file.title.${kind}`)}
-              hint={t('import.file.hint', LIMIT_LABELS)}
+              title={t(`imports.file.title.${kind}`)}
+              hint={t('imports.file.hint', LIMIT_LABELS)}
               action={{
                 icon: 'folder-open-outline',
-                label: t('import.file.choose'),
+                label: t('imports.file.choose'),
                 onPress: flow.pickFile,
                 isBusy: flow.isBusy,
                 isDisabled,
@@ -53,8 +53,8 @@ export function FileStep({kind, onChangeKind, flow}: FileStepProps) {
               <ListRow
                 key={name}
                 leading={<IconBox name={icon} tone="neutral" size={36} />}
-                title={t(`import.tips.${name}.title`)}
-                subtitle={t(`import.tips.${name}.${kind}`)}
+                title={t(`imports.tips.${name}.title`)}
+                subtitle={t(`imports.tips.${name}.${kind}`)}
               />
             ))}
           </Card>

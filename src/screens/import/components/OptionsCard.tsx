@@ -17,16 +17,16 @@ export function OptionsCard({control, columnFields}: {control: Control<OptionVal
   const hasStock = columnFields.includes('openingStock') || columnFields.includes('openingBoxes');
   const hasCost = columnFields.some(field => field?.startsWith('cost'));
   const numberFormats = [
-    {value: null, label: t('import.options.automatic')},
-    {value: '.', label: t('import.options.decimalPoint')},
-    {value: ',', label: t('import.options.decimalComma')},
+    {value: null, label: t('imports.options.automatic')},
+    {value: '.', label: t('imports.options.decimalPoint')},
+    {value: ',', label: t('imports.options.decimalComma')},
   ];
   return (
-    <SectionCard title={t('import.options.title')}>
+    <SectionCard title={t('imports.options.title')}>
       <View className="gap-3 px-4 pb-4">
         {hasStock && (
           <SelectField
-            label={t('import.options.location')}
+            label={t('imports.options.location')}
             options={locations.map(({id, name}) => ({value: id, label: name}))}
             value={locationField.value}
             onChange={locationField.onChange}
@@ -35,14 +35,14 @@ export function OptionsCard({control, columnFields}: {control: Control<OptionVal
         <FormSwitch
           control={control}
           name="hasMarkup"
-          label={t(hasCost ? 'import.options.markUpCost' : 'import.options.priceIsCost')}
-          hint={t('import.options.markupHint')}
+          label={t(hasCost ? 'imports.options.markUpCost' : 'imports.options.priceIsCost')}
+          hint={t('imports.options.markupHint')}
         />
         {hasMarkup && (
           <FormTextField
             control={control}
             name="markupPercent"
-            label={t('import.options.markup')}
+            label={t('imports.options.markup')}
             suffix="%"
             inputMode="decimal"
           />
@@ -50,23 +50,23 @@ export function OptionsCard({control, columnFields}: {control: Control<OptionVal
         <FormSwitch
           control={control}
           name="repeatEmptyCells"
-          label={t('import.options.repeat')}
-          hint={t('import.options.repeatHint')}
+          label={t('imports.options.repeat')}
+          hint={t('imports.options.repeatHint')}
         />
         <View className="flex-row gap-3">
           <FormTextField
             control={control}
             name="defaultManufacturer"
-            label={t('import.fields.manufacturer')}
-            hint={t('import.options.defaultHint')}
+            label={t('imports.fields.manufacturer')}
+            hint={t('imports.options.defaultHint')}
             autoCapitalize="words"
             className="flex-1"
           />
           <FormTextField
             control={control}
             name="defaultCategory"
-            label={t('import.fields.category')}
-            hint={t('import.options.defaultHint')}
+            label={t('imports.fields.category')}
+            hint={t('imports.options.defaultHint')}
             autoCapitalize="words"
             className="flex-1"
           />
@@ -74,7 +74,7 @@ export function OptionsCard({control, columnFields}: {control: Control<OptionVal
         <FormChips
           control={control}
           name="decimalSeparator"
-          label={t('import.options.numberFormat')}
+          label={t('imports.options.numberFormat')}
           options={numberFormats}
         />
       </View>

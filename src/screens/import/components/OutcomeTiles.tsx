@@ -39,7 +39,7 @@ export function OutcomeTiles({counts, value, onChange}: OutcomeTilesProps) {
   return (
     <View role="radiogroup" className={`flex-row ${isPhone ? 'flex-wrap gap-2' : 'gap-3'}`}>
       {OUTCOMES.map(outcome => {
-        const label = t(`import.outcomes.${outcome}`);
+        const label = t(`imports.outcomes.${outcome}`);
         const count = formatNumber(counts[outcome]);
         return (
           <Pressable

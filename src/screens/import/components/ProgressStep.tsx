@@ -12,7 +12,7 @@ export function ProgressStep({importId, fileName}: {importId: string; fileName: 
   const {t} = useTranslation();
   const {data: progress} = useGetImportProgressQuery({id: importId}, {pollingInterval: POLLING_INTERVAL_MS});
   const percent = progress ? Math.round((100 * progress.processedCount) / progress.totalCount) : 0;
-  const title = t('import.apply.title', {fileName});
+  const title = t('imports.apply.title', {fileName});
   return (
     <Card className="flex-1 items-center justify-center gap-3 p-6">
       <IconBox name="tray-arrow-down" size={80} />
@@ -30,14 +30,14 @@ export function ProgressStep({importId, fileName}: {importId: string; fileName: 
       </View>
       <Text variant="strong" isTabular>
         {progress
-          ? t('import.apply.progress', {
+          ? t('imports.apply.progress', {
               processed: formatNumber(progress.processedCount),
               total: formatNumber(progress.totalCount),
             })
-          : t('import.apply.uploading')}
+          : t('imports.apply.uploading')}
       </Text>
       <Text color="secondary" className="text-center">
-        {t('import.apply.hint')}
+        {t('imports.apply.hint')}
       </Text>
     </Card>
   );

@@ -14,13 +14,13 @@ type PreviewProduct = NonNullable<ImportPreviewRow['product']>;
 export function RefusedRow({issue, isFirst}: {issue: ImportRowIssue; isFirst: boolean}) {
   const {t} = useTranslation();
   const {rowNumber, code, field, value, firstRowNumber} = issue;
-  const column = issue.column || (field && t(`import.fields.${field}`));
+  const column = issue.column || (field && t(`imports.fields.${field}`));
   return (
     <ListRow
       isFirst={isFirst}
       leading={<IconBox name="alert-circle-outline" tone="danger" size={36} />}
-      title={joinDetails(t('import.row.number', {rowNumber}), column)}
-      subtitle={t(`import.issues.${code}`, {value, firstRowNumber})}
+      title={joinDetails(t('imports.row.number', {rowNumber}), column)}
+      subtitle={t(`imports.issues.${code}`, {value, firstRowNumber})}
     />
   );
 }
@@ -32,13 +32,13 @@ function ProductPrice({product: {unit, price, previousPrice, cost}}: {product: P
   return (
     <View className="items-end gap-0.5">
       <Text variant="strong" isTabular>
-        {t(`import.row.price.${unit}`, {price: formatUnitPrice(price)})}
+        {t(`imports.row.price.${unit}`, {price: formatUnitPrice(price)})}
       </Text>
       {previousPrice !== null && previousPrice !== price && (
-        <Text variant="caption">{t('import.row.previousPrice', {price: formatUnitPrice(previousPrice)})}</Text>
+        <Text variant="caption">{t('imports.row.previousPrice', {price: formatUnitPrice(previousPrice)})}</Text>
       )}
       {canShowCost && cost !== null && (
-        <Text variant="caption">{t('import.row.cost', {cost: formatUnitPrice(cost)})}</Text>
+        <Text variant="caption">{t('imports.row.cost', {cost: formatUnitPrice(cost)})}</Text>
       )}
     </View>
   );
@@ -57,18 +57,18 @@ export function AcceptedRow({row: {rowNumber, name, product, customer}, notices,
     ? [
         product.sku,
         product.coveragePerBox !== null &&
-          t('import.row.coverage', {quantity: formatQuantity(product.coveragePerBox, product.unit)}),
+          t('imports.row.coverage', {quantity: formatQuantity(product.coveragePerBox, product.unit)}),
         product.openingStock !== null &&
-          t('import.row.stock', {quantity: formatQuantity(product.openingStock, product.unit)}),
+          t('imports.row.stock', {quantity: formatQuantity(product.openingStock, product.unit)}),
       ]
     : [customer?.email, customer?.phone, customer?.address];
   const noticeCodes = [...new Set(notices.map(notice => notice.code))];
-  const badges = noticeCodes.map(code => <Badge key={code} tone="warning" label={t(`import.issues.${code}`)} />);
+  const badges = noticeCodes.map(code => <Badge key={code} tone="warning" label={t(`imports.issues.${code}`)} />);
   return (
     <ListRow
       isFirst={isFirst}
       title={name}
-      subtitle={joinDetails(t('import.row.number', {rowNumber}), ...details)}
+      subtitle={joinDetails(t('imports.row.number', {rowNumber}), ...details)}
       badges={badges.length > 0 ? badges : undefined}
       trailing={product && <ProductPrice product={product} />}
     />

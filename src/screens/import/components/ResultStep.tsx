@@ -26,8 +26,8 @@ function OutcomeList({result, outcome}: {result: ImportResult; outcome: Outcome}
       <EmptyState
         icon="table-check"
         tone="neutral"
-        title={t('import.result.noRows')}
-        hint={t(`import.result.noRowsHint.${outcome}`)}
+        title={t('imports.result.noRows')}
+        hint={t(`imports.result.noRowsHint.${outcome}`)}
       />
     );
   }
@@ -50,7 +50,7 @@ function OutcomeList({result, outcome}: {result: ImportResult; outcome: Outcome}
       ListFooterComponent={
         unlistedCount > 0 ? (
           <Text variant="caption" className="p-4 text-center">
-            {t('import.result.unlisted', {count: unlistedCount, value: formatNumber(unlistedCount)})}
+            {t('imports.result.unlisted', {count: unlistedCount, value: formatNumber(unlistedCount)})}
           </Text>
         ) : null
       }
@@ -80,7 +80,7 @@ export function ResultStep({kind, file, isApplied, flow}: ResultStepProps) {
         <Notice
           tone="success"
           icon="check-circle-outline"
-          message={t(`import.result.done.${kind}`, changedCountValues)}
+          message={t(`imports.result.done.${kind}`, changedCountValues)}
         />
       )}
       <OutcomeTiles counts={counts} value={outcome} onChange={setOutcome} />
@@ -88,29 +88,29 @@ export function ResultStep({kind, file, isApplied, flow}: ResultStepProps) {
         <OutcomeList result={result} outcome={outcome} />
       </Card>
       {result.skippedCount > 0 && (
-        <Text variant="caption">{t('import.result.skipped', {count: result.skippedCount})}</Text>
+        <Text variant="caption">{t('imports.result.skipped', {count: result.skippedCount})}</Text>
       )}
       {isApplied ? (
         <View className="flex-row justify-end gap-2">
           <Button
             isLarge
             variant="secondary"
-            label={t('import.result.another')}
+            label={t('imports.result.another')}
             onPress={() => flow.changeStep({step: 'file'})}
             className="max-w-56 flex-1"
           />
           <Button
             isLarge
-            label={t(`import.result.open.${kind}`)}
+            label={t(`imports.result.open.${kind}`)}
             onPress={() => openTab(kind === 'products' ? 'Catalog' : 'Customers')}
             className="max-w-56 flex-1"
           />
         </View>
       ) : (
         <StepButtons
-          back={{label: t('import.result.back'), onPress: () => flow.changeStep({step: 'columns', fileName, result})}}
-          next={{label: t(`import.result.apply.${kind}`, changedCountValues), onPress: () => flow.applyFile(file)}}
-          disabledReason={changedCount === 0 ? t('import.result.nothingToImport') : undefined}
+          back={{label: t('imports.result.back'), onPress: () => flow.changeStep({step: 'columns', fileName, result})}}
+          next={{label: t(`imports.result.apply.${kind}`, changedCountValues), onPress: () => flow.applyFile(file)}}
+          disabledReason={changedCount === 0 ? t('imports.result.nothingToImport') : undefined}
         />
       )}
     </>

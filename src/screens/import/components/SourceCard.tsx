@@ -34,13 +34,13 @@ function HeaderRowSheet({rowNumber, onChange, onClose}: HeaderRowSheetProps) {
   });
   return (
     <Sheet
-      title={t('import.source.headerTitle')}
+      title={t('imports.source.headerTitle')}
       onClose={onClose}
       footer={<Button isLarge label={t('common.done')} onPress={submit} className="flex-1" />}>
       <FormTextField
         control={control}
         name="rowNumber"
-        label={t('import.source.rowNumber')}
+        label={t('imports.source.rowNumber')}
         inputMode="numeric"
         onSubmit={submit}
       />
@@ -60,24 +60,24 @@ export function SourceCard({file, onChange}: {file: ReadFile; onChange(mapping: 
         isFirst
         leading={<IconBox name="file-table-outline" />}
         title={file.fileName}
-        subtitle={t('import.source.headerRow', {rowNumber: headerRowNumber})}
-        trailing={<Button variant="link" label={t('import.source.changeRow')} onPress={headerSheet.open} />}
+        subtitle={t('imports.source.headerRow', {rowNumber: headerRowNumber})}
+        trailing={<Button variant="link" label={t('imports.source.changeRow')} onPress={headerSheet.open} />}
       />
       <View className="px-4 pb-4">
         {sheetName === undefined ? (
           <SelectField
-            label={t('import.source.encoding')}
-            hint={t('import.source.encodingHint')}
+            label={t('imports.source.encoding')}
+            hint={t('imports.source.encodingHint')}
             options={[undefined, ...IMPORT_ENCODINGS].map(value => ({
               value,
-              label: t(`import.encodings.${value ?? 'automatic'}`),
+              label: t(`imports.encodings.${value ?? 'automatic'}`),
             }))}
             value={encoding}
             onChange={value => onChange({...mapping, encoding: value})}
           />
         ) : (
           <SelectField
-            label={t('import.source.sheet')}
+            label={t('imports.source.sheet')}
             options={sheetNames.map(value => ({value, label: value}))}
             value={sheetName}
             onChange={value => onChange({sheetName: value})}

@@ -16,7 +16,7 @@ export function StepButtons({back, next, disabledReason}: StepButtonsProps) {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
   return (
-    <OnlineOnly reason={t('import.offline')}>
+    <OnlineOnly reason={t('imports.offline')}>
       {isOffline => (
         <>
           {disabledReason && <Notice tone="warning" message={disabledReason} />}

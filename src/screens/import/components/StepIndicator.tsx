@@ -17,7 +17,7 @@ export function StepIndicator({completedCount}: {completedCount: number}) {
             <View className="flex-row items-center gap-1">
               {index < completedCount && <Icon name="check" size={14} color={color} />}
               <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
-                {t(`import.steps.${step}`)}
+                {t(`imports.steps.${step}`)}
               </Text>
             </View>
           </View>
