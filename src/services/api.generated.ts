@@ -2863,6 +2863,21 @@ export type ImportField =
       | null
     )
   | null;
+export type ImportMapping = {
+  sheetName?: string;
+  headerRowNumber?: number;
+  /** By column index */
+  columnFields?: ImportField[];
+  encoding?: "utf-8" | "windows-1252" | "cp437" | "cp850" | "macintosh";
+  decimalSeparator?: "." | ",";
+  repeatEmptyCells?: boolean;
+  /** Takes the file’s price as the cost, unless the row has a cost, and marks it up */
+  markupPercent?: number;
+  defaultManufacturer?: string;
+  defaultCategory?: string;
+  /** Receives the opening stock. Defaults to the first location */
+  locationId?: string;
+};
 export type ImportRowIssue = {
   rowNumber: number;
   code:
@@ -2909,22 +2924,7 @@ export type ImportPreviewRow = {
   };
 };
 export type ImportResult = {
-  /** The mapping that was used, with the proposed values filled in */
-  mapping: {
-    sheetName?: string;
-    headerRowNumber?: number;
-    /** By column index */
-    columnFields?: ImportField[];
-    encoding?: "utf-8" | "windows-1252" | "cp437" | "cp850" | "macintosh";
-    decimalSeparator?: "." | ",";
-    repeatEmptyCells?: boolean;
-    /** Takes the file’s price as the cost, unless the row has a cost, and marks it up */
-    markupPercent?: number;
-    defaultManufacturer?: string;
-    defaultCategory?: string;
-    /** Receives the opening stock. Defaults to the first location */
-    locationId?: string;
-  };
+  mapping: ImportMapping;
   /** Empty for a text file */
   sheetNames: string[];
   columns: {

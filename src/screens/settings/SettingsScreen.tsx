@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
@@ -97,7 +97,7 @@ export function SettingsScreen() {
             leading={<IconBox name={icon} />}
             title={t(`settings.menu.${name}.title`)}
             subtitle={t(`settings.menu.${name}.hint`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.dispatch(CommonActions.navigate(name))}
           />
         ))}
       </Card>

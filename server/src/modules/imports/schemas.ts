@@ -95,9 +95,10 @@ const previewRowSchema = z
   .meta({id: 'ImportPreviewRow'});
 export type PreviewRow = z.infer<typeof previewRowSchema>;
 
+/** `mapping` is the one that was used, with the proposed values filled in. */
 export const importResultSchema = z
   .object({
-    mapping: mappingSchema.describe('The mapping that was used, with the proposed values filled in'),
+    mapping: mappingSchema,
     sheetNames: z.array(z.string()).describe('Empty for a text file'),
     columns: z.array(z.object({title: z.string(), samples: z.array(z.string())})),
     createdCount: z.number(),

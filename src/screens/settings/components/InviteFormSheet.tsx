@@ -9,7 +9,7 @@ import {useToast} from '../../../components/Toast';
 import {selectCurrentLocationId} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {describeError} from '../../../locales/describeError';
-import {useCreateInviteMutation} from '../../../services/api.generated';
+import {useCreateInviteMutation, type Role} from '../../../services/api.generated';
 import {getProblem} from '../../../services/requestError';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {inviteSchema} from '../schemas';
@@ -28,7 +28,7 @@ export function InviteFormSheet({onSharingNeeded, onClose}: InviteFormSheetProps
   const [createInvite, {isLoading}] = useCreateInviteMutation();
   const {control, handleSubmit, formState, setError} = useForm({
     resolver: yupResolver(inviteSchema),
-    defaultValues: {email: '', access: {role: 'sales', locationIds: [locationId]}},
+    defaultValues: {email: '', access: {role: 'sales' as Role, locationIds: [locationId]}},
   });
   const {field, fieldState} = useController({control, name: 'access'});
 
