@@ -47,7 +47,7 @@ test('a revoked invitation says so when its link is pasted', async ({openDevice,
 
 test('a link opened while someone is signed in offers to sign out first', async ({openDevice, api, server}) => {
   await createInvite(api, 'noor@example.com');
-  const device = await openDevice({role: 'installer'});
+  const device = await openDevice({role: 'inventory'});
 
   await followEmailedLink(device, server, 'noor@example.com');
   await device.press('Sign out');
@@ -82,11 +82,11 @@ test('a role change replaces the tabs on the user’s open device', async ({open
 
 test('a forgotten password is replaced from the emailed link', async ({openDevice, server}) => {
   const device = await openDevice({size: 'phone'});
-  await device.fill('Email', DEMO_LOGINS.installer.email);
+  await device.fill('Email', DEMO_LOGINS.sales.email);
   await device.press('Forgot password?');
   await device.press('Send link');
 
-  await followEmailedLink(device, server, DEMO_LOGINS.installer.email);
+  await followEmailedLink(device, server, DEMO_LOGINS.sales.email);
   await device.fill('New password', NEW_PASSWORD);
   await device.press('Save and sign in');
 

@@ -16,6 +16,7 @@ import {createOrder} from './orders/commands';
 import {pickOrder, deliverOrder, returnGoods, createChangeOrder, cancelOrder} from './orders/fulfillmentCommands';
 import {recordPayment, recordRefund} from './orders/paymentCommands';
 import {createQuote, reviseQuote, acceptQuote, declineQuote, convertQuote} from './quotes/commands';
+import {updateBusiness, setBusinessLogo, createLocation, updateLocation} from './settings/commands';
 import {adjustStock, countStock, setReorderPoint} from './stock/commands';
 import {
   createPurchaseOrder,
@@ -61,6 +62,10 @@ export const commandCreators: readonly {definition: CommandDefinition}[] = [
   acceptQuote,
   declineQuote,
   convertQuote,
+  updateBusiness,
+  setBusinessLogo,
+  createLocation,
+  updateLocation,
   adjustStock,
   countStock,
   setReorderPoint,

@@ -1,5 +1,6 @@
 import type {SeedStep} from './demoDealer.ts';
 import {seedCatalog} from './10-catalog.ts';
+import {seedSettings} from './12-settings.ts';
 import {seedCustomers} from './15-customers.ts';
 import {seedOpeningStock} from './20-stock.ts';
 import {seedQuotes} from './30-quotes.ts';
@@ -8,6 +9,7 @@ import {seedFieldWork} from './50-field.ts';
 
 export const seedSteps: readonly SeedStep[] = [
   seedCatalog,
+  seedSettings,
   seedCustomers,
   seedOpeningStock,
   seedQuotes,

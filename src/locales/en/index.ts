@@ -1,3 +1,4 @@
+import account from './account.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import cart from './cart.json';
@@ -6,6 +7,7 @@ import common from './common.json';
 import crash from './crash.json';
 import customers from './customers.json';
 import documents from './documents.json';
+import imports from './imports.json';
 import jobs from './jobs.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
@@ -14,13 +16,16 @@ import payments from './payments.json';
 import pdf from './pdf.json';
 import pipeline from './pipeline.json';
 import quotes from './quotes.json';
+import settings from './settings.json';
 import signature from './signature.json';
+import staff from './staff.json';
 import stock from './stock.json';
 import supply from './supply.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
 
 export const en = {
+  account,
   auth,
   calendar,
   cart,
@@ -29,6 +34,7 @@ export const en = {
   crash,
   customers,
   documents,
+  imports,
   jobs,
   navigation,
   notifications,
@@ -37,7 +43,9 @@ export const en = {
   pdf,
   pipeline,
   quotes,
+  settings,
   signature,
+  staff,
   stock,
   supply,
   sync,
