@@ -32,6 +32,14 @@ describe('picking', () => {
     expect(order).toMatchObject({fulfillment: 'picked', lines: [{pickedQty: 40}]});
   });
 
+  test('counts the same pick from two offline devices once', async () => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+    const lines = [{lineId, qty: 40, basePickedQty: 0}];
+    await runAction('pick', {lines});
+
+    expect((await runAction('pick', {lines})).lines).toMatchObject([{pickedQty: 40}]);
+  });
+
   test('records who picked and when', async () => {
     const {runAction, salesClient} = await createStockedOrderFixture();
 

@@ -115,7 +115,7 @@ async function seedOpenOrders(dealer: DemoDealer): Promise<void> {
   setClock(0, 9.25);
   await advanceOrder(dealer, depositOrder, 'reserve');
   setClock(0, 9.5);
-  await requestPayment(dealer, depositOrder, getDepositDue(depositOrder, 30), 'paid');
+  await requestPayment(dealer, depositOrder, getDepositDue(depositOrder, 50), 'paid');
 }
 
 export const seedOrders: SeedStep = async dealer => {

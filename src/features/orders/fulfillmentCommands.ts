@@ -75,8 +75,7 @@ export const returnGoods = defineCommand<ReturnPayload>({
     url: `/orders/${orderId}/returns`,
     body: {
       id,
-      // A delivery that was still queued had no lots yet, so the server chooses them.
-      lines: lines.map(({lineId, qty, lot}) => ({lineId, qty, lot: lot ?? undefined})),
+      lines,
       restock,
       restockingFee,
       reason,

@@ -15,5 +15,5 @@ export function describeGoods(
 }
 
 export function formatDifference(difference: number, {formatMoney}: Formatters): string {
-  return difference < 0 ? formatMoney(difference) : `+${formatMoney(Math.abs(difference))}`;
+  return difference > 0 ? `+${formatMoney(difference)}` : formatMoney(difference);
 }

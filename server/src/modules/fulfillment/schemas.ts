@@ -31,8 +31,12 @@ export type ReservationOptions = z.infer<typeof reservationOptionsSchema>;
 
 const fulfillmentActionSchema = actionSchema.extend(reservationOptionsSchema.shape);
 
+const pickLineSchema = lineQuantitySchema.extend({
+  basePickedQty: decimalSchema.min(0).optional().describe('The `pickedQty` that the user saw'),
+});
+
 export const pickOrderSchema = fulfillmentActionSchema
-  .extend({lines: createLineListSchema(lineQuantitySchema).optional()})
+  .extend({lines: createLineListSchema(pickLineSchema).optional()})
   .meta({id: 'PickOrderInput'});
 export type PickOrderInput = z.infer<typeof pickOrderSchema>;
 

@@ -1,6 +1,6 @@
 import {v7 as createId} from 'uuid';
 import type {RequestContext} from '../../context.ts';
-import {sumDecimals} from '../../domain/decimal.ts';
+import {subtractDecimals, sumDecimals} from '../../domain/decimal.ts';
 import {
   getPickableQty,
   getUndeliveredQty,
@@ -41,15 +41,21 @@ function ensureReserved(
   return getOrder(context, order.id);
 }
 
+/** Picking moves no stock, so a quantity that another device already picked is dropped instead of rejected. */
+function dropPickedQty(
+  order: Order,
+  {lineId, qty, basePickedQty}: LineQuantity & {basePickedQty?: number},
+): LineQuantity {
+  const line = getStockLine(order, lineId);
+  const targetQty = Math.min(line.qty, sumDecimals([basePickedQty ?? line.pickedQty, qty]));
+  return {lineId, qty: Math.max(0, subtractDecimals(targetQty, line.pickedQty))};
+}
+
 export function pickOrder(context: RequestContext, orderId: string, input: PickOrderInput): string {
   const {lines, occurredAt, ...options} = input;
   const order = getAssignedOrder(context, orderId);
   assertNotCancelled(order);
-  // Picking moves no stock, so a quantity that another device already picked is dropped instead of rejected.
-  const quantities = (lines ?? listLineQuantities(order.lines, getUnpickedQty)).map(({lineId, qty}) => ({
-    lineId,
-    qty: Math.min(qty, getUnpickedQty(getStockLine(order, lineId))),
-  }));
+  const quantities = lines?.map(line => dropPickedQty(order, line)) ?? listLineQuantities(order.lines, getUnpickedQty);
   const reservedOrder = ensureReserved(context, order, quantities, getPickableQty, options);
   for (const {lineId, qty} of quantities) {
     savePickedQty(context, orderId, {lineId, qty: sumDecimals([getStockLine(order, lineId).pickedQty, qty])});

@@ -15,11 +15,13 @@ import type {CancelOrderInput, OrderReturn, ReturnGoodsInput} from './schemas.ts
 
 type ReturnLine = ReturnGoodsInput['lines'][number];
 
-/** Takes the quantity from the named lot, or else from the line's lots in the order of their delivery. */
+/** Takes the quantity from the named lot. Without one it takes goods that have no lot first, then lots by delivery order. */
 function allocateToLots(order: Order, {lineId, qty, lot}: ReturnLine, allocated: LotQuantity[]): LotQuantity[] {
   const line = getStockLine(order, lineId);
   const history = {deliveries: order.deliveries, returns: [...order.returns, {lines: allocated}]};
-  const lots = listReturnableLots(history, lineId).filter(candidate => lot === undefined || candidate.lot === lot);
+  const lots = listReturnableLots(history, lineId)
+    .filter(candidate => !lot || candidate.lot === lot)
+    .sort((left, right) => Number(right.lot === null) - Number(left.lot === null));
   const returnableQty = sumDecimals(lots.map(candidate => candidate.qty));
   if (qty > returnableQty) {
     throw new ApiError(409, 'over_return', `qty=${qty} exceeds returnableQty=${returnableQty} for lineId=${lineId}`);

@@ -16,7 +16,10 @@ export function AmountShortcuts({order, text, onSelect}: {order: Order; text: st
   const balance = getBalanceDue(order);
   const depositOption = {
     value: deposit,
-    label: t('payments.shortcuts.deposit', {percent, amount: formatMoney(deposit)}),
+    label: t(order.paid > 0 ? 'payments.shortcuts.restOfDeposit' : 'payments.shortcuts.deposit', {
+      percent,
+      amount: formatMoney(deposit),
+    }),
   };
   const balanceOption = {value: balance, label: t('payments.shortcuts.balance', {amount: formatMoney(balance)})};
   return (

@@ -35,7 +35,7 @@ function Step({name, caption, isReached, connector}: StepProps) {
       <View
         className={
           isPhone
-            ? 'min-h-[26px] flex-1 flex-row flex-wrap items-center justify-between gap-x-2 self-start'
+            ? 'min-h-[26px] flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-2 self-start'
             : 'gap-0.5 pr-1'
         }>
         <Text variant="strong" color={isReached ? 'foreground' : 'secondary'}>

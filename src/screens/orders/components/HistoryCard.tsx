@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {subtractDecimals} from '../../../../server/src/domain/decimal';
 import type {LineQuantity} from '../../../../server/src/domain/fulfillment';
 import {SectionCard} from '../../../components/Card';
 import {IconBox} from '../../../components/Icon';
@@ -61,7 +62,7 @@ export function HistoryCard({order}: {order: Order}) {
       key: credit.id,
       icon: credit.kind === 'return' ? 'keyboard-return' : 'cancel',
       title: t(`orders.history.${getCreditName(credit)}`),
-      difference: -credit.credit,
+      difference: subtractDecimals(0, credit.credit),
       details: joinDetails(
         describeLines(credit.lines),
         credit.restockingFee > 0 &&

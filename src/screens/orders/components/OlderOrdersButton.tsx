@@ -1,32 +1,48 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {addDaysToTime} from '../../../../server/src/domain/time';
 import {Button} from '../../../components/Button';
-import {selectIsOffline} from '../../../features/records/selectors';
+import {useToast} from '../../../components/Toast';
+import {useRecord} from '../../../features/records/hooks';
+import {selectIsOffline, selectRecord} from '../../../features/records/selectors';
 import {useAction} from '../../../hooks/useAction';
-import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {useNow} from '../../../hooks/useNow';
+import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import {api} from '../../../services/api.generated';
 import {recordsReceived} from '../../../sync/cacheSlice';
 
 const PAGE_SIZE = 200;
+const CACHED_DAY_COUNT = 90;
 
 /** Adds the server's next page to the cache, which holds only open and recent orders. Remount it to start again. */
 export function OlderOrdersButton({locationId, query}: {locationId: string; query: string}) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const showToast = useToast();
+  const now = useNow();
+  const location = useRecord('locations', locationId);
   const {runAction, isRunning} = useAction();
   const isOffline = useAppSelector(selectIsOffline);
   const [cursor, setCursor] = useState<string | null>();
 
-  async function loadNextPage(): Promise<void> {
-    const parameters = {locationId, limit: PAGE_SIZE, search: query || undefined, cursor: cursor ?? undefined};
-    const page = await dispatch(
-      api.endpoints.listOrders.initiate(parameters, {subscribe: false, forceRefetch: true}),
-    ).unwrap();
-    dispatch(recordsReceived({partitionName: 'orders', records: page.items}));
-    setCursor(page.nextCursor);
+  /** Skips the pages that the cache already holds. */
+  async function loadOlderOrders(pageCursor: string | undefined): Promise<void> {
+    const parameters = {locationId, limit: PAGE_SIZE, search: query || undefined, cursor: pageCursor};
+    const request = api.endpoints.listOrders.initiate(parameters, {subscribe: false, forceRefetch: true});
+    const {items, nextCursor} = await store.dispatch(request).unwrap();
+    const olderOrders = items.filter(({id}) => !selectRecord(store.getState(), 'orders', id));
+    setCursor(nextCursor);
+    if (olderOrders.length > 0) {
+      store.dispatch(recordsReceived({partitionName: 'orders', records: olderOrders}));
+    } else if (nextCursor !== null) {
+      await loadOlderOrders(nextCursor);
+    } else {
+      showToast(t('orders.older.none'));
+    }
   }
 
-  if (isOffline || cursor === null) {
+  const mayHaveOlderOrders = location !== undefined && location.createdAt < addDaysToTime(now, -CACHED_DAY_COUNT);
+  if (isOffline || cursor === null || !mayHaveOlderOrders) {
     return null;
   }
   return (
@@ -34,7 +50,7 @@ export function OlderOrdersButton({locationId, query}: {locationId: string; quer
       variant="link"
       label={t(query ? 'orders.older.search' : 'orders.older.load')}
       isBusy={isRunning}
-      onPress={() => runAction(loadNextPage)}
+      onPress={() => runAction(() => loadOlderOrders(cursor))}
       className="my-1"
     />
   );

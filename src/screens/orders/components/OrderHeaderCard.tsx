@@ -2,11 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getNextFulfillmentAction} from '../../../../server/src/domain/fulfillment';
+import {getBalanceDue, getRefundDue} from '../../../../server/src/domain/payments';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {useRecord} from '../../../features/records/hooks';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
@@ -17,6 +19,18 @@ import {FulfillmentTimeline} from './FulfillmentTimeline';
 import {FulfillSheet} from './FulfillSheet';
 import {OrderMenu} from './OrderMenu';
 
+/** With more lines, or on a phone, the payment card starts below the screen, so the header repeats its amount. */
+const MAX_LINES_ABOVE_PAYMENT = 4;
+
+function OpenAmount({order}: {order: Order}) {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  if (getRefundDue(order) > 0) {
+    return <Text color="danger">{t('payments.summary.refundDue', {amount: formatMoney(getRefundDue(order))})}</Text>;
+  }
+  return <Text color="secondary">{t('payments.summary.balance', {amount: formatMoney(getBalanceDue(order))})}</Text>;
+}
+
 export function OrderHeaderCard({order}: {order: Order}) {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
@@ -24,6 +38,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
   const quote = useRecord('quotes', order.quoteId);
   const [goodsAction, setGoodsAction] = useState<GoodsAction>();
   const nextAction = getNextFulfillmentAction(order);
+  const showsOpenAmount = isPhone || order.lines.length > MAX_LINES_ABOVE_PAYMENT;
   const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
 
   const actions = (canScheduleInstall || nextAction !== null) && (
@@ -47,6 +62,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
           <Text role="heading" variant="title" numberOfLines={2}>
             {customer?.name}
           </Text>
+          {showsOpenAmount && <OpenAmount order={order} />}
           <SyncBadge recordId={order.id} />
         </View>
         {!isPhone && actions}

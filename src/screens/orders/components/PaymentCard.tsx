@@ -27,7 +27,7 @@ function BalanceSummary({order}: {order: Order}) {
   const openAmount = refundDue || getBalanceDue(order);
   const paidPercent = order.paid > 0 ? Math.min(100, (order.paid / order.amountOwed) * 100) : 0;
   const amounts = {paid: formatMoney(order.paid), owed: formatMoney(order.amountOwed)};
-  const progressText = t(order.paymentStatus === 'partial' ? 'payments.partPaid' : 'payments.paidOf', amounts);
+  const progressText = t(order.paymentStatus === 'partial' ? 'payments.partPaid' : 'payments.paidSoFar', amounts);
   return (
     <View className="gap-3">
       {openAmount > 0 ? (
