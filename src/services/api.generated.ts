@@ -2805,6 +2805,8 @@ export type PickOrderInput = {
   lines?: {
     lineId: string;
     qty: number;
+    /** The `pickedQty` that the user saw */
+    basePickedQty?: number;
   }[];
 };
 export type DeliverOrderInput = {

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {isOpenAppointmentStatus} from '../../../server/src/domain/appointments';
 import {FULFILLMENT_STATUSES, hasUndeliveredGoods} from '../../../server/src/domain/fulfillment';
 import {getBalanceDue, getRefundDue} from '../../../server/src/domain/payments';
 import {isOpenSupply} from '../../../server/src/domain/supply';
@@ -49,11 +50,13 @@ export const selectOpenPickLists = createSelector(
 /** The open records that a cancellation of the order flags. */
 export const selectOpenOrderWork = createSelector(
   [
+    (state: RootState) => selectRecords(state, 'appointments'),
     (state: RootState) => selectRecords(state, 'transfers'),
     (state: RootState) => selectRecords(state, 'purchaseOrders'),
     (_state: RootState, orderId: string) => orderId,
   ],
-  (transfers, purchaseOrders, orderId) => ({
+  (appointments, transfers, purchaseOrders, orderId) => ({
+    jobs: appointments.filter(job => job.orderId === orderId && isOpenAppointmentStatus(job.status)),
     supplies: [...transfers, ...purchaseOrders].filter(supply => supply.orderId === orderId && isOpenSupply(supply)),
   }),
 );

@@ -34,7 +34,7 @@ export function CancelOrderSheet({order, onClose}: {order: Order; onClose(): voi
   const formatters = useFormatters();
   const submitCommand = useSubmitCommand();
   const now = useNow();
-  const {supplies} = useAppSelector(state => selectOpenOrderWork(state, order.id));
+  const {jobs, supplies} = useAppSelector(state => selectOpenOrderWork(state, order.id));
   const [restock, setRestock] = useState(true);
   const [reason, setReason] = useState('');
   const reservedGoods = describeGoods(
@@ -80,6 +80,9 @@ export function CancelOrderSheet({order, onClose}: {order: Order; onClose(): voi
         )}
         {reservedGoods !== '' && (
           <Consequence icon="warehouse" text={t('orders.cancel.releases', {goods: reservedGoods})} />
+        )}
+        {jobs.length > 0 && (
+          <Consequence icon="calendar-alert-outline" text={t('orders.cancel.flagsJobs', {count: jobs.length})} />
         )}
         {supplyNumbers !== '' && (
           <Consequence icon="truck-alert-outline" text={t('orders.cancel.flagsSupplies', {numbers: supplyNumbers})} />

@@ -12,6 +12,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {ScheduleInstallButton} from '../../calendar/components/ScheduleInstallButton';
 import {ReserveButton} from '../../inventory/components/ReserveButton';
 import {SyncBadge} from '../../shared/SyncBadge';
 import type {GoodsAction} from '../useFulfillment';
@@ -43,6 +44,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
 
   const actions = (canScheduleInstall || nextAction !== null) && (
     <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
+      {canScheduleInstall && <ScheduleInstallButton order={order} />}
       {nextAction === 'reserve' && <ReserveButton order={order} />}
       {(nextAction === 'pick' || nextAction === 'deliver') && (
         <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
