@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord} from '../../features/records/hooks';
+import type {ScreenProps} from '../../navigation/screenDefinition';
+import {useGetPurchaseOrderQuery} from '../../services/api.generated';
+import {Screen} from '../shared/Screen';
+import {MissingDocument} from './components/MissingDocument';
+import {PurchaseOrderDetail} from './components/PurchaseOrderDetail';
+
+export function PurchaseOrderScreen({route}: ScreenProps<'PurchaseOrder'>) {
+  const {t} = useTranslation();
+  const id = route.params.purchaseOrderId;
+  const purchaseOrder = useRecord('purchaseOrders', id);
+  // A purchase order older than the cache is fetched on demand; the response enters the cache.
+  const {isError, refetch} = useGetPurchaseOrderQuery({id}, {skip: purchaseOrder !== undefined});
+  return (
+    <Screen title={t('supply.purchaseOrder.title')}>
+      {purchaseOrder ? (
+        <PurchaseOrderDetail key={id} purchaseOrder={purchaseOrder} />
+      ) : (
+        <MissingDocument isError={isError} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

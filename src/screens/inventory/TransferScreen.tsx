@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord} from '../../features/records/hooks';
+import type {ScreenProps} from '../../navigation/screenDefinition';
+import {useGetTransferQuery} from '../../services/api.generated';
+import {Screen} from '../shared/Screen';
+import {MissingDocument} from './components/MissingDocument';
+import {TransferDetail} from './components/TransferDetail';
+
+export function TransferScreen({route}: ScreenProps<'Transfer'>) {
+  const {t} = useTranslation();
+  const id = route.params.transferId;
+  const transfer = useRecord('transfers', id);
+  // A transfer older than the cache is fetched on demand; the response enters the cache.
+  const {isError, refetch} = useGetTransferQuery({id}, {skip: transfer !== undefined});
+  return (
+    <Screen title={t('supply.transfer.title')}>
+      {transfer ? (
+        <TransferDetail key={id} transfer={transfer} />
+      ) : (
+        <MissingDocument isError={isError} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

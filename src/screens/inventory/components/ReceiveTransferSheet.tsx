@@ -1,0 +1,104 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {FormTextField} from '../../../components/FormFields';
+import {Notice} from '../../../components/Notice';
+import {Sheet} from '../../../components/Sheet';
+import {useRecords} from '../../../features/records/hooks';
+import {receiveTransfer} from '../../../features/supply/transferCommands';
+import {useSubmitCommand} from '../../../hooks/useAction';
+import type {Transfer} from '../../../services/api.generated';
+import {joinDetails} from '../../../utils/formatters';
+import {createQuantityEntry, parseQuantityEntry} from '../quantityEntry';
+import {attachProducts, transferReceiptSchema, type TransferReceiptValues} from '../supplyForms';
+import {useStockFormatters} from '../useStockFormatters';
+import {FormQuantityField} from './FormQuantityField';
+import {LineFieldset} from './LineFieldset';
+
+type ReceiptLine = TransferReceiptValues['lines'][number];
+
+function getArrivedQty(line: ReceiptLine): number {
+  return parseQuantityEntry(line.quantity) ?? 0;
+}
+
+export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; onClose(): void}) {
+  const {t} = useTranslation();
+  const {formatStock, formatLot} = useStockFormatters();
+  const submitCommand = useSubmitCommand();
+  const sentLines = attachProducts(transfer.lines, useRecords('products'));
+  const {control, handleSubmit, setError, formState} = useForm<TransferReceiptValues>({
+    resolver: yupResolver(transferReceiptSchema),
+    defaultValues: {
+      lines: sentLines.map(({id, product, qty}) => ({
+        lineId: id,
+        product,
+        sentQty: qty,
+        quantity: createQuantityEntry(product.coveragePerBox, qty),
+      })),
+      shortReason: '',
+    },
+  });
+  const isShort = useWatch({control, name: 'lines'}).some(line => getArrivedQty(line) < line.sentQty);
+  const isAlreadyReceived = transfer.status === 'received' && !formState.isSubmitting;
+
+  const save = handleSubmit(async ({lines, shortReason}) => {
+    const excessIndex = lines.findIndex(line => getArrivedQty(line) > line.sentQty);
+    if (excessIndex >= 0) {
+      setError(`lines.${excessIndex}.quantity`, {message: t('supply.receive.moreThanSent')}, {shouldFocus: true});
+      return;
+    }
+    if (isShort && shortReason === '') {
+      setError('shortReason', {message: t('common.validation.required')}, {shouldFocus: true});
+      return;
+    }
+    const command = receiveTransfer({
+      id: transfer.id,
+      locationId: transfer.toLocationId,
+      lines: lines.map(line => ({lineId: line.lineId, productId: line.product.id, qty: getArrivedQty(line)})),
+      shortReason: isShort ? shortReason : '',
+    });
+    if (await submitCommand(command, t('supply.receive.done'))) {
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('supply.receive.title', {number: transfer.number})}
+      onClose={onClose}
+      isDirty={formState.isDirty}
+      footer={
+        <Button
+          isLarge
+          label={t('supply.receive.submit')}
+          isDisabled={isAlreadyReceived}
+          onPress={save}
+          className="flex-1"
+        />
+      }>
+      {isAlreadyReceived && (
+        <Notice tone="danger" icon="alert-circle-outline" message={t('supply.receive.alreadyReceived')} />
+      )}
+      {sentLines.map(({id, product, qty, sentLots}, index) => (
+        <LineFieldset
+          key={id}
+          product={product}
+          detail={joinDetails(
+            t('supply.receive.expected', {quantity: formatStock(qty, product)}),
+            ...sentLots.map(({lot}) => lot && formatLot(lot)),
+          )}>
+          <FormQuantityField
+            control={control}
+            name={`lines.${index}.quantity`}
+            packaging={product}
+            label={t('supply.receive.arrived')}
+          />
+        </LineFieldset>
+      ))}
+      {isShort && (
+        <FormTextField control={control} name="shortReason" label={t('supply.receive.shortReason')} onSubmit={save} />
+      )}
+    </Sheet>
+  );
+}
