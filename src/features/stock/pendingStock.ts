@@ -5,7 +5,7 @@ import {COMMAND_DEFINITIONS} from '../records/selectors';
 
 const selectPendingDeltas = createSelector([(state: RootState) => state.outbox], entries =>
   entries
-    .filter(entry => entry.status === 'pending')
+    .filter(entry => entry.status !== 'rejected')
     .flatMap(({type, payload}) => COMMAND_DEFINITIONS.get(type)?.getStockDeltas?.(payload) ?? []),
 );
 

@@ -1,0 +1,70 @@
+import {defineScreenshots} from '../support/screenshots.ts';
+import {createStockFixture, openOrder} from '../support/stock.ts';
+
+defineScreenshots('inventory', 'inventory', async ({device, capture, size}) => {
+  const closeDetail = () => size !== 'tablet' && device.press('Back');
+  await device.openTab('Inventory');
+  await capture('stock');
+  await device.press('Low stock');
+  await capture('low-stock');
+  await device.press(/^Reorder \d+ items$/);
+  await capture('reorder');
+  await device.press('Close');
+  await device.press('Low stock');
+  await device.getByRole('searchbox', /manufacturer or SKU/).fill('HW-1010');
+  await device.press(/^Natural White Oak/);
+  await capture('product-stock');
+  await device.press('Adjust');
+  await device.fill('Quantity', '3');
+  await capture('adjust');
+  await device.press('Close');
+  await device.press('Discard');
+  await device.press('Back');
+
+  await device.choose(/^Incoming/);
+  await capture('incoming');
+  await device.press(/^Hill Country/);
+  await capture('purchase-order');
+  await device.press('Receive');
+  await capture('receive');
+  await device.press('Close');
+  await closeDetail();
+
+  await device.choose(/^Transfers/);
+  await device.press(/Received short/);
+  await capture('transfer');
+  await closeDetail();
+  await device.press('New transfer');
+  await device.press('Add product');
+  await device.press(/^Calacatta/);
+  await device.press('Save draft');
+  await capture('transfer-form');
+  await device.press('Close');
+  await device.press('Discard');
+
+  await device.choose(/^Purchase orders/);
+  await device.press(/^Fennimore/);
+  await device.press('More actions');
+  await device.press('Edit purchase order');
+  await capture('purchase-order-form');
+  await device.press('Close');
+  await device.press('More actions');
+  await device.press('Share PDF');
+  await capture('purchase-order-pdf');
+  await device.press('Close');
+  await closeDetail();
+
+  await device.choose('Vendors');
+  await capture('vendors');
+  await device.press(/^Hill Country/);
+  await capture('vendor-form');
+});
+
+defineScreenshots('reserve', 'admin', async ({device, capture, api}) => {
+  const stock = await createStockFixture(api, {showroomBoxCount: 4, warehouseBoxCount: 30});
+  await openOrder(device, await stock.createOrder(10));
+  await device.press('Reserve stock');
+  await capture('shortage');
+  await device.press(/^Request transfer/);
+  await capture('requested');
+});
