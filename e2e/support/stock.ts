@@ -1,4 +1,4 @@
-import {expect} from '@playwright/test';
+import {expect} from './fixtures.ts';
 
 export const PRODUCT_NAME = 'Harbor Test Oak';
 const SKU = 'ZZ-100';
