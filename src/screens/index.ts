@@ -5,6 +5,7 @@ import {cartScreens} from './cart/routes';
 import {catalogScreens} from './catalog/routes';
 import {customersScreens} from './customers/routes';
 import {importScreens} from './import/routes';
+import {inventoryScreens} from './inventory/routes';
 import {jobScreens} from './jobs/routes';
 import {notificationScreens} from './notifications/routes';
 import {orderScreens} from './orders/routes';
@@ -21,6 +22,7 @@ export const screenDefinitions: readonly ScreenDefinition[] = [
   ...catalogScreens,
   ...customersScreens,
   ...importScreens,
+  ...inventoryScreens,
   ...jobScreens,
   ...notificationScreens,
   ...orderScreens,

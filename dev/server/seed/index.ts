@@ -6,6 +6,7 @@ import {seedOpeningStock} from './20-stock.ts';
 import {seedQuotes} from './30-quotes.ts';
 import {seedOrders} from './40-orders.ts';
 import {seedFieldWork} from './50-field.ts';
+import {seedSupply} from './55-supply.ts';
 
 export const seedSteps: readonly SeedStep[] = [
   seedCatalog,
@@ -15,4 +16,5 @@ export const seedSteps: readonly SeedStep[] = [
   seedQuotes,
   seedOrders,
   seedFieldWork,
+  seedSupply,
 ];

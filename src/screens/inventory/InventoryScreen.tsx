@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isOpenSupply} from '../../../server/src/domain/supply';
 import {ChipGroup} from '../../components/Chips';
+import {selectOpenPickLists} from '../../features/orders/selectors';
 import {selectCurrentLocationId} from '../../features/session/selectors';
 import {
   selectIncomingShipments,
@@ -12,12 +13,13 @@ import {
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {joinDetails} from '../../utils/formatters';
+import {PickListPane} from '../orders/components/PickListPane';
 import {Screen} from '../shared/Screen';
 import {StockPane} from './components/StockPane';
 import {SupplyPane} from './components/SupplyPane';
 import {VendorsPane} from './components/VendorsPane';
 
-const SECTIONS = ['stock', 'incoming', 'transfers', 'purchaseOrders', 'vendors'] as const;
+const SECTIONS = ['stock', 'pick', 'incoming', 'transfers', 'purchaseOrders', 'vendors'] as const;
 export type InventorySection = (typeof SECTIONS)[number];
 
 export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
@@ -31,6 +33,7 @@ export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
     purchaseOrders: useAppSelector(selectLocationPurchaseOrders),
   };
   const openCounts: Partial<Record<InventorySection, number>> = {
+    pick: useAppSelector(selectOpenPickLists).length,
     incoming: documents.incoming.length,
     transfers: documents.transfers.filter(isOpenSupply).length,
     purchaseOrders: documents.purchaseOrders.filter(isOpenSupply).length,
@@ -50,6 +53,8 @@ export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
             onReordered={() => navigation.setParams({section: 'purchaseOrders'})}
           />
         );
+      case 'pick':
+        return <PickListPane />;
       case 'vendors':
         return <VendorsPane />;
       default:

@@ -16,6 +16,7 @@ import {useOpenTab} from '../../../navigation/useOpenTab';
 import type {Product} from '../../../services/api.generated';
 import {RecordList} from '../../shared/RecordList';
 import {ScanButton} from '../../shared/ScanButton';
+import {StockAgeNotice} from '../../shared/StockAgeNotice';
 import {useStockRows} from '../useStockRows';
 import {AdjustStockSheet} from './AdjustStockSheet';
 import {ReorderSheet} from './ReorderSheet';
@@ -93,6 +94,7 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
           {isPhone && <IconButton icon="sort" label={t('stock.list.sort')} onPress={sortMenu.open} />}
         </View>
       )}
+      <StockAgeNotice />
       <Card className="flex-1">
         {!isPhone && rows.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
         <RecordList

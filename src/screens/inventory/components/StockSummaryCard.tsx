@@ -14,6 +14,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Product} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {StockAgeNotice} from '../../shared/StockAgeNotice';
 import {SyncBadge} from '../../shared/SyncBadge';
 import {ProductThumbnail} from '../../shared/Thumbnail';
 import {AdjustStockSheet} from './AdjustStockSheet';
@@ -45,6 +46,7 @@ export function StockSummaryCard({product, locationId}: {product: Product; locat
           </View>
           <Button label={t('stock.adjust.action')} onPress={adjustSheet.open} />
         </View>
+        <StockAgeNotice />
         <View className="flex-row flex-wrap gap-2">
           {STOCK_FIGURES.map(figure => (
             <View

@@ -98,7 +98,7 @@ export function SupplyPane({
   const transfer = useRecord('transfers', selectedId);
   const purchaseOrder = useRecord('purchaseOrders', selectedId);
   // Stored, so that the detail stays when receiving moves its row or removes it from the list.
-  if (!transfer && !purchaseOrder && documents[0]) {
+  if (selectedId === undefined && documents[0]) {
     setSelectedId(documents[0].id);
   }
   const createsTransfer = section === 'transfers';
