@@ -23,7 +23,8 @@ test('a refused row is named, and repeating the row above resolves it', async ({
   await chooseImportFixture(device, 'price-book.xlsx');
   await device.press('Preview');
   await device.choose('Refused: 1');
-  await device.expectText('Row 5 · PRICE');
+  await device.expectText('Row 5 · DN-1224-G');
+  await device.expectText('PRICE: This is empty, and the row needs it.');
 
   await device.press('Columns');
   await device.getByRole('switch', 'Empty cells repeat the row above').click();

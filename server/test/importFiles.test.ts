@@ -93,7 +93,9 @@ describe('price-book.xlsx', () => {
   test('refuses the row with an empty price', async () => {
     const {result} = await importFixtureFile('price-book.xlsx');
 
-    expect(result.errors).toMatchObject([{rowNumber: 5, detail: 'field=price column="PRICE" is empty'}]);
+    expect(result.errors).toMatchObject([
+      {rowNumber: 5, rowLabel: 'DN-1224-G', detail: 'field=price column="PRICE" is empty'},
+    ]);
   });
 
   test('fills empty cells from the row above on request', async () => {

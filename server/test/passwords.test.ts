@@ -131,6 +131,14 @@ describe('profile', () => {
     expect((await disconnection)[0]).toBe('io server disconnect');
   });
 
+  test('omits a device whose session has expired', async () => {
+    const {server, adminClient} = await createBusinessFixture();
+    server.setTime('2027-06-01T15:00:00Z');
+    const tabletClient = createClient(server, (await logIn(server, adminClient.user.email)).body);
+
+    expect((await tabletClient.get('/profile/devices')).body.items).toMatchObject([{deviceName: 'Showroom iPad'}]);
+  });
+
   test('answers 404 to signing out the device of another user', async () => {
     const {adminClient, addUser} = await createBusinessFixture();
     const salesClient = await addUser('sales');

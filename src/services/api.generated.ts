@@ -2901,6 +2901,8 @@ export type ImportRowIssue = {
     | "rounded"
     | "stock_kept";
   detail: string;
+  /** The SKU or name in the row, or empty */
+  rowLabel: string;
   field?: ImportField;
   column?: string;
   value?: string;

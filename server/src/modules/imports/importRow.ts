@@ -63,6 +63,7 @@ export class ImportRow {
   #createIssue(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowIssue {
     const column = field && this.#table.columnTitles[this.#table.columnFields.indexOf(field)];
     const value = field && String(this.#getCell(field)).slice(0, LIMITS.nameLength);
+    const labelCell = this.#getCell('sku') || this.#getCell('name') || this.#getCell('lastName');
     const detail = [
       field ? `field=${field}` : 'The row',
       column && `column="${column}"`,
@@ -72,6 +73,7 @@ export class ImportRow {
     ];
     return {
       rowNumber: this.rowNumber,
+      rowLabel: String(labelCell).slice(0, LIMITS.nameLength),
       code,
       field,
       column,

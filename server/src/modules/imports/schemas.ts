@@ -64,6 +64,7 @@ const rowIssueSchema = z
       'stock_kept',
     ]),
     detail: z.string(),
+    rowLabel: z.string().describe('The SKU or name in the row, or empty'),
     field: fieldSchema.optional(),
     column: z.string().optional(),
     value: z.string().optional(),

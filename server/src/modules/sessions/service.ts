@@ -18,7 +18,7 @@ import {
 } from './queries.ts';
 import type {LoginInput, SessionTokens} from './schemas.ts';
 
-const SESSION_IDLE_DAYS = 90;
+export const SESSION_IDLE_DAYS = 90;
 
 /** Uses argon2id, the library's default algorithm. */
 export function hashPassword(password: string): Promise<string> {

@@ -13,14 +13,15 @@ type PreviewProduct = NonNullable<ImportPreviewRow['product']>;
 
 export function RefusedRow({issue, isFirst}: {issue: ImportRowIssue; isFirst: boolean}) {
   const {t} = useTranslation();
-  const {rowNumber, code, field, value, firstRowNumber} = issue;
+  const {rowNumber, rowLabel, code, field, value, firstRowNumber} = issue;
+  const cause = t(`imports.issues.${code}`, {value, firstRowNumber});
   const column = issue.column || (field && t(`imports.fields.${field}`));
   return (
     <ListRow
       isFirst={isFirst}
       leading={<IconBox name="alert-circle-outline" tone="danger" size={36} />}
-      title={joinDetails(t('imports.row.number', {rowNumber}), column)}
-      subtitle={t(`imports.issues.${code}`, {value, firstRowNumber})}
+      title={joinDetails(t('imports.row.number', {rowNumber}), rowLabel)}
+      subtitle={column ? t('imports.row.cause', {column, cause}) : cause}
     />
   );
 }

@@ -13,7 +13,7 @@ import {WastePresetsSheet} from './WastePresetsSheet';
 
 function FigureTile({label, value}: {label: string; value: string}) {
   return (
-    <View className="min-w-24 flex-1 justify-between gap-1 rounded-field bg-muted p-3">
+    <View className="min-w-20 shrink grow justify-between gap-1 rounded-field bg-muted p-3">
       <Text variant="label">{label}</Text>
       <Text variant="title" isTabular>
         {value}
