@@ -4,6 +4,8 @@ import {TextField} from './TextField';
 
 interface SearchFieldProps {
   placeholder: string;
+  /** For screen readers. Defaults to `placeholder`. */
+  label?: string;
   value: string;
   onChange(value: string): void;
   onSubmit?(): void;
@@ -14,6 +16,7 @@ interface SearchFieldProps {
 
 export function SearchField({
   placeholder,
+  label = placeholder,
   value,
   onChange,
   onSubmit = () => undefined,
@@ -24,7 +27,7 @@ export function SearchField({
   return (
     <TextField
       role="searchbox"
-      label={placeholder}
+      label={label}
       isLabelHidden
       icon="magnify"
       placeholder={placeholder}

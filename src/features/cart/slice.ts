@@ -11,7 +11,7 @@ export interface Cart extends Omit<DraftContent, 'taxRate'> {
   /** `null` uses the default for the location and the customer. */
   taxRate: number | null;
   /** Present when the cart edits a saved quote. */
-  editedQuote?: {id: string; revision: number};
+  editedQuote?: {id: string};
   updatedAt: string;
 }
 

@@ -45,7 +45,7 @@ export function startCart(
 
 /** Saving this cart makes a new revision of the quote. */
 export function editQuoteInCart(quote: Quote): AppThunk<Promise<void>> {
-  return startCart(quote.customerId, quote, {id: quote.id, revision: quote.revision});
+  return startCart(quote.customerId, quote, {id: quote.id});
 }
 
 export function replaceLine(lines: readonly DraftLine[], line: DraftLine): DraftLine[] {

@@ -11,6 +11,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
 import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
+import {CounterSaleSheet} from '../../orders/components/CounterSaleSheet';
 import {DocumentTotals} from '../../shared/DocumentTotals';
 import {useCheckout} from '../useCheckout';
 import {CartDetailsSheet} from './CartDetailsSheet';
@@ -73,6 +74,7 @@ export function CartFooter() {
       {checkout.isChoosingCustomer && (
         <CustomerPickerSheet onSelect={checkout.continueWithCustomer} onClose={checkout.cancel} />
       )}
+      {checkout.counterOrderId && <CounterSaleSheet orderId={checkout.counterOrderId} onClose={checkout.cancel} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatNumber} from '../../../../server/src/domain/formatting';
+import {formatLength, parseLength} from '../../../../server/src/domain/lengths';
 import {LIMITS} from '../../../../server/src/domain/limits';
 import {calculateRoomArea} from '../../../../server/src/domain/measurements';
 import {IconButton} from '../../../components/Button';
@@ -37,6 +38,15 @@ function DimensionFields({
     selectTextOnFocus: true,
     className: isPhone ? 'flex-1' : 'w-[82px]',
   } as const;
+
+  /** Shows how the text was understood, so that 12.5 becomes 12′ 6″. */
+  function showAsRead(side: 'length' | 'width'): void {
+    const inches = parseLength(input[side]);
+    if (inches && formatLength(inches) !== input[side]) {
+      onChange({...input, [side]: formatLength(inches)});
+    }
+  }
+
   return (
     <>
       <TextField
@@ -45,6 +55,7 @@ function DimensionFields({
         placeholder={t('cart.rooms.length')}
         value={input.length}
         onChangeText={length => onChange({...input, length})}
+        onBlur={() => showAsRead('length')}
       />
       <Text color="secondary">×</Text>
       <TextField
@@ -53,6 +64,7 @@ function DimensionFields({
         placeholder={t('cart.rooms.width')}
         value={input.width}
         onChangeText={width => onChange({...input, width})}
+        onBlur={() => showAsRead('width')}
       />
     </>
   );

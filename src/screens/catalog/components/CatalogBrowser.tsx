@@ -11,6 +11,7 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {ScanButton} from '../../shared/ScanButton';
+import {StockAgeNotice} from '../../shared/StockAgeNotice';
 import {useScanToCart} from '../useScanToCart';
 import {CatalogFilterSheet} from './CatalogFilterSheet';
 import {ProductGrid} from './ProductGrid';
@@ -54,7 +55,8 @@ export function CatalogBrowser({onCreate, children}: {onCreate?(): void; childre
       <View className="flex-row gap-2">
         <SearchField
           isFocusKept
-          placeholder={t('catalog.search')}
+          label={t('catalog.search')}
+          placeholder={t(isPhone ? 'catalog.searchShort' : 'catalog.search')}
           value={filter.query}
           onChange={query => setFilter({...filter, query})}
           onSubmit={submitSearch}
@@ -70,6 +72,7 @@ export function CatalogBrowser({onCreate, children}: {onCreate?(): void; childre
           onChange={category => setFilter({...filter, category})}
         />
       )}
+      <StockAgeNotice />
       <ProductGrid products={products} filter={appliedFilter} onChangeFilter={setFilter} onCreate={onCreate} />
       {children}
       {filterSheet.isOpen && (
