@@ -108,7 +108,7 @@ test('saves an edited quote as its next revision', async ({openDevice, api}) => 
   await chooseCustomer(device, 'Joon Park');
   await device.press('Save quote');
 
-  await device.press('Edit');
+  await device.press('Edit quote');
   await device.press(/2 units ×/);
   await device.press('One more');
   await device.press('Update line');

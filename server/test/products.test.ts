@@ -86,3 +86,19 @@ test('rejects an upload that is not an image', async () => {
 
   expect(response.body.code).toBe('invalid_image');
 });
+
+test('lists a product with its new price after an edit', async () => {
+  const {adminClient, product} = await createSaleFixture();
+  await adminClient.get('/products');
+
+  await adminClient.patch(`/products/${product.id}`, {price: 6});
+
+  expect((await adminClient.get('/products')).body.items).toMatchObject([{price: 6}]);
+});
+
+test('omits the cost from the list of a sales user after an Admin has read it', async () => {
+  const {adminClient, salesClient} = await createSaleFixture();
+  await adminClient.get('/products');
+
+  expect((await salesClient.get('/products')).body.items[0]).not.toHaveProperty('cost');
+});

@@ -14,6 +14,8 @@ export interface Collection<Entity extends {id: string} = {id: string}> {
   views: Partial<Record<Role, z.ZodType>>;
   findRecord(context: BusinessContext, id: string): Entity | undefined;
   isVisible?(record: Entity, user: AuthenticatedUser): boolean;
+  /** True when the record cannot change without a new version, such as by the passing of time. Lists then reuse its JSON. */
+  isCacheable?(record: Entity): boolean;
   /** Present when each location has its own partition. */
   getLocationId?(recordId: string): string;
   /**
@@ -32,18 +34,32 @@ export function isAtUserLocation(record: {locationId: string}, user: Authenticat
 }
 
 /** Returns the record with the fields of the caller's view, or `undefined` when it is hidden from the caller. */
+export function presentRecord(
+  context: RequestContext,
+  collection: Collection,
+  record: {id: string},
+  version: number,
+): unknown {
+  const isHidden = collection.isVisible?.(record, context.user) === false;
+  return isHidden ? undefined : collection.views[context.user.role]?.parse({...record, version});
+}
+
 export function findVisibleRecord(
   context: RequestContext,
   collection: Collection,
   id: string,
   version?: number,
 ): unknown {
-  const view = collection.views[context.user.role];
-  const record = view && collection.findRecord(context, id);
-  if (!view || !record || collection.isVisible?.(record, context.user) === false) {
-    return undefined;
-  }
-  return view.parse({...record, version: version ?? getRecordVersion(context, getRecordPartition(collection, id), id)});
+  const record = collection.findRecord(context, id);
+  return (
+    record &&
+    presentRecord(
+      context,
+      collection,
+      record,
+      version ?? getRecordVersion(context, getRecordPartition(collection, id), id),
+    )
+  );
 }
 
 export function getVisibleRecord(context: RequestContext, collection: Collection, id: string): unknown {

@@ -43,7 +43,9 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   if (typeof route.response === 'string') {
     response.type(route.response).set(headers).send(body);
   } else {
-    response.set(headers).json(body);
+    // A Buffer holds JSON that is already encoded.
+    response.setHeader('content-type', 'application/json; charset=utf-8');
+    response.set(headers).end(body instanceof Buffer ? body : JSON.stringify(body));
   }
 }
 

@@ -2,7 +2,8 @@ import {z} from 'zod';
 import type {RequestContext} from '../context.ts';
 import type {Permission} from '../domain/permissions.ts';
 import {PARTITION_HEADER} from '../domain/protocol.ts';
-import {findVisibleRecord, getRecordPartition, getVisibleRecord, type Collection} from '../feed/collection.ts';
+import {getRecordPartition, getVisibleRecord, type Collection} from '../feed/collection.ts';
+import {createRecordSerializer} from '../feed/recordJson.ts';
 import {runTransaction} from '../transaction.ts';
 import {runIdempotently} from './idempotency.ts';
 import {CustomResponse, defineRoute, type Route, type RouteDeclaration, type RouteInput} from './route.ts';
@@ -76,11 +77,13 @@ export function defineListRoute<Path extends string, Query extends PageQuery>(ro
       const {limit} = input.query;
       // One extra row tells whether another page exists.
       const positions = route.listPositions(context, {...input, query: {...input.query, limit: limit + 1}});
+      const serializeRecord = createRecordSerializer(context, route.collection);
       const items = positions
         .slice(0, limit)
-        .map(position => findVisibleRecord(context, route.collection, position.id))
-        .filter(record => record !== undefined);
-      return {items, nextCursor: positions.length > limit ? String(positions[limit - 1]?.cursor) : null};
+        .map(position => serializeRecord(position.id))
+        .filter(json => json !== undefined);
+      const nextCursor = positions.length > limit ? String(positions[limit - 1]?.cursor) : null;
+      return Buffer.from(`{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
     },
   });
 }

@@ -63,10 +63,13 @@ export function listDocumentPositions(
   table: 'quotes' | 'orders',
   query: DocumentQuery,
 ): ListPosition[] {
+  // A unary plus keeps SQLite from using that column's index, so that it takes the more selective one.
   const conditions = [
     'business_id = @businessId',
     'rowid < @cursor',
-    query.locationId ? 'location_id = @locationId' : '+location_id IN (SELECT value FROM json_each(@locationIds))',
+    query.locationId
+      ? `${query.customerId ? '+' : ''}location_id = @locationId`
+      : '+location_id IN (SELECT value FROM json_each(@locationIds))',
     query.customerId && 'customer_id = @customerId',
     query.search &&
       `(instr(lower(number), lower(@search))

@@ -60,5 +60,6 @@ export const orderCollection: Collection<Order> = {
   views: {admin: orderSchema, sales: orderWithoutCostSchema},
   findRecord: findOrder,
   isVisible: isAtUserLocation,
+  isCacheable: order => order.paymentRequests.every(request => request.status !== 'pending'),
   openCondition: OPEN_ORDER_CONDITION,
 };

@@ -18,6 +18,7 @@ const collection: Collection<Product> = {
   schema: productSchema,
   views: {admin: productSchema, inventory: productSchema, sales: productWithoutCostSchema},
   findRecord: findProduct,
+  isCacheable: () => true,
 };
 
 export const productsModule: ServerModule = {
