@@ -100,6 +100,19 @@ test('refuses an empty signature', async ({openDevice, api}) => {
   await device.expectText('Sign in the box above.');
 });
 
+test('keeps a signature in progress when the tablet is rotated', async ({openDevice, api}) => {
+  const {getQuote} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await device.press('Get signature');
+  await drawSignature(device.page);
+
+  await device.page.setViewportSize(VIEWPORTS.portrait);
+  await device.press('Accept quote');
+
+  await expect.poll(getQuote).toMatchObject({status: 'accepted'});
+});
+
 test('finds a quote by its reference', async ({openDevice, api}) => {
   const {quote} = await createQuote(api);
   const device = await openDevice({role: 'sales'});

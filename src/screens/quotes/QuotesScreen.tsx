@@ -16,6 +16,7 @@ import {Screen} from '../shared/Screen';
 import {SplitView} from '../shared/SplitView';
 import {QuoteDetail} from './components/QuoteDetail';
 import {QuoteRow} from './components/QuoteRow';
+import {QuoteSheet, type QuoteSheetName} from './components/QuoteSheet';
 import {useQuoteList} from './useQuoteList';
 import {useSelectedQuote} from './useSelectedQuote';
 
@@ -27,9 +28,12 @@ export function QuotesScreen({route}: ScreenProps<'Quotes'>) {
   const now = useNow();
   const status = route.params?.status;
   const [search, setSearch] = useState('');
+  const [sheetName, setSheetName] = useState<QuoteSheetName>();
   const quotes = useQuoteList(search, status, now);
   const {selectedId, selectQuote} = useSelectedQuote(quotes[0]?.id, `${status} ${search}`);
 
+  const isFiltered = search !== '' || status !== undefined;
+  const ListFrame = quotes.length > 0 ? Card : View;
   const setStatus = (value: QuoteStatus | undefined) => openTab('Quotes', {status: value});
   const openCatalog = () => openTab('Catalog');
   const statusOptions = [
@@ -51,12 +55,14 @@ export function QuotesScreen({route}: ScreenProps<'Quotes'>) {
 
   const list = (
     <>
-      <View className="flex-row gap-2">
-        <SearchField placeholder={t('quotes.search')} value={search} onChange={setSearch} className="flex-1" />
-        <IconButton variant="primary" icon="plus" label={t('quotes.create')} onPress={openCatalog} />
-      </View>
+      {(isFiltered || quotes.length > 0) && (
+        <View className="flex-row gap-2">
+          <SearchField placeholder={t('quotes.search')} value={search} onChange={setSearch} className="flex-1" />
+          <IconButton variant="primary" icon="plus" label={t('quotes.create')} onPress={openCatalog} />
+        </View>
+      )}
       <ChipGroup options={statusOptions} value={status} onChange={setStatus} />
-      <Card className={`flex-1 ${isPhone ? 'mb-3' : ''}`}>
+      <ListFrame className={`flex-1 ${isPhone ? 'mb-3' : ''}`}>
         <RecordList
           partitionName="quotes"
           data={quotes}
@@ -69,7 +75,7 @@ export function QuotesScreen({route}: ScreenProps<'Quotes'>) {
               onPress={() => openQuote(item.id)}
             />
           )}
-          onClearFilters={search || status ? clearFilters : undefined}
+          onClearFilters={isFiltered ? clearFilters : undefined}
           emptyState={{
             icon: 'file-document-plus-outline',
             title: t('quotes.empty.title'),
@@ -77,7 +83,7 @@ export function QuotesScreen({route}: ScreenProps<'Quotes'>) {
             action: {label: t('quotes.create'), icon: 'plus', onPress: openCatalog},
           }}
         />
-      </Card>
+      </ListFrame>
     </>
   );
 
@@ -85,8 +91,15 @@ export function QuotesScreen({route}: ScreenProps<'Quotes'>) {
     <Screen title={t('quotes.title')}>
       <SplitView
         list={list}
-        detail={selectedId && <QuoteDetail key={selectedId} quoteId={selectedId} onOpenQuote={openQuote} />}
+        detail={
+          selectedId && (
+            <QuoteDetail key={selectedId} quoteId={selectedId} onOpenQuote={openQuote} onOpenSheet={setSheetName} />
+          )
+        }
       />
+      {selectedId && sheetName ? (
+        <QuoteSheet name={sheetName} quoteId={selectedId} onClose={() => setSheetName(undefined)} />
+      ) : null}
     </Screen>
   );
 }

@@ -3,6 +3,17 @@ import {SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX, type Signature} from '../sig
 import {renderBrand, type Branding} from './branding.ts';
 import {DOCUMENT_STYLES, PRINT_STYLES} from './styles.ts';
 
+/** Stands in for the image of a service or a one-off line. */
+const TAG_ICON = html`<svg class="thumbnail" viewBox="-12 -12 48 48" aria-hidden="true">
+  <path
+    d="M3 3h8l10 10-8 8L3 11zM7.5 7.5h.01"
+    fill="none"
+    stroke="currentColor"
+    stroke-width="2"
+    stroke-linecap="round"
+    stroke-linejoin="round" />
+</svg>`;
+
 export interface LabeledValue {
   label: string;
   value: string;
@@ -68,7 +79,7 @@ function renderParty({label, name, details}: DocumentParty): SafeHtml {
 }
 
 function renderThumbnail({imageUrl}: DocumentRow): SafeHtml {
-  return imageUrl ? html`<img class="thumbnail" src="${imageUrl}" alt="" />` : html`<span class="thumbnail"></span>`;
+  return imageUrl ? html`<img class="thumbnail" src="${imageUrl}" alt="" />` : TAG_ICON;
 }
 
 function renderTable({columns, rows}: PrintedDocument): SafeHtml {

@@ -39,7 +39,7 @@ th, td { padding: .7em 0 .7em 1.3em; border-bottom: 1px solid #E2E8F0; text-alig
 th:first-child, td:first-child { width: 100%; padding-left: 0; text-align: left; white-space: normal; }
 td:last-child { font-weight: 700; }
 .item { display: flex; gap: .9em; }
-.thumbnail { flex: none; width: 3.4em; height: 3.4em; border-radius: .7em; background: #F1F5F9; object-fit: cover; }
+.thumbnail { flex: none; width: 3.4em; height: 3.4em; border-radius: .7em; background: #F1F5F9; color: var(--brand); object-fit: cover; }
 .totals { width: 21em; max-width: 100%; margin: 1.3em 0 0 auto; padding: .9em 1.2em; border-radius: 1em; background: #F1F5F9; }
 .totals .pair { padding: .2em 0; }
 .totals dd { white-space: nowrap; }
@@ -55,13 +55,12 @@ td:last-child { font-weight: 700; }
   .facts { flex-basis: 100%; }
   table { border-top: 1px solid #E2E8F0; }
   thead { display: none; }
-  tr { display: flex; flex-wrap: wrap; gap: .2em .4em; padding: .9em 0; border-bottom: 1px solid #E2E8F0; }
+  tr { display: flex; align-items: baseline; flex-wrap: wrap; gap: .2em .4em; padding: .9em 0; border-bottom: 1px solid #E2E8F0; }
   td { padding: 0; border: 0; font-size: .9em; }
   td:first-child { font-size: 1em; }
   .has-thumbnails td:nth-child(2) { margin-left: 4.78em; }
   td:nth-child(3):not(:last-child)::before { content: '× '; }
   td:last-child { margin-left: auto; font-size: 1em; }
-  tr { align-items: baseline; }
   .totals { width: 100%; }
 }
 `;
@@ -72,4 +71,5 @@ export const PRINT_STYLES = `
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: #5B6B82; font: 10px sans-serif; }
 }
 body { font-size: 12px; }
+@media screen { body { padding: 5%; } }
 `;

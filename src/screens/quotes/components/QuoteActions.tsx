@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getConvertedOrderId} from '../../../../server/src/domain/quotes';
@@ -7,15 +6,12 @@ import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {convertQuote} from '../../../features/quotes/commands';
 import type {QuoteState} from '../../../features/quotes/quoteState';
-import {useRecord} from '../../../features/records/hooks';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Quote} from '../../../services/api.generated';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {DuplicateButton} from './DuplicateButton';
-import {QuotePdfSheet} from './QuotePdfSheet';
-import {SendQuoteSheet} from './SendQuoteSheet';
-import {SignQuoteSheet} from './SignQuoteSheet';
+import type {QuoteSheetName} from './QuoteSheet';
 
 function OrderButton({quote, state}: {quote: Quote; state: QuoteState}) {
   const {t} = useTranslation();
@@ -47,14 +43,12 @@ interface QuoteActionsProps {
   quote: Quote;
   state: QuoteState;
   onOpenQuote(quoteId: string): void;
+  onOpenSheet(name: QuoteSheetName): void;
 }
 
-export function QuoteActions({quote, state, onOpenQuote}: QuoteActionsProps) {
+export function QuoteActions({quote, state, onOpenQuote, onOpenSheet}: QuoteActionsProps) {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
-  const customer = useRecord('customers', quote.customerId);
-  const [openSheet, setOpenSheet] = useState<'send' | 'pdf' | 'sign'>();
-  const closeSheet = () => setOpenSheet(undefined);
   // A declined quote keeps its status after its last day.
   const isExpired = !state.canSend;
 
@@ -71,14 +65,14 @@ export function QuoteActions({quote, state, onOpenQuote}: QuoteActionsProps) {
                 variant="secondary"
                 label={t('quotes.actions.send')}
                 isDisabled={isDisconnected || isExpired}
-                onPress={() => setOpenSheet('send')}
+                onPress={() => onOpenSheet('send')}
                 className="grow"
               />
               <Button
                 isLarge
                 variant="secondary"
                 label={t('quotes.actions.pdf')}
-                onPress={() => setOpenSheet('pdf')}
+                onPress={() => onOpenSheet('pdf')}
                 className="grow"
               />
               <DuplicateButton quote={quote} isPrimary={isExpired} onDuplicated={onOpenQuote} />
@@ -86,20 +80,12 @@ export function QuoteActions({quote, state, onOpenQuote}: QuoteActionsProps) {
             <View className="grow flex-row gap-2">
               <OrderButton quote={quote} state={state} />
               {state.isNegotiable && (
-                <Button
-                  isLarge
-                  label={t('quotes.actions.sign')}
-                  onPress={() => setOpenSheet('sign')}
-                  className="grow"
-                />
+                <Button isLarge label={t('quotes.actions.sign')} onPress={() => onOpenSheet('sign')} className="grow" />
               )}
             </View>
           </View>
         )}
       </OnlineOnly>
-      {openSheet === 'send' && customer && <SendQuoteSheet quote={quote} customer={customer} onClose={closeSheet} />}
-      {openSheet === 'pdf' && <QuotePdfSheet quote={quote} onClose={closeSheet} />}
-      {openSheet === 'sign' && <SignQuoteSheet quote={quote} signerName={customer?.name ?? ''} onClose={closeSheet} />}
     </View>
   );
 }

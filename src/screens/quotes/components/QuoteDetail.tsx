@@ -12,6 +12,7 @@ import {QuoteActions} from './QuoteActions';
 import {QuoteHeaderCard} from './QuoteHeaderCard';
 import {QuoteHistoryCard} from './QuoteHistoryCard';
 import {QuoteItemsCard} from './QuoteItemsCard';
+import type {QuoteSheetName} from './QuoteSheet';
 import {QuoteSignatureCard} from './QuoteSignatureCard';
 
 /** Fetches a quote that the device does not hold. The response enters the cache, which replaces this view. */
@@ -35,22 +36,29 @@ function UncachedQuote({quoteId}: {quoteId: string}) {
   );
 }
 
-export function QuoteDetail({quoteId, onOpenQuote}: {quoteId: string; onOpenQuote(quoteId: string): void}) {
+interface QuoteDetailProps {
+  quoteId: string;
+  onOpenQuote(quoteId: string): void;
+  onOpenSheet(name: QuoteSheetName): void;
+}
+
+export function QuoteDetail({quoteId, onOpenQuote, onOpenSheet}: QuoteDetailProps) {
   const quote = useRecord('quotes', quoteId);
   const now = useNow();
   if (!quote) {
     return <UncachedQuote quoteId={quoteId} />;
   }
   const state = getQuoteState(quote, now);
+  const canDecline = state.isNegotiable && state.status !== 'declined';
   return (
     <View className="flex-1 gap-3">
       <ScrollView contentContainerClassName="gap-3">
         <QuoteHeaderCard quote={quote} now={now} />
         <QuoteItemsCard quote={quote} canEdit={state.isNegotiable} />
         {quote.acceptance && <QuoteSignatureCard acceptance={quote.acceptance} />}
-        <QuoteHistoryCard quote={quote} canDecline={state.isNegotiable && state.status !== 'declined'} />
+        <QuoteHistoryCard quote={quote} onDecline={canDecline ? () => onOpenSheet('decline') : undefined} />
       </ScrollView>
-      <QuoteActions quote={quote} state={state} onOpenQuote={onOpenQuote} />
+      <QuoteActions quote={quote} state={state} onOpenQuote={onOpenQuote} onOpenSheet={onOpenSheet} />
     </View>
   );
 }

@@ -7,13 +7,11 @@ import {IconBox} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useRecord} from '../../../features/records/hooks';
 import {useAction} from '../../../hooks/useAction';
-import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {api, type Quote, type QuoteAtRevision, type QuoteRevision} from '../../../services/api.generated';
 import {getFirstName, joinDetails} from '../../../utils/formatters';
 import {listHistoryEntries, type HistoryEntry} from '../quoteHistory';
-import {DeclineQuoteSheet} from './DeclineQuoteSheet';
 import {QuotePdfSheet} from './QuotePdfSheet';
 
 function HistoryRow({entry: {title, at, icon, tone, revision}, onPress}: {entry: HistoryEntry; onPress?(): void}) {
@@ -36,11 +34,10 @@ function HistoryRow({entry: {title, at, icon, tone, revision}, onPress}: {entry:
   );
 }
 
-export function QuoteHistoryCard({quote, canDecline}: {quote: Quote; canDecline: boolean}) {
+export function QuoteHistoryCard({quote, onDecline}: {quote: Quote; onDecline?(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {runAction} = useAction();
-  const declineSheet = useDisclosure();
   const [openedRevision, setOpenedRevision] = useState<QuoteAtRevision>();
 
   function createOpenHandler(revision: QuoteRevision | undefined): (() => void) | undefined {
@@ -57,11 +54,10 @@ export function QuoteHistoryCard({quote, canDecline}: {quote: Quote; canDecline:
   return (
     <SectionCard
       title={t('quotes.history.title')}
-      action={canDecline && <Button variant="link" label={t('quotes.actions.decline')} onPress={declineSheet.open} />}>
+      action={onDecline && <Button variant="link" label={t('quotes.actions.decline')} onPress={onDecline} />}>
       {listHistoryEntries(quote, t).map(entry => (
         <HistoryRow key={entry.key} entry={entry} onPress={createOpenHandler(entry.revision)} />
       ))}
-      {declineSheet.isOpen && <DeclineQuoteSheet quoteId={quote.id} onClose={declineSheet.close} />}
       {openedRevision && <QuotePdfSheet quote={openedRevision} onClose={() => setOpenedRevision(undefined)} />}
     </SectionCard>
   );
