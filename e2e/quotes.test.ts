@@ -4,6 +4,10 @@ import {expect, test} from './support/fixtures.ts';
 import {createQuote, openQuote} from './support/quotes.ts';
 import {drawSignature} from './support/signature.ts';
 
+function readSharedItems(device) {
+  return device.page.evaluate(() => JSON.parse(localStorage.getItem('preview.sharedItems') ?? '[]'));
+}
+
 async function signQuote(device) {
   await device.press('Get signature');
   await drawSignature(device.page);
@@ -121,4 +125,47 @@ test('finds a quote by its reference', async ({openDevice, api}) => {
   await device.fill('Customer, number or ref', getShortReference(quote.id));
 
   await expect(device.page.getByRole('button', {name: /Q-\d{4} ·/})).toHaveText([/^Lena Fischer/]);
+});
+
+test('saves an edit in the cart as revision 2 and keeps revision 1 readable', async ({openDevice, api}) => {
+  const {getQuote} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+
+  await device.press('Edit quote');
+  await device.press('Discount & job site');
+  await device.fill('Discount', '20');
+  await device.press('Apply');
+  await device.press('Save revision');
+  await expect.poll(getQuote).toMatchObject({revision: 2, total: 864});
+  await device.press(/^Revision 1 saved/);
+
+  await expect(device.page.frameLocator('iframe').getByText('$972.00')).toBeVisible();
+});
+
+test('makes and shares a PDF with its thumbnails while offline', async ({openDevice, api}) => {
+  const {id: productId} = await api.getProduct('HW-1010');
+  const {quote} = await createQuote(api, {quoteFields: {lines: [{productId, requestedQty: 200}]}});
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await device.page.locator('img[src^="blob:"]').filter({visible: true}).first().waitFor({state: 'attached'});
+  await device.goOffline();
+
+  await device.press('PDF');
+  await expect(device.page.frameLocator('iframe').locator('img.thumbnail')).toHaveAttribute('src', /^data:image/);
+  await device.press('Share PDF');
+
+  await expect.poll(() => readSharedItems(device)).toMatchObject([{fileName: `Quote ${quote.number}.pdf`}]);
+});
+
+test('offers the link to the share sheet when email is not connected', async ({openDevice, api, server}) => {
+  await createQuote(api);
+  server.app.runtime.mailer = null;
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+
+  await device.press('Send');
+  await device.press('Send quote');
+
+  await expect.poll(() => readSharedItems(device)).toMatchObject([{message: expect.stringContaining('/q/')}]);
 });

@@ -8,21 +8,21 @@ import {useAction} from '../../../hooks/useAction';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppDispatch} from '../../../hooks/useStore';
 import type {Quote} from '../../../services/api.generated';
-import {useOpenTab} from '../../../navigation/useOpenTab';
+import {useOpenCart} from '../../cart/useOpenCart';
 import {DocumentLineRow} from '../../shared/DocumentLineRow';
 import {DocumentTotals} from '../../shared/DocumentTotals';
 
 export function QuoteItemsCard({quote, canEdit}: {quote: Quote; canEdit: boolean}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const openCart = useOpenCart();
   const {runAction} = useAction();
   const {isPhone} = useLayout();
 
   const editQuote = () =>
     runAction(async () => {
       await dispatch(editQuoteInCart(quote));
-      openTab('Catalog');
+      openCart();
     });
 
   return (
