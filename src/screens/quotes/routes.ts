@@ -8,7 +8,6 @@ declare global {
     interface RootParamList {
       Quotes: {status?: QuoteStatus} | undefined;
       Quote: {quoteId: string};
-      Customer: {customerId: string};
     }
   }
 }
