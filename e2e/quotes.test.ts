@@ -90,7 +90,7 @@ test('asks for a missing phone number and saves it while sending', async ({openD
   await device.fill('Mobile number', '(512) 555-0199');
   await device.press('Send quote');
 
-  await expect.poll(() => server.inbox.at(-1)).toMatchObject({channel: 'sms', to: '(512) 555-0199'});
+  await expect.poll(() => server.inbox.at(-1)).toMatchObject({channel: 'sms', to: '+15125550199'});
 });
 
 test('refuses an empty signature', async ({openDevice, api}) => {

@@ -72,6 +72,15 @@ test('delivers the link through an HTTP SMS gateway', async () => {
   ]);
 });
 
+test('sends an SMS to a number typed in the national format as E.164', async () => {
+  const {server, salesClient, quotePath} = await createQuoteFixture();
+  await salesClient.create(`${quotePath}/send`, {channel: 'sms', contact: {phone: '(512) 555-0199'}});
+
+  await server.runDueJobs();
+
+  expect(server.sentSms).toMatchObject([{to: '+15125550199'}]);
+});
+
 test('logs the message on the customer', async () => {
   const {server, salesClient, customer} = await createSentQuoteFixture();
   await server.runDueJobs();
