@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {IconBox} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {RowSkeletons} from '../../../components/Skeleton';
+import type {IconName} from '../../../device/deviceServices';
+import {selectLoadStatus} from '../../../features/records/selectors';
+import {useAppSelector} from '../../../hooks/useStore';
+
+interface CardPlaceholderProps {
+  partitionName: string;
+  icon: IconName;
+  title: string;
+  hint: string;
+}
+
+/** The loading, unavailable or empty state of a card without content. */
+export function CardPlaceholder({partitionName, icon, title, hint}: CardPlaceholderProps) {
+  const {t} = useTranslation();
+  const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
+
+  if (loadStatus === 'loading') {
+    return <RowSkeletons rowCount={2} />;
+  }
+  return loadStatus === 'unavailable' ? (
+    <ListRow
+      leading={<IconBox name="cloud-off-outline" tone="warning" />}
+      title={t('common.unavailable.title')}
+      subtitle={t('common.unavailable.hint')}
+    />
+  ) : (
+    <ListRow leading={<IconBox name={icon} tone="neutral" />} title={title} subtitle={hint} />
+  );
+}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {isOverdue} from '../../../../server/src/domain/supply';
+import {
+  selectExpectedPurchaseOrders,
+  selectLocationPickLists,
+  selectTransferSummary,
+} from '../../../features/home/selectors';
+import {useAppSelector} from '../../../hooks/useStore';
+import {useOpenTab} from '../../../navigation/useOpenTab';
+import {LowStockTile} from './LowStockTile';
+import {SummaryTile} from './SummaryTile';
+
+export function WarehouseTiles({now}: {now: string}) {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  const pickLists = useAppSelector(selectLocationPickLists);
+  const purchaseOrders = useAppSelector(selectExpectedPurchaseOrders);
+  const {toReceive, toSend} = useAppSelector(selectTransferSummary);
+  const overdueCount = purchaseOrders.filter(purchaseOrder => isOverdue(purchaseOrder, now)).length;
+  const pickedCount = pickLists.filter(({fulfillment}) => fulfillment === 'picked').length;
+
+  return (
+    <>
+      <LowStockTile />
+      <SummaryTile
+        label={t('home.picking.label')}
+        icon="clipboard-list-outline"
+        tone="primary"
+        count={pickLists.filter(({fulfillment}) => fulfillment === 'reserved').length}
+        footer={t('home.picking.picked', {count: pickedCount})}
+        partitionName="pickLists"
+        onPress={() => openTab('Inventory', {section: 'toPick'})}
+      />
+      <SummaryTile
+        label={t('home.purchaseOrders.label')}
+        icon="truck-outline"
+        tone="info"
+        count={purchaseOrders.length}
+        footer={t('home.purchaseOrders.overdue', {count: overdueCount})}
+        partitionName="purchaseOrders"
+        onPress={() => openTab('Inventory', {section: 'purchaseOrders'})}
+      />
+      <SummaryTile
+        label={t('home.transfers.label')}
+        icon="swap-horizontal"
+        tone="success"
+        count={toReceive.length + toSend.length}
+        footer={t('home.transfers.summary', {receiveCount: toReceive.length, sendCount: toSend.length})}
+        partitionName="transfers"
+        onPress={() => openTab('Inventory', {section: 'transfers'})}
+      />
+    </>
+  );
+}
