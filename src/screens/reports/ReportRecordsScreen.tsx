@@ -22,7 +22,7 @@ import {joinDetails} from '../../utils/formatters';
 import {Screen} from '../shared/Screen';
 import {ProductThumbnail} from '../shared/Thumbnail';
 import {ExportButton} from './components/ExportButton';
-import {QueryPlaceholder} from './components/QueryPlaceholder';
+import {QueryPlaceholder} from '../shared/QueryPlaceholder';
 import {getGroupLabel, REPORT_VIEWS} from './reportViews';
 
 const OUTCOME_TONES = {won: 'success', open: 'info', lost: 'neutral'} as const;

@@ -9,12 +9,12 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Downloads a CSV route and offers the file on the share sheet. */
 export function useCsvExport(): {exportCsv(url: string, params: object, baseName: string): void; isExporting: boolean} {
-  const {client} = useWorkspace();
+  const {session} = useWorkspace();
   const {fileStorage, shareSheet} = useDevice();
   const {runAction, isRunning} = useAction();
 
   async function shareCsv(url: string, params: object, baseName: string): Promise<void> {
-    const {body} = await client.send<string>({url, params, timeout: EXPORT_TIMEOUT_MS});
+    const {body} = await session.client.send<string>({url, params, timeout: EXPORT_TIMEOUT_MS});
     await fileStorage.writeText(EXPORT_FILE_PATH, body.startsWith(BYTE_ORDER_MARK) ? body : BYTE_ORDER_MARK + body);
     const uri = await fileStorage.getUri(EXPORT_FILE_PATH);
     await shareSheet.shareFile({uri, fileName: `${baseName}.csv`, mediaType: 'text/csv'});

@@ -12,7 +12,7 @@ import {REPORT_VIEWS} from '../reportViews';
 import type {ReportQuery} from '../useReportFilters';
 import {ExportButton} from './ExportButton';
 import {GroupRow} from './GroupRow';
-import {QueryPlaceholder} from './QueryPlaceholder';
+import {QueryPlaceholder} from '../../shared/QueryPlaceholder';
 import {ReportSummary} from './ReportSummary';
 
 export function ReportCard({name, query}: {name: ReportName; query: ReportQuery}) {

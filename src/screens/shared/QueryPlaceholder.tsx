@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {RowSkeletons} from '../../../components/Skeleton';
-import {selectIsOffline} from '../../../features/records/selectors';
-import {useAppSelector} from '../../../hooks/useStore';
-import {describeError} from '../../../locales/describeError';
+import {EmptyState} from '../../components/EmptyState';
+import {RowSkeletons} from '../../components/Skeleton';
+import {selectIsOffline} from '../../features/records/selectors';
+import {useAppSelector} from '../../hooks/useStore';
+import {describeError} from '../../locales/describeError';
 
 interface QueryPlaceholderProps {
   error: unknown;

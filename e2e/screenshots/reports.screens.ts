@@ -1,0 +1,71 @@
+import {defineScreenshots} from '../support/screenshots.ts';
+import {openConnection, submitFakeControl} from '../support/syncSystems.ts';
+
+const REPORT_TITLES = [
+  'Sales by salesperson',
+  'Sales by category',
+  'Sales by product',
+  'Margin',
+  'Win rate by source',
+  'Money owed',
+  'Payments by method',
+  'Sales tax',
+  'Stock value',
+];
+
+for (const role of ['admin', 'sales', 'inventory']) {
+  defineScreenshots('home', role, async ({device, capture}) => {
+    await device.expectNoText(/^Loading$/);
+    await capture(role);
+  });
+}
+
+defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
+  const openReport = size === 'tablet' ? device.press : device.choose;
+  await device.openTab('Reports');
+  await capture('sales-by-week');
+  await device.press(/^Total sales/i);
+  await capture('records');
+  await device.press('Back');
+  await device.press('Last 12 weeks');
+  await device.press('Choose dates');
+  await capture('custom-period');
+  await device.press('Use these dates');
+  for (const title of REPORT_TITLES) {
+    await openReport(title);
+    await capture(title.toLowerCase().replaceAll(' ', '-'));
+  }
+  await device.goOffline();
+  await openReport('Sales by week');
+  await capture('offline');
+  await device.goOnline();
+  await device.press('Export data');
+  await capture('export');
+});
+
+defineScreenshots('connections', 'admin', async ({device, capture, size, server}) => {
+  await openConnection(device, 'Payment gateway');
+  await capture('payment');
+  if (size !== 'tablet') {
+    await device.press('Back');
+    await capture('list');
+  }
+  await device.press(/^Point of sale/);
+  await device.expectText(/^Stock ·/);
+  await capture('pos');
+  await submitFakeControl(server, 'pos', 'sale', {stockId: 'unknown:unknown', qty: 1});
+  await device.press('Sync now');
+  await device.expectText('1 refused');
+  await submitFakeControl(server, 'pos', 'fault', {fault: 'serverError'});
+  await device.press('Test');
+  await capture('pos-error');
+  await device.press('Disconnect');
+  await capture('disconnect');
+  await device.press('Disconnect');
+  await device.expectText('Disconnected');
+  await capture('not-connected');
+  await device.press('Connect');
+  await device.fill('Address', 'pos');
+  await device.press('Connect');
+  await capture('form-errors');
+});
