@@ -1,4 +1,5 @@
 import type {FakeService} from './fakeService.ts';
 import {paymentGateway} from './paymentGateway.ts';
+import {createFakePos, createFakeAccounting} from './syncSystems.ts';
 
-export const fakeServices: readonly FakeService[] = [paymentGateway];
+export const fakeServices: readonly FakeService[] = [paymentGateway, createFakePos, createFakeAccounting];

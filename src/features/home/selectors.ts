@@ -12,7 +12,7 @@ import {selectCurrentLocationId, selectCurrentUser, selectTimeZone} from '../ses
 import {selectLocationStock} from '../stock/selectors';
 import {calculateWeeklySales} from './weeklySales';
 
-type LocatedCollection = 'appointments' | 'quotes' | 'orders' | 'leads' | 'purchaseOrders' | 'pickLists';
+type LocatedCollection = 'appointments' | 'quotes' | 'orders' | 'leads' | 'purchaseOrders';
 
 function createLocationSelector<Name extends LocatedCollection>(collectionName: Name) {
   return createSelector(
@@ -81,8 +81,6 @@ export const selectLowStockItems = createSelector(
         (left, right) => left.level.incoming - right.level.incoming || left.level.available - right.level.available,
       ),
 );
-
-export const selectLocationPickLists = createLocationSelector('pickLists');
 
 export const selectExpectedPurchaseOrders = createSelector([createLocationSelector('purchaseOrders')], purchaseOrders =>
   purchaseOrders.filter(isAwaitingReceipt),

@@ -7,5 +7,6 @@ export function useOpenLowStock(): () => void {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const canManageStock = usePermission('stock.manage');
-  return () => (canManageStock ? openTab('Inventory', {section: 'low'}) : navigation.navigate('LowStock'));
+  return () =>
+    canManageStock ? openTab('Inventory', {section: 'stock', isLowOnly: true}) : navigation.navigate('LowStock');
 }

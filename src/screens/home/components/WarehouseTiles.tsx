@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {getNextFulfillmentAction} from '../../../../server/src/domain/fulfillment';
 import {isOverdue} from '../../../../server/src/domain/supply';
-import {
-  selectExpectedPurchaseOrders,
-  selectLocationPickLists,
-  selectTransferSummary,
-} from '../../../features/home/selectors';
+import {selectExpectedPurchaseOrders, selectTransferSummary} from '../../../features/home/selectors';
+import {selectOpenPickLists} from '../../../features/orders/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useOpenTab} from '../../../navigation/useOpenTab';
 import {LowStockTile} from './LowStockTile';
@@ -13,11 +11,12 @@ import {SummaryTile} from './SummaryTile';
 export function WarehouseTiles({now}: {now: string}) {
   const {t} = useTranslation();
   const openTab = useOpenTab();
-  const pickLists = useAppSelector(selectLocationPickLists);
+  const pickLists = useAppSelector(selectOpenPickLists);
   const purchaseOrders = useAppSelector(selectExpectedPurchaseOrders);
   const {toReceive, toSend} = useAppSelector(selectTransferSummary);
   const overdueCount = purchaseOrders.filter(purchaseOrder => isOverdue(purchaseOrder, now)).length;
-  const pickedCount = pickLists.filter(({fulfillment}) => fulfillment === 'picked').length;
+  const nextActions = pickLists.map(getNextFulfillmentAction);
+  const pickedCount = nextActions.filter(action => action === 'deliver').length;
 
   return (
     <>
@@ -26,7 +25,7 @@ export function WarehouseTiles({now}: {now: string}) {
         label={t('home.picking.label')}
         icon="clipboard-list-outline"
         tone="primary"
-        count={pickLists.filter(({fulfillment}) => fulfillment === 'reserved').length}
+        count={nextActions.filter(action => action === 'pick').length}
         footer={t('home.picking.picked', {count: pickedCount})}
         partitionName="pickLists"
         onPress={() => openTab('Inventory', {section: 'toPick'})}
