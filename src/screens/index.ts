@@ -3,7 +3,9 @@ import {accountScreens} from './account/routes';
 import {calendarScreens} from './calendar/routes';
 import {cartScreens} from './cart/routes';
 import {catalogScreens} from './catalog/routes';
+import {connectionScreens} from './connections/routes';
 import {customersScreens} from './customers/routes';
+import {homeScreens} from './home/routes';
 import {importScreens} from './import/routes';
 import {inventoryScreens} from './inventory/routes';
 import {jobScreens} from './jobs/routes';
@@ -11,6 +13,7 @@ import {notificationScreens} from './notifications/routes';
 import {orderScreens} from './orders/routes';
 import {pipelineScreens} from './pipeline/routes';
 import {quoteScreens} from './quotes/routes';
+import {reportScreens} from './reports/routes';
 import {settingsScreens} from './settings/routes';
 import {syncScreens} from './sync/routes';
 
@@ -20,7 +23,9 @@ export const screenDefinitions: readonly ScreenDefinition[] = [
   ...calendarScreens,
   ...cartScreens,
   ...catalogScreens,
+  ...connectionScreens,
   ...customersScreens,
+  ...homeScreens,
   ...importScreens,
   ...inventoryScreens,
   ...jobScreens,
@@ -28,6 +33,7 @@ export const screenDefinitions: readonly ScreenDefinition[] = [
   ...orderScreens,
   ...pipelineScreens,
   ...quoteScreens,
+  ...reportScreens,
   ...settingsScreens,
   ...syncScreens,
 ];

@@ -4,9 +4,11 @@ import calendar from './calendar.json';
 import cart from './cart.json';
 import catalog from './catalog.json';
 import common from './common.json';
+import connections from './connections.json';
 import crash from './crash.json';
 import customers from './customers.json';
 import documents from './documents.json';
+import home from './home.json';
 import imports from './imports.json';
 import jobs from './jobs.json';
 import navigation from './navigation.json';
@@ -16,6 +18,7 @@ import payments from './payments.json';
 import pdf from './pdf.json';
 import pipeline from './pipeline.json';
 import quotes from './quotes.json';
+import reports from './reports.json';
 import settings from './settings.json';
 import signature from './signature.json';
 import staff from './staff.json';
@@ -31,9 +34,11 @@ export const en = {
   cart,
   catalog,
   common,
+  connections,
   crash,
   customers,
   documents,
+  home,
   imports,
   jobs,
   navigation,
@@ -43,6 +48,7 @@ export const en = {
   pdf,
   pipeline,
   quotes,
+  reports,
   settings,
   signature,
   staff,

@@ -28,7 +28,7 @@ export function WarehouseTiles({now}: {now: string}) {
         count={nextActions.filter(action => action === 'pick').length}
         footer={t('home.picking.picked', {count: pickedCount})}
         partitionName="pickLists"
-        onPress={() => openTab('Inventory', {section: 'toPick'})}
+        onPress={() => openTab('Inventory', {section: 'pick'})}
       />
       <SummaryTile
         label={t('home.purchaseOrders.label')}
