@@ -13,6 +13,8 @@ interface ColumnChartProps {
   columns: readonly ChartColumn[];
   highlightedKey: string | undefined;
   onPress(column: ChartColumn): void;
+  /** The value at the top of the chart, shown with a grid line. */
+  scaleLabel?: string;
   /** Sets the height. */
   className: string;
 }
@@ -20,13 +22,20 @@ interface ColumnChartProps {
 const MAX_SPACED_COLUMN_COUNT = 16;
 const MAX_LABELED_COLUMN_COUNT = 5;
 
-export function ColumnChart({columns, highlightedKey, onPress, className}: ColumnChartProps) {
+export function ColumnChart({columns, highlightedKey, onPress, scaleLabel, className}: ColumnChartProps) {
   const maxValue = Math.max(...columns.map(column => column.value), 1);
   const hasAllLabels = columns.length <= MAX_LABELED_COLUMN_COUNT;
   const axisColumns = hasAllLabels ? columns : [columns[0], columns[Math.floor(columns.length / 2)], columns.at(-1)];
 
   return (
     <View className={`gap-2 ${className}`}>
+      {scaleLabel !== undefined && (
+        <View aria-hidden className="-mb-2 border-b border-border">
+          <Text variant="caption" isTabular>
+            {scaleLabel}
+          </Text>
+        </View>
+      )}
       <View className={`flex-1 flex-row ${columns.length > MAX_SPACED_COLUMN_COUNT ? 'gap-0.5' : 'gap-2'}`}>
         {columns.map(column => (
           <Pressable

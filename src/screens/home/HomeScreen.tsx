@@ -57,7 +57,7 @@ export function HomeScreen() {
   const figureCards = (
     <>
       {canShowSales && <WeeklySalesCard now={now} />}
-      <LowStockCard rowCount={canSell ? 3 : 7} />
+      <LowStockCard rowCount={canSell ? 2 : 7} />
     </>
   );
   const agendaCards = (

@@ -32,5 +32,5 @@ export function getPaymentMethodGroup(method: string): Group {
 }
 
 export function getLeadSourceGroup(source: string | null): Group {
-  return source === null ? getFixedGroup(':noLead') : {key: source, label: formatEnumValue(source)};
+  return source === null ? getFixedGroup(':noLead') : {key: source, label: source};
 }

@@ -66,7 +66,7 @@ export function WeeklySalesCard({now}: {now: string}) {
             </Text>
           </View>
           <ColumnChart
-            className={isPhone ? 'h-44' : 'h-52'}
+            className={isPhone ? 'h-44' : 'h-56'}
             columns={weeks.map(({weekStart, amount}) => ({
               key: weekStart,
               label: formatWeekStart(weekStart),

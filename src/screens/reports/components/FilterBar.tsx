@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {ChipGroup} from '../../../components/Chips';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {formatDateRange, PERIOD_PRESETS} from '../../../features/reports/periods';
-import {selectAssignedLocations} from '../../../features/session/selectors';
+import {selectAssignedLocations, selectCurrentLocation} from '../../../features/session/selectors';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {ReportFilters} from '../useReportFilters';
@@ -14,12 +13,14 @@ export function FilterBar({filters, hasPeriod}: {filters: ReportFilters; hasPeri
   const {t} = useTranslation();
   const {period, setPeriod, isAllLocations, setIsAllLocations, query} = filters;
   const hasSeveralLocations = useAppSelector(selectAssignedLocations).length > 1;
+  const currentLocation = useAppSelector(selectCurrentLocation);
+  const locationMenu = useDisclosure();
   const periodMenu = useDisclosure();
   const rangeSheet = useDisclosure();
   const isPreset = typeof period === 'string';
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap items-center gap-2">
       {hasPeriod && (
         <Button
           variant="secondary"
@@ -29,14 +30,26 @@ export function FilterBar({filters, hasPeriod}: {filters: ReportFilters; hasPeri
         />
       )}
       {hasSeveralLocations && (
-        <ChipGroup
-          isWrapped
-          options={[
-            {value: false, label: t('reports.thisLocation')},
-            {value: true, label: t('reports.allLocations')},
+        <Button
+          variant="secondary"
+          icon="map-marker-outline"
+          label={t(isAllLocations ? 'reports.allLocations' : 'reports.thisLocation')}
+          onPress={locationMenu.open}
+        />
+      )}
+      {locationMenu.isOpen && (
+        <MenuSheet
+          title={t('reports.locations')}
+          onClose={locationMenu.close}
+          items={[
+            {
+              label: t('reports.thisLocation'),
+              hint: currentLocation?.name,
+              isSelected: !isAllLocations,
+              onPress: () => setIsAllLocations(false),
+            },
+            {label: t('reports.allLocations'), isSelected: isAllLocations, onPress: () => setIsAllLocations(true)},
           ]}
-          value={isAllLocations}
-          onChange={setIsAllLocations}
         />
       )}
       {periodMenu.isOpen && (

@@ -14,7 +14,7 @@ import {formatRate, getGroupLabel, REPORT_VIEWS} from '../reportViews';
 export function ReportSummary({report, onOpenRecords}: {report: Report; onOpenRecords(group?: ReportGroup): void}) {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
-  const {formatMoney} = useFormatters();
+  const {formatMoney, formatWholeMoney} = useFormatters();
   const {name, total, groups} = report;
   const {figures, hasColumns} = REPORT_VIEWS[name];
   const values = {
@@ -44,13 +44,14 @@ export function ReportSummary({report, onOpenRecords}: {report: Report; onOpenRe
       </Pressable>
       {hasColumns && (
         <ColumnChart
-          className={isPhone ? 'h-40' : 'h-56'}
+          className={isPhone ? 'h-44' : 'h-56'}
           columns={groups.map(group => ({
             key: group.key,
             label: name === 'salesByWeek' ? formatShortCalendarDate(group.key) : getGroupLabel(name, group, t),
             value: group.amount,
             valueLabel: formatMoney(group.amount),
           }))}
+          scaleLabel={formatWholeMoney(largestGroup.amount)}
           highlightedKey={largestGroup.key}
           onPress={column => onOpenRecords(groups.find(group => group.key === column.key))}
         />
