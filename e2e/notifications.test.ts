@@ -52,3 +52,12 @@ test('stores a push token after sign-in', async ({openDevice, server}) => {
     .poll(() => server.app.runtime.database.listRows('SELECT role FROM users WHERE push_token IS NOT NULL'))
     .toEqual([{role: 'sales'}]);
 });
+
+test('shows a scripted push message as a banner', async ({openDevice}) => {
+  const device = await openDevice({role: 'installer', size: 'phone'});
+  const message = {id: 'scripted', title: 'Gate code changed', body: 'Use 4471.'};
+
+  await device.page.evaluate(detail => dispatchEvent(new CustomEvent('preview.pushMessage', {detail})), message);
+
+  await expect.poll(() => readBanners(device)).toEqual([message]);
+});

@@ -1,6 +1,6 @@
-import {expect, test} from '@playwright/test';
 import {renderPrintedDocument} from '../server/src/domain/documents/layout.ts';
 import {buildQuoteDocument} from '../server/src/domain/documents/quoteDocument.ts';
+import {expect, test} from './support/fixtures.ts';
 import {createQuoteSample, CUSTOMER_NAME} from './support/quoteSamples.ts';
 
 /** A US Letter page within its margins, in CSS pixels. */
