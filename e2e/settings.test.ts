@@ -54,3 +54,23 @@ test('a chosen logo is uploaded', async ({openDevice, api}) => {
 
   await expect.poll(async () => (await api.admin.get('/business')).logoUrl).toMatch(/^\/images\//);
 });
+
+test('a new business’s setup checklist tracks a finished step', async ({openDevice}) => {
+  const device = await openDevice();
+  await device.press('Create a business');
+  await device.fill('Business name', 'Hilltop Floors');
+  await device.fill('First location', 'Hilltop Showroom');
+  await device.fill('Your name', 'Noor Haddad');
+  await device.fill('Email', 'noor@example.com');
+  await device.fill('Password', 'a password of my own');
+  await device.press('Create business');
+  await device.expectText('0 of 4');
+
+  await device.press(/^Add your store’s address/);
+  await device.press(/^Hilltop Showroom/);
+  await device.fill('Address', '1 Hill Road');
+  await device.press('Save');
+  await device.press('Back');
+
+  await device.expectText('1 of 4');
+});
