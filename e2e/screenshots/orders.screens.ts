@@ -1,9 +1,9 @@
 import {defineScreenshots} from '../support/screenshots.ts';
 
 defineScreenshots('orders', 'admin', async ({device, capture, size, api}) => {
-  async function openOrder(customerName) {
+  async function openOrder(customerName, badge) {
     await device.fill('Customer or number', customerName);
-    await device.page.getByRole('button', {name: customerName}).filter({visible: true}).first().click();
+    await device.press(new RegExp(`${customerName}.*${badge}`));
   }
   async function closeOrder() {
     if (size !== 'tablet') {
@@ -20,7 +20,7 @@ defineScreenshots('orders', 'admin', async ({device, capture, size, api}) => {
 
   await device.openTab('Orders');
   await capture('list');
-  await openOrder('Maya Okafor');
+  await openOrder('Maya Okafor', 'Reserved Part paid');
   await capture('detail');
   await captureSheet('pick', 'Mark picked');
   await captureSheet('change-order', 'Change order');
@@ -32,14 +32,14 @@ defineScreenshots('orders', 'admin', async ({device, capture, size, api}) => {
   await captureSheet('record-payment', 'Record payment');
   await captureSheet('receipt', /Payment link/, 'Receipt PDF');
   await closeOrder();
-  await openOrder('Noah Lindqvist');
+  await openOrder('Noah Lindqvist', 'Refund due');
   await capture('cancelled');
   await closeOrder();
-  await openOrder('Linden & Vale Builders');
+  await openOrder('Linden & Vale Builders', 'Delivered Requested');
   await captureSheet('return', 'More actions', 'Return goods');
   await captureSheet('payment-request', /Request by email/);
   await closeOrder();
-  await openOrder('Priya Raman');
+  await openOrder('Priya Raman', 'Payment failed');
   await device.goOffline();
   await capture('offline');
 
