@@ -82,6 +82,18 @@ test('warns that a request replaces an open one', async ({openDevice, api}) => {
   await device.expectText('This replaces the open request for $600.00');
 });
 
+test('withdraws a payment request', async ({openDevice, api}) => {
+  const {order, getOrder} = await createOrder(api);
+  await api.sales.post(`/orders/${order.id}/payment-requests`, {amount: 600, channel: 'email'});
+  const device = await openOrder(openDevice);
+
+  await device.press(/Request by email/);
+  await device.press('Withdraw');
+  await device.press('Withdraw');
+
+  await expect.poll(getOrder).toMatchObject({paymentRequests: [{status: 'expired'}]});
+});
+
 test('syncs cash and a partial delivery that were recorded offline', async ({openDevice, api}) => {
   const {getOrder} = await createOrder(api, {steps: ['pick']});
   const device = await openOrder(openDevice);

@@ -50,7 +50,7 @@ function Step({name, caption, isReached, connector}: StepProps) {
 export function FulfillmentTimeline({timeline}: {timeline: OrderEvent[]}) {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
-  const describeEvent = useEventCaption();
+  const describeEvent = useEventCaption({isCompact: !isPhone});
   const events = FULFILLMENT_STEPS.map(step => timeline.find(({fulfillment}) => fulfillment === step));
   const furthestIndex = events.map(Boolean).lastIndexOf(true);
   const cancellation = timeline.find(({fulfillment}) => fulfillment === 'cancelled');

@@ -67,8 +67,10 @@ export function OrderHeaderCard({order}: {order: Order}) {
           {showsOpenAmount && <OpenAmount order={order} />}
           <SyncBadge recordId={order.id} />
         </View>
-        {!isPhone && actions}
-        <OrderMenu order={order} onSelectGoodsAction={setGoodsAction} />
+        <View className="flex-row items-end gap-2">
+          {!isPhone && actions}
+          <OrderMenu order={order} onSelectGoodsAction={setGoodsAction} />
+        </View>
       </View>
       <FulfillmentTimeline timeline={order.timeline} />
       {isPhone && actions}

@@ -7,7 +7,6 @@ import {Card, SectionCard} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {PickList} from '../../../services/api.generated';
-import {joinDetails} from '../../../utils/formatters';
 import {SyncBadge} from '../../shared/SyncBadge';
 import type {GoodsAction} from '../useFulfillment';
 import {FulfillmentTimeline} from './FulfillmentTimeline';
@@ -31,7 +30,8 @@ export function PickListDetail({pickList}: {pickList: PickList}) {
             <Text role="heading" variant="title" numberOfLines={2}>
               {pickList.customerName}
             </Text>
-            <Text color="secondary">{joinDetails(pickList.address, pickList.customerPhone)}</Text>
+            {pickList.address ? <Text color="secondary">{pickList.address}</Text> : null}
+            {pickList.customerPhone ? <Text color="secondary">{pickList.customerPhone}</Text> : null}
             <SyncBadge recordId={pickList.id} />
           </View>
           <IconButton icon="printer-outline" label={t('orders.actions.pickList')} onPress={pdfSheet.open} />
