@@ -8,6 +8,7 @@ import {BusinessColorEffect} from '../screens/settings/components/BusinessColorE
 import {LaunchScreen} from '../screens/shared/LaunchScreen';
 import type {Session} from '../services/sessionManager';
 import {MainTabs} from './MainTabs';
+import {RecordLinkListener} from './RecordLinkListener';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 
 export function SignedInApp({session}: {session: Session}) {
@@ -23,6 +24,7 @@ export function SignedInApp({session}: {session: Session}) {
             <MainTabs />
           </AppointmentServices>
           <NotificationServices />
+          <RecordLinkListener />
           <AccountLinkPrompt />
           <BusinessColorEffect />
         </ThemedNavigationContainer>
