@@ -1,22 +1,12 @@
-import express, {type Express, type Request, type RequestHandler, type Response} from 'express';
-import multer from 'multer';
+import type {Express, Request, RequestHandler, Response} from 'express';
 import type {z} from 'zod';
 import {createRequestContext, type AuthenticatedUser, type Runtime} from '../context.ts';
-import {LIMITS} from '../domain/limits.ts';
 import {authenticateAccessToken} from '../modules/sessions/service.ts';
 import {assertPermission} from './access.ts';
 import {ApiError} from './apiError.ts';
+import {BODY_PARSERS} from './bodyParsers.ts';
 import {createRateLimiters} from './rateLimits.ts';
 import {CustomResponse, type AuthenticatedRoute, type Route, type RouteInput} from './route.ts';
-
-const BODY_LIMIT = '1mb';
-
-const BODY_PARSERS: Record<NonNullable<Route['bodyEncoding']>, RequestHandler> = {
-  json: express.json({limit: BODY_LIMIT}),
-  form: express.urlencoded({limit: BODY_LIMIT}),
-  raw: express.raw({limit: BODY_LIMIT, type: () => true}),
-  multipart: multer({limits: {fileSize: LIMITS.uploadBytes, files: 1, fields: 20}}).single('file'),
-};
 
 export function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
@@ -76,7 +66,7 @@ export function mountRoutes(app: Express, runtime: Runtime): void {
     app[route.method](route.path, [
       ...(route.permission === 'public' ? [] : [createAuthorizer(runtime, route)]),
       ...(route.rateLimit ? [rateLimiters[route.rateLimit]] : []),
-      ...(route.method === 'get' ? [] : [BODY_PARSERS[route.bodyEncoding ?? 'json']]),
+      ...(route.method === 'get' ? [] : BODY_PARSERS[route.bodyEncoding ?? 'json']),
       createHandler(runtime, route),
     ]);
   }
