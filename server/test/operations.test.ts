@@ -88,6 +88,18 @@ describe('clean-up', () => {
     expect(countRows(server.database, 'refresh_tokens')).toBe(expectedCount);
   });
 
+  test.each([
+    ['2027-02-20T15:01:00Z', 1],
+    ['2027-03-20T15:00:00Z', 0],
+  ])('at %s leaves %i password reset token from February 20', async (now, expectedCount) => {
+    const {server, adminClient, addUser} = await createBusinessFixture();
+    await adminClient.create(`/users/${(await addUser('sales')).user.id}/password-reset-link`);
+
+    deleteExpiredRows(server.database, now);
+
+    expect(countRows(server.database, 'password_resets')).toBe(expectedCount);
+  });
+
   test('deletes finished jobs after 30 days and keeps pending ones', async () => {
     const {server, addUser} = await createBusinessFixture();
     await addUser('sales');

@@ -24,6 +24,7 @@ export const SALES_CASES = {
   getCustomer: expectBusinessRecord(SALES, targetRecord('customer')),
   createCustomer: expectOwnBusiness(SALES, () => ({body: {name: 'Ola Berg'}})),
   updateCustomer: expectBusinessRecord(SALES, targetRecord('customer', {name: 'Ola Berg'})),
+  saveJobSite: expectBusinessRecord(SALES, targetRecord('customer', {address: '92 Quarry Road'})),
   listCommEntries: expectBusinessRecord(SALES, targetRecord('customer')),
   createCommEntry: expectBusinessRecord(SALES, targetRecord('customer', {summary: 'Called back'})),
 
