@@ -16,6 +16,7 @@ export function createDevice(page, networkLink) {
       .last();
   const device = {
     page,
+    serverUrl: networkLink?.url,
     getByRole,
     getByText: text => page.getByText(text).filter({visible: true}).first(),
     getField: label =>
