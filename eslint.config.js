@@ -31,6 +31,11 @@ module.exports = typescript.config(
     },
   },
   {files: ['**/*.js', '**/*.test.*', '__tests__/**'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  // The package.json in these directories only sets the module type; their packages are the root's.
+  {
+    files: ['dev/**', 'e2e/**', 'integration/**', 'benchmarks/**'],
+    rules: {'import-x/no-extraneous-dependencies': ['error', {packageDir: __dirname}]},
+  },
   {files: ['src/**', 'server/src/**', 'App.tsx'], rules: {'no-console': 'error'}},
   {
     files: ['src/**', 'App.tsx', 'dev/**/*.tsx'],
