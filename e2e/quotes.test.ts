@@ -2,6 +2,7 @@ import {getShortReference} from '../server/src/domain/reference.ts';
 import {VIEWPORTS} from './support/device.ts';
 import {expect, test} from './support/fixtures.ts';
 import {createQuote, openQuote} from './support/quotes.ts';
+import {buildWholeHouseCart} from './support/selling.ts';
 import {drawSignature} from './support/signature.ts';
 
 function readSharedItems(device) {
@@ -168,4 +169,33 @@ test('offers the link to the share sheet when email is not connected', async ({o
   await device.press('Send quote');
 
   await expect.poll(() => readSharedItems(device)).toMatchObject([{message: expect.stringContaining('/q/')}]);
+});
+
+test('measures, quotes $6,655.29 and signs offline, and the server holds the same figures', async ({
+  openDevice,
+  api,
+}) => {
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Catalog');
+  await device.expectText('HW-1010');
+  await device.goOffline();
+
+  await buildWholeHouseCart(device);
+  await device.press('Save quote');
+  await device.expectText('Pending sync');
+  await device.expectText('$6,655.29');
+  await signQuote(device);
+  await device.goOnline();
+
+  await expect
+    .poll(async () => (await api.listItems('/quotes'))[0])
+    .toMatchObject({
+      status: 'accepted',
+      acceptance: {signature: {signerName: 'Maya Okafor'}},
+      lines: [{boxes: 21, amount: 4237.95}, {boxes: 5, amount: 541.73}, {amount: 249.95}, {amount: 1561}],
+      subtotal: 6590.63,
+      discount: 329.53,
+      tax: 394.19,
+      total: 6655.29,
+    });
 });
