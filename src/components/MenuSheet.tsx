@@ -1,4 +1,5 @@
 import type {IconName} from '../device/deviceServices';
+import type {Tone} from '../theme/tones';
 import {Card} from './Card';
 import {Icon, IconBox} from './Icon';
 import {ListRow} from './ListRow';
@@ -10,7 +11,16 @@ export interface MenuItem {
   icon?: IconName;
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Give the reason in `hint`. */
+  isDisabled?: boolean;
   onPress(): unknown;
+}
+
+function getTone({isDisabled, isDestructive}: MenuItem): Tone {
+  if (isDisabled) {
+    return 'neutral';
+  }
+  return isDestructive ? 'danger' : 'primary';
 }
 
 /** A list of actions or choices. It closes when one is pressed. Falsy items are skipped. */
@@ -23,6 +33,11 @@ export function MenuSheet({
   items: (MenuItem | false | undefined)[];
   onClose(): void;
 }) {
+  function chooseItem(item: MenuItem): void {
+    onClose();
+    item.onPress();
+  }
+
   return (
     <Sheet title={title} onClose={onClose}>
       <Card>
@@ -34,14 +49,9 @@ export function MenuSheet({
               isFirst={index === 0}
               title={item.label}
               subtitle={item.hint}
-              leading={
-                item.icon && <IconBox name={item.icon} tone={item.isDestructive ? 'danger' : 'primary'} size={36} />
-              }
+              leading={item.icon && <IconBox name={item.icon} tone={getTone(item)} size={36} />}
               trailing={item.isSelected && <Icon name="check" color="primary-text" />}
-              onPress={() => {
-                onClose();
-                item.onPress();
-              }}
+              onPress={item.isDisabled ? undefined : () => chooseItem(item)}
             />
           ))}
       </Card>

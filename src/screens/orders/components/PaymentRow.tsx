@@ -67,6 +67,7 @@ export function PaymentRow({order, payment, onRefund}: {order: Order; payment: P
             {
               label: t('payments.receipt.email'),
               hint: isOffline ? t('payments.receipt.needsConnection') : undefined,
+              isDisabled: isOffline,
               icon: 'email-outline',
               onPress: () => runAction(emailReceipt),
             },
