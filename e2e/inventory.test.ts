@@ -91,7 +91,10 @@ test('sets on hand to a count', async ({openDevice, api}) => {
   await stock.expectBoxes('showroom', 'onHand', 0);
 });
 
-test('holds the second of two offline receipts of one shipment for confirmation', async ({openDevice, api}) => {
+test('posts the second of two offline receipts of one shipment only after a confirmation', async ({
+  openDevice,
+  api,
+}) => {
   const stock = await createStockFixture(api);
   const {number} = await stock.sendPurchaseOrder(100);
   const [firstDevice, secondDevice] = [await openDevice({role: 'inventory'}), await openDevice({role: 'admin'})];
@@ -107,6 +110,10 @@ test('holds the second of two offline receipts of one shipment for confirmation'
 
   await secondDevice.expectText('Needs attention');
   await stock.expectBoxes('showroom', 'onHand', 30);
+
+  await secondDevice.press(/^Sync status:/);
+  await secondDevice.press('Receive this as well');
+  await stock.expectBoxes('showroom', 'onHand', 60);
 });
 
 test('drafts a purchase order for stock below a new reorder point, once', async ({openDevice, api}) => {
@@ -158,4 +165,68 @@ test('shares a purchase order as a PDF', async ({openDevice, api}) => {
   await expect
     .poll(() => device.page.evaluate(() => localStorage.getItem('preview.sharedItems')))
     .toContain(`Purchase order ${number}.pdf`);
+});
+
+test('asks for the reason of a short transfer receipt', async ({openDevice, api}) => {
+  const stock = await createStockFixture(api, {warehouseBoxCount: 20});
+  const {number} = await stock.sendTransfer(5);
+  const device = await openDevice({role: 'inventory'});
+  await openSupplyDocument(device, 'Incoming', number);
+
+  await receiveBoxes(device, 4);
+  await device.expectText('Fill this in.');
+  await device.fill('Why is it short?', 'Crushed');
+  await device.press('Add to stock');
+
+  await device.expectText('1 box missing');
+  await stock.expectBoxes('showroom', 'onHand', 4);
+});
+
+test('sums the stock of all locations', async ({openDevice, api}) => {
+  await createStockFixture(api, {showroomBoxCount: 4, warehouseBoxCount: 30});
+  const device = await openDevice({role: 'inventory'});
+  const stockRow = await openStockRow(device);
+
+  await device.press('All locations');
+
+  await expect(stockRow).toContainText('34 boxes');
+});
+
+test('adds a vendor from the purchase order form while offline', async ({openDevice, api}) => {
+  await createStockFixture(api);
+  const device = await openDevice({role: 'inventory'});
+  await openStockRow(device);
+  await device.goOffline();
+  await device.choose(/^Purchase orders/);
+
+  await device.press('New purchase order');
+  await device.press('Choose vendor');
+  await device.press('New vendor');
+  await device.fill('Name', 'Bayou Supply');
+  await device.press('Save');
+  await addProductLine(device, 5);
+  await device.press('Save draft');
+  await device.expectText('Sending needs a connection.');
+  await device.goOnline();
+
+  await expect(device.getByRole('button', /^Bayou Supply/)).toContainText(/PO-\d+/);
+});
+
+test('says on the product screen that one dye lot covers a line, and when a shortage is due', async ({
+  openDevice,
+  api,
+}) => {
+  const stock = await createStockFixture(api, {showroomBoxCount: 4});
+  await stock.sendPurchaseOrder(10);
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Catalog');
+  await device.getByRole('searchbox', /manufacturer or SKU/).fill(PRODUCT_NAME);
+  await device.press(new RegExp(PRODUCT_NAME));
+  await device.choose('Boxes');
+
+  await device.fill('Quantity', '4');
+  await device.expectText('Available here from one dye lot (A)');
+  await device.fill('Quantity', '6');
+
+  await device.expectText('2 boxes short here · On its way');
 });

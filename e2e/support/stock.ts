@@ -43,6 +43,15 @@ export async function createStockFixture(api, {showroomBoxCount = 0, warehouseBo
       const lines = [{productId: product.id, requestedQty: boxCount * COVERAGE_PER_BOX}];
       return api.sales.post('/orders', {customerId: customer.id, locationId: showroom.id, lines});
     },
+    async sendTransfer(boxCount) {
+      const lines = [{productId: product.id, qty: boxCount * COVERAGE_PER_BOX}];
+      const {id} = await api.inventory.post('/transfers', {
+        fromLocationId: warehouse.id,
+        toLocationId: showroom.id,
+        lines,
+      });
+      return api.inventory.post(`/transfers/${id}/send`);
+    },
     async sendPurchaseOrder(boxCount) {
       const [vendor] = await api.listItems('/vendors');
       const lines = [{productId: product.id, qtyOrdered: boxCount * COVERAGE_PER_BOX}];

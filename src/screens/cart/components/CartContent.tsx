@@ -70,7 +70,7 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
               onPress={() => setEditedLine(cart?.lines[index])}
               className="gap-2 border-t border-border py-3 active:opacity-70">
               <DocumentLineRow line={line} />
-              {canShowStock && <CoverageNotice line={line} />}
+              {canShowStock && <CoverageNotice isCompact line={line} />}
             </Pressable>
           </SwipeableRow>
         ))}

@@ -132,7 +132,11 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
         <LineFieldset
           key={line.id}
           product={line.product}
-          detail={t('supply.receive.expected', {quantity: formatStock(getUnreceivedQty(line), line.product)})}
+          detail={
+            getUnreceivedQty(line) > 0
+              ? t('supply.receive.expected', {quantity: formatStock(getUnreceivedQty(line), line.product)})
+              : t('supply.receive.complete')
+          }
           action={
             <Button
               variant="link"
