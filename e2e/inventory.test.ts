@@ -224,9 +224,9 @@ test('says on the product screen that one dye lot covers a line, and when a shor
   await device.press(new RegExp(PRODUCT_NAME));
   await device.choose('Boxes');
 
-  await device.fill('Quantity', '4');
+  await device.fill('Number of boxes', '4');
   await device.expectText('Available here from one dye lot (A)');
-  await device.fill('Quantity', '6');
+  await device.fill('Number of boxes', '6');
 
   await device.expectText('2 boxes short here · On its way');
 });
