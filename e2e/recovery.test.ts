@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures.ts';
-import {breakNumberFormatting} from './support/renderFailure.ts';
+import {causeRenderError} from './support/renderFailure.ts';
 import {addQuantity} from './support/selling.ts';
 
 async function changeServer(device, serverUrl) {
@@ -15,10 +15,7 @@ test('offers a way back after a render error and keeps the cart', async ({openDe
   const device = await openDevice({role: 'sales'});
   await addQuantity(device, 'HW-1010', '100', 'Square feet');
   await expect(device.getByRole('button', 'Place order')).toBeEnabled();
-  const restoreNumberFormatting = await breakNumberFormatting(device.page);
-  await device.openTab('Quotes');
-  await device.expectText('This screen stopped working');
-  await restoreNumberFormatting();
+  await causeRenderError(device);
 
   await device.press('Back to the app');
 
