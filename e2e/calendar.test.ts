@@ -108,3 +108,27 @@ test('denied calendar access leaves the toggle off, with a message', async ({ope
   await device.expectText(/Calendar access is off/);
   await expect(device.getByRole('switch', 'Sync to device calendar')).not.toBeChecked();
 });
+
+test('Schedule install books an installation of several days for the order', async ({openDevice, api}) => {
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Orders');
+  await device.page
+    .getByRole('button', {name: /Maya Okafor/})
+    .filter({visible: true})
+    .first()
+    .click();
+
+  await device.press('Schedule install');
+  await device.fill('Start date', '2030-06-03');
+  await device.fill('End date', '2030-06-05');
+  await device.press(/^Book( anyway)?$/);
+
+  await expect
+    .poll(() => getJob(api, 'Maya Okafor'))
+    .toMatchObject({
+      type: 'installation',
+      orderId: expect.any(String),
+      start: '2030-06-03T14:00:00.000Z',
+      end: '2030-06-05T20:00:00.000Z',
+    });
+});

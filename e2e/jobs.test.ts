@@ -89,3 +89,15 @@ test('an installer gets a reminder an hour before a job', async ({openDevice, ap
       expect.objectContaining({title: 'Install · Priya Raman', showAtMs: Date.parse(job.start) - 3_600_000}),
     );
 });
+
+test('a task that the office assigns appears on My Jobs', async ({openDevice}) => {
+  const officeDevice = await openDevice({role: 'sales'});
+  const installerDevice = await openDevice({role: 'installer', size: 'phone'});
+
+  await officeDevice.press('Add task');
+  await officeDevice.fill('What needs doing', 'Pick up the stair noses');
+  await officeDevice.choose('Luis Barrera');
+  await officeDevice.press('Save');
+
+  await expect(installerDevice.getByRole('checkbox', /Pick up the stair noses.*Due today/)).toBeVisible();
+});

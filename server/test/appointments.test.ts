@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {createBusinessFixture} from './support/business.ts';
 import {createJobFixture, createPhoto, JOB_SIGNATURE} from './support/jobs.ts';
@@ -162,6 +163,26 @@ describe('copied fields', () => {
     );
 
     expect(job.customerPhone).toBe('555-0100');
+  });
+
+  test('sends the rooms measured at the address to the installer', async () => {
+    const {
+      installerClient,
+      salesClient,
+      customer,
+      job: {address},
+    } = await createJobFixture();
+    const room = {
+      id: randomUUID(),
+      name: 'Hall',
+      rectangles: [{lengthInches: 120, widthInches: 48, isSubtracted: false}],
+    };
+
+    const job = await pullAfter(installerClient, () =>
+      salesClient.create(`/customers/${customer.id}/job-sites`, {address, rooms: [room]}),
+    );
+
+    expect(job.siteRooms).toEqual([room]);
   });
 
   test('flags the job of a cancelled order', async () => {

@@ -28,6 +28,13 @@ const PROSPECTS = [
   {name: 'Paul Demir', address: '8 Mill Pond Lane', source: 'Phone', value: 3100, dayOffset: -14, stage: 'lost'},
 ];
 
+const PAST_APPOINTMENTS = [
+  {type: 'consultation', customerName: 'Hannah Weiss', dayOffset: -5, hour: 11, hourCount: 1.5},
+  {type: 'measurement', customerName: 'Northgate Offices', dayOffset: -4, hour: 8.5, hourCount: 2.5},
+  {type: 'measurement', customerName: 'Owen Gallagher', dayOffset: -3, hour: 13, hourCount: 1.5},
+  {type: 'installation', customerName: 'Marcus Bell', dayOffset: -1, hour: 8, hourCount: 7},
+];
+
 async function addLead({clients, locationIds}: DemoDealer, customerId: string, source: string, value = 0) {
   return clients.sales.post('/leads', {customerId, locationId: locationIds.showroom, source, value});
 }
@@ -139,6 +146,20 @@ async function seedSchedule(dealer: DemoDealer, secondInstallerId: string): Prom
   await bookAppointment('measurement', 'Grace Adeyemi', userIds.installer, getTime(1, 10), getTime(1, 11.5));
   await bookAppointment('consultation', 'Elm Street Café', userIds.admin, getTime(0, 10.5), getTime(0, 12));
   await bookAppointment('consultation', 'Joon Park', userIds.admin, getTime(0, 15.5), getTime(0, 17));
+  await bookAppointment('consultation', 'Amara Diallo', userIds.sales, getTime(1, 14), getTime(1, 15.5));
+  await bookAppointment('measurement', 'Elm Street Café', userIds.sales, getTime(4, 9), getTime(4, 11));
+  for (const {type, customerName, dayOffset, hour, hourCount} of PAST_APPOINTMENTS) {
+    const assigneeId = type === 'installation' ? secondInstallerId : userIds.sales;
+    dealer.setClock(dayOffset, hour + hourCount);
+    const {id} = await bookAppointment(
+      type,
+      customerName,
+      assigneeId,
+      getTime(dayOffset, hour),
+      getTime(dayOffset, hour + hourCount),
+    );
+    await clients.sales.post(`/appointments/${id}/complete`);
+  }
   for (const title of INSTALL_CHECKLIST) {
     await clients.sales.post('/tasks', {title, locationId, appointmentId: vinylJob.id});
   }

@@ -65,6 +65,7 @@ export const createAppointment = defineCommand<
       status: 'scheduled',
       customerName: customer?.name ?? '',
       customerPhone: customer?.phone ?? null,
+      siteRooms: [],
       events: [],
       photos: [],
       photoUrls: [],

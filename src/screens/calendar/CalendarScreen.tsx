@@ -27,6 +27,11 @@ export function CalendarScreen() {
   const columns = useCalendarColumns(view, date);
   const openDraft = canSchedule ? setDraft : undefined;
 
+  function openDay(dayDate: string): void {
+    setSelectedDate(dayDate);
+    setView('day');
+  }
+
   return (
     <Screen
       title={t('calendar.title')}
@@ -38,7 +43,7 @@ export function CalendarScreen() {
             <Agenda columns={columns} onCreate={openDraft} />
           ) : (
             <Card className="flex-1">
-              <TimeGrid columns={columns} onCreate={openDraft} />
+              <TimeGrid columns={columns} onCreate={openDraft} onOpenDay={view === 'week' ? openDay : undefined} />
             </Card>
           )}
         </LoadedContent>

@@ -1,8 +1,10 @@
 import type {AuthenticatedUser, BusinessContext} from '../../context.ts';
 import {buildJobMaterial} from '../../domain/appointments.ts';
+import {getJobSiteId} from '../../domain/jobSites.ts';
 import {hasPermission} from '../../domain/permissions.ts';
 import {isAtUserLocation, type Collection} from '../../feed/collection.ts';
 import {getCustomer} from '../customers/service.ts';
+import {findJobSite} from '../jobSites/queries.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getOrder} from '../orders/service.ts';
 import {findProduct} from '../products/queries.ts';
@@ -34,6 +36,7 @@ export function findAppointment(context: BusinessContext, id: string): Appointme
     orderNumber: order?.number ?? null,
     isOrderCancelled: order?.fulfillment === 'cancelled',
     materials: order ? listMaterials(context, order) : [],
+    siteRooms: findJobSite(context, getJobSiteId(header.customerId, header.address))?.rooms ?? [],
     events: listJobEvents(context, id),
     photos,
     photoUrls: photos.map(photo => photo.url),

@@ -1,11 +1,12 @@
 import type {BusinessContext} from '../../context.ts';
 import {isOpenAppointmentStatus} from '../../domain/appointments.ts';
 import {recordChange} from '../../feed/changes.ts';
+import {findJobSite} from '../jobSites/queries.ts';
 import {markOrderInstalled} from '../orders/service.ts';
 import {listCustomerAppointments, listOrderAppointments, type AppointmentHeader} from './queries.ts';
 import {areInstallationsDone, getAppointmentHeader} from './service.ts';
 
-/** An appointment holds copies of its customer's and order's fields. */
+/** An appointment holds copies of fields of its customer, job site and order. */
 function publishOpenAppointments(context: BusinessContext, appointments: AppointmentHeader[]): void {
   for (const appointment of appointments.filter(({status}) => isOpenAppointmentStatus(status))) {
     recordChange(context, 'appointments', appointment.id);
@@ -33,4 +34,11 @@ export function handleOrderChange(context: BusinessContext, orderId: string): vo
 
 export function handleCustomerChange(context: BusinessContext, customerId: string): void {
   publishOpenAppointments(context, listCustomerAppointments(context, customerId));
+}
+
+export function handleJobSiteChange(context: BusinessContext, jobSiteId: string): void {
+  const jobSite = findJobSite(context, jobSiteId);
+  if (jobSite) {
+    handleCustomerChange(context, jobSite.customerId);
+  }
 }

@@ -13,6 +13,7 @@ export type AppointmentHeader = Omit<
   | 'orderNumber'
   | 'isOrderCancelled'
   | 'materials'
+  | 'siteRooms'
   | 'events'
   | 'photos'
   | 'photoUrls'

@@ -1,7 +1,7 @@
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
 import type {ServerModule} from '../../module.ts';
 import {appointmentCollection as collection} from './collection.ts';
-import {handleAppointmentChange, handleCustomerChange, handleOrderChange} from './listeners.ts';
+import {handleAppointmentChange, handleCustomerChange, handleJobSiteChange, handleOrderChange} from './listeners.ts';
 import {listAppointmentPositions} from './queries.ts';
 import {
   appointmentQuerySchema,
@@ -15,7 +15,12 @@ import {siteRoutes} from './siteRoutes.ts';
 
 export const appointmentsModule: ServerModule = {
   collections: [collection],
-  changeListeners: {appointments: handleAppointmentChange, customers: handleCustomerChange, orders: handleOrderChange},
+  changeListeners: {
+    appointments: handleAppointmentChange,
+    customers: handleCustomerChange,
+    jobSites: handleJobSiteChange,
+    orders: handleOrderChange,
+  },
   routes: [
     defineListRoute({
       path: '/appointments',

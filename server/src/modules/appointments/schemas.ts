@@ -68,6 +68,8 @@ export const appointmentSchema = recordSchema
     /** The office's instructions. Notes from the site are in `events`. */
     notes: z.string(),
     materials: z.array(jobMaterialSchema),
+    /** The rooms that were measured at `address`. */
+    siteRooms: z.array(roomSchema),
     events: z.array(jobEventSchema),
     photos: z.array(jobPhotoSchema),
     photoUrls: z.array(z.string()),

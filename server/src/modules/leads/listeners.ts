@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {BusinessContext} from '../../context.ts';
 import {isStockLine, type DocumentContent} from '../../domain/documentContent.ts';
-import {canAdvanceLead, isOpenLeadStage, type LeadStep} from '../../domain/leads.ts';
+import {canAdvanceLead, type LeadStep} from '../../domain/leads.ts';
 import {areInstallationsDone, getAppointmentHeader} from '../appointments/service.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getOrder} from '../orders/service.ts';
@@ -10,7 +10,7 @@ import {insertMilestone, listCustomerLeads, saveLead} from './queries.ts';
 import type {Lead} from './schemas.ts';
 
 function isAwaitingOrder(lead: Lead): boolean {
-  return lead.orderId === null && isOpenLeadStage(lead.stage);
+  return lead.orderId === null && canAdvanceLead(lead.stage, 'installed');
 }
 
 function getDocumentFields(document: DocumentContent): Pick<Lead, 'value' | 'productId'> {

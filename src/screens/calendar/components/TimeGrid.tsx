@@ -26,6 +26,8 @@ interface TimeGridProps {
   columns: CalendarColumn[];
   /** Called for a tap on a free hour. */
   onCreate?(draft: AppointmentDraft): void;
+  /** Called for a tap on a column's header. */
+  onOpenDay?(date: string): void;
 }
 
 function listHours({startHour, endHour}: HourRange): number[] {
@@ -40,38 +42,69 @@ function getHeight(minuteCount: number): number {
   return (minuteCount / 60) * HOUR_HEIGHT;
 }
 
-function ColumnHeader({column, isToday}: {column: CalendarColumn; isToday: boolean}) {
+interface ColumnHeaderProps {
+  column: CalendarColumn;
+  isToday: boolean;
+  laneCount: number;
+  onOpenDay?(date: string): void;
+}
+
+function ColumnHeader({column, isToday, laneCount, onOpenDay}: ColumnHeaderProps) {
   return (
-    <View className="min-h-16 flex-1 flex-row items-center gap-2 border-l border-border px-3">
-      {Boolean(column.assigneeIds?.length) && <Avatar name={column.title} />}
-      <Text
-        variant="strong"
-        color={isToday && !column.assigneeIds ? 'primary-text' : 'foreground'}
-        numberOfLines={2}
-        className="shrink">
-        {column.title}
-      </Text>
-    </View>
+    <Pressable
+      role={onOpenDay && 'button'}
+      disabled={!onOpenDay}
+      onPress={() => onOpenDay?.(column.date)}
+      className="min-h-16 justify-center border-l border-border active:opacity-70"
+      style={{flex: laneCount}}>
+      <View className="flex-row items-center gap-2 px-3">
+        {Boolean(column.assigneeIds?.length) && <Avatar name={column.title} />}
+        <Text
+          variant="strong"
+          color={isToday && !column.assigneeIds ? 'primary-text' : 'foreground'}
+          numberOfLines={2}
+          className="shrink">
+          {column.title}
+        </Text>
+      </View>
+    </Pressable>
   );
 }
 
-export function TimeGrid({columns, onCreate}: TimeGridProps) {
+/** A column's width is proportional to its `laneCount`, so that overlapping appointments stay readable. */
+function layOutColumns(columns: CalendarColumn[], timeZone: string) {
+  const segmentLists = columns.map(column => listDaySegments(column.appointments, column.date, timeZone));
+  const hourRange = calculateHourRange(segmentLists.flat());
+  const grid = columns.map((column, index) => {
+    const blocks = layOutSegments(segmentLists[index] ?? [], hourRange);
+    return {column, blocks, maxLaneCount: Math.max(1, ...blocks.map(block => block.laneCount))};
+  });
+  return {grid, hourRange};
+}
+
+export function TimeGrid({columns, onCreate, onOpenDay}: TimeGridProps) {
   const timeZone = useAppSelector(selectTimeZone);
   const now = useNow();
   const today = getLocalDate(now, timeZone);
-  const grid = columns.map(column => ({column, segments: listDaySegments(column.appointments, column.date, timeZone)}));
-  const hourRange = calculateHourRange(grid.flatMap(({segments}) => segments));
+  const {grid, hourRange} = layOutColumns(columns, timeZone);
   const hours = listHours(hourRange);
   const nowTop = getHeight(getMinuteOfDay(now, timeZone) - hourRange.startHour * 60);
   const isNowShown = nowTop >= 0 && nowTop < hours.length * HOUR_HEIGHT;
-  const minWidth = AXIS_WIDTH + columns.length * (columns[0]?.assigneeIds ? MIN_ASSIGNEE_WIDTH : MIN_DAY_WIDTH);
+  const totalLaneCount = grid.reduce((count, {maxLaneCount}) => count + maxLaneCount, 0);
+  const minWidth = AXIS_WIDTH + totalLaneCount * (columns[0]?.assigneeIds ? MIN_ASSIGNEE_WIDTH : MIN_DAY_WIDTH);
 
   return (
     <ScrollView horizontal contentContainerClassName="grow">
       <View className="grow" style={{width: minWidth}}>
         <View className="flex-row border-b border-border" style={{paddingLeft: AXIS_WIDTH}}>
-          {columns.map(column => (
-            <ColumnHeader key={column.key} column={column} isToday={column.date === today} />
+          {grid.map(({column, maxLaneCount}) => (
+            <ColumnHeader
+              key={column.key}
+              column={column}
+              isToday={column.date === today}
+              laneCount={maxLaneCount}
+              onOpenDay={onOpenDay}
+            />
           ))}
         </View>
         <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow flex-row">
@@ -82,8 +115,13 @@ export function TimeGrid({columns, onCreate}: TimeGridProps) {
               </View>
             ))}
           </View>
-          {grid.map(({column, segments}) => (
-            <View key={column.key} role="group" aria-label={column.title} className="flex-1 border-l border-border">
+          {grid.map(({column, blocks, maxLaneCount}) => (
+            <View
+              key={column.key}
+              role="group"
+              aria-label={column.title}
+              className="border-l border-border"
+              style={{flex: maxLaneCount}}>
               {hours.map(hour => (
                 <Pressable
                   key={hour}
@@ -101,21 +139,19 @@ export function TimeGrid({columns, onCreate}: TimeGridProps) {
                   style={{height: HOUR_HEIGHT}}
                 />
               ))}
-              {layOutSegments(segments, hourRange).map(
-                ({appointment, offsetMinutes, durationMinutes, laneIndex, laneCount}) => (
-                  <View
-                    key={appointment.id}
-                    className="absolute p-0.5"
-                    style={{
-                      top: getHeight(offsetMinutes),
-                      height: getHeight(durationMinutes),
-                      left: `${(laneIndex * 100) / laneCount}%`,
-                      width: `${100 / laneCount}%`,
-                    }}>
-                    <AppointmentBlock appointment={appointment} />
-                  </View>
-                ),
-              )}
+              {blocks.map(({appointment, offsetMinutes, durationMinutes, laneIndex, laneCount}) => (
+                <View
+                  key={appointment.id}
+                  className="absolute p-0.5"
+                  style={{
+                    top: getHeight(offsetMinutes),
+                    height: getHeight(durationMinutes),
+                    left: `${(laneIndex * 100) / laneCount}%`,
+                    width: `${100 / laneCount}%`,
+                  }}>
+                  <AppointmentBlock appointment={appointment} />
+                </View>
+              ))}
               {isNowShown && column.date === today && (
                 <View
                   pointerEvents="none"

@@ -35,11 +35,14 @@ function MaterialRow({material, isShortageShown}: {material: JobMaterial; isShor
   );
 }
 
-/** The order's materials, and the rooms that they were measured for. */
+/** The order's materials, and the rooms that they were measured for, or else all rooms of the site. */
 export function MaterialsCard({job}: {job: Appointment}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormatters();
-  const rooms = [...new Map(job.materials.flatMap(material => material.rooms).map(room => [room.id, room])).values()];
+  const orderedRooms = [
+    ...new Map(job.materials.flatMap(material => material.rooms).map(room => [room.id, room])).values(),
+  ];
+  const rooms = orderedRooms.length > 0 ? orderedRooms : job.siteRooms;
   return (
     <>
       {job.materials.length > 0 && (

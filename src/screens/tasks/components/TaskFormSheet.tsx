@@ -108,10 +108,19 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
       <FormChips control={control} name="assigneeId" label={t('tasks.form.assignee')} options={assigneeOptions} />
       <DateTimeField
         mode="date"
+        placeholder={t('tasks.form.noDueDate')}
         label={t('tasks.form.dueDate')}
         value={values.dueDate ?? ''}
         onChange={date => setValue('dueDate', date || null, {shouldDirty: true})}
       />
+      {values.dueDate !== null && (
+        <Button
+          variant="link"
+          label={t('tasks.form.clearDueDate')}
+          onPress={() => setValue('dueDate', null, {shouldDirty: true})}
+          className="-my-3 self-start"
+        />
+      )}
       {appointmentId === null && (
         <>
           <CustomerField label={t('tasks.form.customer')} customerId={values.customerId} onChange={changeCustomer} />
