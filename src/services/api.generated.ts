@@ -2555,6 +2555,7 @@ export type Appointment = {
   assigneeIds: string[];
   notes: string;
   materials: JobMaterial[];
+  siteRooms: Room[];
   events: JobEvent[];
   photos: JobPhoto[];
   photoUrls: string[];

@@ -16,6 +16,7 @@ import {useScheduleFormatters} from '../../jobs/useScheduleFormatters';
 import {Thumbnail} from '../../shared/Thumbnail';
 
 const MIN_DETAIL_WIDTH = 110;
+const MIN_FULL_LABEL_WIDTH = 170;
 const MIN_ADDRESS_HEIGHT = 72;
 const MIN_MATERIAL_HEIGHT = 140;
 
@@ -29,6 +30,7 @@ export function AppointmentBlock({appointment}: {appointment: Appointment}) {
   const [size, setSize] = useState({width: 0, height: 0});
   const {type, status, isOrderCancelled} = appointment;
   const {color, tintClassName} = TONES[status === 'problem' || isOrderCancelled ? 'danger' : TYPE_STYLES[type].tone];
+  const typeLabel = t(`jobs.types.${type}`);
   const statusLabel = isOrderCancelled
     ? t('jobs.orderCancelled')
     : status !== 'scheduled' && t(`jobs.statuses.${status}`);
@@ -50,11 +52,13 @@ export function AppointmentBlock({appointment}: {appointment: Appointment}) {
       style={{borderLeftColor: colors[color]}}>
       <View className="flex-row items-center gap-1">
         <Text variant="label" color={color} numberOfLines={1} className="shrink">
-          {joinDetails(t(`jobs.types.${type}`), statusLabel)}
+          {size.width >= MIN_FULL_LABEL_WIDTH ? joinDetails(typeLabel, statusLabel) : statusLabel || typeLabel}
         </Text>
         {isUnsynced && <Icon name="cloud-sync-outline" size={14} color="secondary" />}
       </View>
-      <Text variant={isWide ? 'strong' : 'captionStrong'} numberOfLines={size.height >= MIN_MATERIAL_HEIGHT ? 2 : 1}>
+      <Text
+        variant={isWide ? 'strong' : 'captionStrong'}
+        numberOfLines={size.height >= (isWide ? MIN_MATERIAL_HEIGHT : MIN_ADDRESS_HEIGHT) ? 2 : 1}>
         {appointment.customerName}
       </Text>
       {isWide && size.height >= MIN_ADDRESS_HEIGHT && (
