@@ -185,6 +185,22 @@ describe('copied fields', () => {
     expect(job.siteRooms).toEqual([room]);
   });
 
+  test("sends the customer's new name for a job that is done", async () => {
+    const {
+      installerClient,
+      salesClient,
+      customer,
+      job: {id},
+    } = await createJobFixture();
+    await installerClient.create(`/appointments/${id}/complete`);
+
+    const job = await pullAfter(installerClient, () =>
+      salesClient.patch(`/customers/${customer.id}`, {name: 'Maya Bell'}),
+    );
+
+    expect(job.customerName).toBe('Maya Bell');
+  });
+
   test('flags the job of a cancelled order', async () => {
     const {installerClient, salesClient, order} = await createJobFixture();
 

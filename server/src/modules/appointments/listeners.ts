@@ -1,5 +1,4 @@
 import type {BusinessContext} from '../../context.ts';
-import {isOpenAppointmentStatus} from '../../domain/appointments.ts';
 import {recordChange} from '../../feed/changes.ts';
 import {findJobSite} from '../jobSites/queries.ts';
 import {markOrderInstalled} from '../orders/service.ts';
@@ -7,8 +6,8 @@ import {listCustomerAppointments, listOrderAppointments, type AppointmentHeader}
 import {areInstallationsDone, getAppointmentHeader} from './service.ts';
 
 /** An appointment holds copies of fields of its customer, job site and order. */
-function publishOpenAppointments(context: BusinessContext, appointments: AppointmentHeader[]): void {
-  for (const appointment of appointments.filter(({status}) => isOpenAppointmentStatus(status))) {
+function publishAppointments(context: BusinessContext, appointments: AppointmentHeader[]): void {
+  for (const appointment of appointments) {
     recordChange(context, 'appointments', appointment.id);
   }
 }
@@ -28,12 +27,12 @@ export function handleAppointmentChange(context: BusinessContext, appointmentId:
 
 /** The delivery may be recorded after the installation. */
 export function handleOrderChange(context: BusinessContext, orderId: string): void {
-  publishOpenAppointments(context, listOrderAppointments(context, orderId));
+  publishAppointments(context, listOrderAppointments(context, orderId));
   finishInstalledOrder(context, orderId);
 }
 
 export function handleCustomerChange(context: BusinessContext, customerId: string): void {
-  publishOpenAppointments(context, listCustomerAppointments(context, customerId));
+  publishAppointments(context, listCustomerAppointments(context, customerId));
 }
 
 export function handleJobSiteChange(context: BusinessContext, jobSiteId: string): void {

@@ -49,11 +49,8 @@ export function listJobTasks(context: BusinessContext, appointmentId: string): {
   return context.database.listRows('SELECT id FROM tasks WHERE appointment_id = ?', [appointmentId]);
 }
 
-export function listOpenCustomerTasks(context: BusinessContext, customerId: string): {id: string}[] {
-  return context.database.listRows(
-    'SELECT id FROM tasks WHERE customer_id = ? AND completed_at IS NULL AND archived = 0',
-    [customerId],
-  );
+export function listCustomerTasks(context: BusinessContext, customerId: string): {id: string}[] {
+  return context.database.listRows('SELECT id FROM tasks WHERE customer_id = ?', [customerId]);
 }
 
 function buildParameters(context: BusinessContext, task: TaskFields): object {

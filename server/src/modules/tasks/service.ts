@@ -15,7 +15,7 @@ import {
   findTask,
   insertTask,
   listJobTasks,
-  listOpenCustomerTasks,
+  listCustomerTasks,
   saveTask,
   type StoredTask,
   type TaskFields,
@@ -104,5 +104,5 @@ export function publishJobTasks(context: BusinessContext, appointmentId: string)
 
 /** A task holds a copy of its customer's name. */
 export function publishCustomerTasks(context: BusinessContext, customerId: string): void {
-  listOpenCustomerTasks(context, customerId).forEach(task => recordChange(context, 'tasks', task.id));
+  listCustomerTasks(context, customerId).forEach(task => recordChange(context, 'tasks', task.id));
 }
