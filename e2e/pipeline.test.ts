@@ -45,7 +45,8 @@ test('a finger drags a lead after a long press', async ({openDevice}) => {
   const session = await page.context().newCDPSession(page);
 
   await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [start]});
-  await expect(page.getByText('Felix Brandt').filter({visible: true})).toHaveCount(2);
+  // The column under the finger is highlighted once the long press has started the drag.
+  await expect(getColumn(page, 'Quoted')).toHaveClass(/border-primary/);
   for (const distance of [50, 100, 210]) {
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
