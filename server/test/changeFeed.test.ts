@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {createBusinessContext} from '../src/context.ts';
 import {createCustomer} from '../src/modules/customers/service.ts';
 import {runTransaction} from '../src/transaction.ts';
 import {createBusinessFixture, createOrderFixture, createSaleFixture} from './support/business.ts';
@@ -13,9 +14,7 @@ function listIds(page) {
 }
 
 function insertCustomers({server, adminClient}, customerCount) {
-  const {runtime} = server.app;
-  const now = runtime.clock.now().toISOString();
-  const context = {runtime, database: server.database, businessId: adminClient.user.businessId, now, changes: []};
+  const context = createBusinessContext(server.app.runtime, adminClient.user.businessId);
   return runTransaction(context, () =>
     Array.from({length: customerCount}, (_, index) => createCustomer(context, {name: `Customer ${index}`})),
   );
