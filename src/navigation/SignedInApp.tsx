@@ -6,6 +6,7 @@ import {NotificationServices} from '../screens/notifications/components/Notifica
 import {AccountLinkPrompt} from '../screens/account/components/AccountLinkPrompt';
 import {BusinessColorEffect} from '../screens/settings/components/BusinessColorEffect';
 import {LaunchScreen} from '../screens/shared/LaunchScreen';
+import {RejectionNotifier} from '../screens/sync/components/RejectionNotifier';
 import type {Session} from '../services/sessionManager';
 import {MainTabs} from './MainTabs';
 import {RecordLinkListener} from './RecordLinkListener';
@@ -22,6 +23,7 @@ export function SignedInApp({session}: {session: Session}) {
         <ThemedNavigationContainer>
           <AppointmentServices>
             <MainTabs />
+            <RejectionNotifier />
           </AppointmentServices>
           <NotificationServices />
           <RecordLinkListener />

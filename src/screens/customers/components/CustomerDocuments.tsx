@@ -13,6 +13,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {Order, Quote} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {FulfillmentBadge, PaymentBadge} from '../../orders/components/OrderBadges';
 import {QuoteBadges} from '../../quotes/components/QuoteBadges';
 import {SyncBadge} from '../../shared/SyncBadge';
 import {ExpandableRows} from './ExpandableRows';
@@ -76,6 +77,8 @@ export function CustomerDocuments({customerId}: {customerId: string}) {
               document={order}
               badges={
                 <>
+                  <FulfillmentBadge fulfillment={order.fulfillment} />
+                  <PaymentBadge order={order} />
                   <SyncBadge recordId={order.id} />
                 </>
               }

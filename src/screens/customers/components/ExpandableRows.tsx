@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
+import {EmptyRow} from '../../shared/EmptyRow';
 
 const FIRST_ROW_COUNT = 4;
 const PAGE_SIZE = 20;
@@ -19,11 +19,7 @@ export function ExpandableRows<Item>({items, emptyText, renderItem}: ExpandableR
   const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
   return (
     <>
-      {items.length === 0 && (
-        <View className="border-t border-border p-4">
-          <Text color="secondary">{emptyText}</Text>
-        </View>
-      )}
+      {items.length === 0 && <EmptyRow message={emptyText} />}
       {items.slice(0, rowCount).map(renderItem)}
       {items.length > rowCount && (
         <View className="border-t border-border">
