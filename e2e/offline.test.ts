@@ -51,6 +51,7 @@ test('starts offline with an expired token and shows thumbnails and the age of t
 }) => {
   const [imageUrl] = (await api.getProduct('HW-1010')).imageUrls;
   const device = await openDevice({role: 'sales'});
+  await waitForCachedFile(device, 'lastSyncedAt');
   await waitForCachedFile(device, imageUrl.split('/').at(-1).replace('-full', '-thumbnail'));
   await device.goOffline();
   server.setClockOffset(8 * HOUR_MS);

@@ -7,6 +7,7 @@ import {seedQuotes} from './30-quotes.ts';
 import {seedOrders} from './40-orders.ts';
 import {seedFieldWork} from './50-field.ts';
 import {seedSupply} from './55-supply.ts';
+import {seedCustomerNotes} from './70-customerNotes.ts';
 import {seedConnections} from './90-connections.ts';
 
 export const seedSteps: readonly SeedStep[] = [
@@ -18,5 +19,6 @@ export const seedSteps: readonly SeedStep[] = [
   seedOrders,
   seedFieldWork,
   seedSupply,
+  seedCustomerNotes,
   seedConnections,
 ];
