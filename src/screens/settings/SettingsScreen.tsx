@@ -10,7 +10,7 @@ import type {IconName} from '../../device/deviceServices';
 import {selectBusiness} from '../../features/session/selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
-import type {ScreenProps} from '../../navigation/screenDefinition';
+import type {ScreenName, ScreenProps} from '../../navigation/screenDefinition';
 import type {Business} from '../../services/api.generated';
 import {Screen} from '../shared/Screen';
 import {SplitView} from '../shared/SplitView';
@@ -31,7 +31,7 @@ const LINKED_SCREENS = [
   {name: 'Export', icon: 'tray-arrow-up'},
   {name: 'Connections', icon: 'connection'},
   {name: 'Profile', icon: 'account-circle-outline'},
-] as const;
+] satisfies {name: ScreenName; icon: IconName}[];
 
 function SectionContent({section}: {section: SettingsSection}) {
   const business = useAppSelector(selectBusiness);

@@ -3,9 +3,8 @@ import {defineCommandRoute} from '../../http/recordRoutes.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {usersCollection} from '../users/routes.ts';
-import {listSignedInDevices} from './queries.ts';
 import {changePasswordSchema, signedInDeviceSchema, updateProfileSchema} from './schemas.ts';
-import {changePassword, signOutDevice, updateProfile} from './service.ts';
+import {changePassword, listSignedInDevices, signOutDevice, updateProfile} from './service.ts';
 
 export const profileModule: ServerModule = {
   routes: [

@@ -1,13 +1,15 @@
 import {verify} from '@node-rs/argon2';
 import type {RequestContext} from '../../context.ts';
+import {addDaysToTime} from '../../domain/time.ts';
 import {recordChange} from '../../feed/changes.ts';
 import {createFieldError, createNotFoundError} from '../../http/apiError.ts';
 import {runTransaction} from '../../transaction.ts';
 import {deleteSession, findSessionUserId} from '../sessions/queries.ts';
-import {hashPassword} from '../sessions/service.ts';
+import {hashPassword, SESSION_IDLE_DAYS} from '../sessions/service.ts';
 import {findCredentials, saveUser} from '../users/queries.ts';
 import {getUser, replacePassword} from '../users/service.ts';
-import type {ChangePasswordInput} from './schemas.ts';
+import {listDevicesUsedSince} from './queries.ts';
+import type {ChangePasswordInput, SignedInDevice} from './schemas.ts';
 
 export function updateProfile(context: RequestContext, name: string): string {
   saveUser(context, {...getUser(context, context.user.id), name});
@@ -21,6 +23,10 @@ export async function changePassword(context: RequestContext, input: ChangePassw
   }
   const passwordHash = await hashPassword(input.newPassword);
   runTransaction(context, () => replacePassword(context, context.user.id, passwordHash, context.user.sessionId));
+}
+
+export function listSignedInDevices(context: RequestContext): SignedInDevice[] {
+  return listDevicesUsedSince(context, addDaysToTime(context.now, -SESSION_IDLE_DAYS));
 }
 
 export function signOutDevice(context: RequestContext, sessionId: string): void {
