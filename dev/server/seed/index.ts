@@ -7,6 +7,7 @@ import {seedQuotes} from './30-quotes.ts';
 import {seedOrders} from './40-orders.ts';
 import {seedFieldWork} from './50-field.ts';
 import {seedSupply} from './55-supply.ts';
+import {seedClosedLeads} from './60-closedLeads.ts';
 import {seedCustomerNotes} from './70-customerNotes.ts';
 import {seedConnections} from './90-connections.ts';
 
@@ -19,6 +20,7 @@ export const seedSteps: readonly SeedStep[] = [
   seedOrders,
   seedFieldWork,
   seedSupply,
+  seedClosedLeads,
   seedCustomerNotes,
   seedConnections,
 ];

@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 
-export const PAGE_SIZE = 250;
+export const PAGE_SIZE = 100;
 
 /** Reads a keyset-paginated query of `PAGE_SIZE` rows a page, and yields to the event loop between pages. */
 export async function* iteratePages<Row>(readPage: (lastRow: Row | undefined) => Row[]): AsyncGenerator<Row[]> {

@@ -43,6 +43,11 @@ function SyncLogEntries({kind, status, onRetry}: SyncLogEntriesProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const {data, error, refetch} = useListSyncLogQuery({kind, status, limit: ENTRY_LIMIT}, {skip: isOffline});
 
+  /** Our server refuses a counter sale in technical terms. Every other cause is the outside system's own text. */
+  function describeRefusal(entry: SyncLogEntry): string | null {
+    return entry.error && entry.resource === 'sales' ? t('connections.log.invalidSale') : entry.error;
+  }
+
   if (!data) {
     return <QueryPlaceholder error={error} offlineTitle={t('connections.offline')} onRetry={refetch} />;
   }
@@ -61,7 +66,7 @@ function SyncLogEntries({kind, status, onRetry}: SyncLogEntriesProps) {
       subtitle={joinDetails(
         t(`connections.log.resources.${entry.resource}`),
         formatDayAndTime(entry.updatedAt),
-        entry.error,
+        describeRefusal(entry),
       )}
       leading={<IconBox {...STATUS_ICONS[status]} size={32} />}
       trailing={
