@@ -7,7 +7,7 @@ import {recordSchema, type Unversioned} from '../../http/schemas.ts';
 import {getCustomer} from '../customers/service.ts';
 import {lineWithoutCostSchema} from '../documents/schemas.ts';
 import {findOrder} from '../orders/collection.ts';
-import {listUncancelledOrderIds, UNDELIVERED_ORDER_CONDITION} from '../orders/queries.ts';
+import {listCustomerOrderIds, UNDELIVERED_ORDER_CONDITION} from '../orders/queries.ts';
 import {fulfillmentSchema, lineProgressShape, orderEventSchema} from '../orders/schemas.ts';
 import {deliverySchema} from './schemas.ts';
 
@@ -62,7 +62,7 @@ export function refreshPickList(context: BusinessContext, orderId: string): void
 }
 
 export function refreshCustomerPickLists(context: BusinessContext, customerId: string): void {
-  for (const orderId of listUncancelledOrderIds(context, customerId)) {
+  for (const orderId of listCustomerOrderIds(context, customerId)) {
     refreshPickList(context, orderId);
   }
 }

@@ -19,12 +19,12 @@ export const OPEN_ORDER_CONDITION = `(${UNDELIVERED_ORDER_CONDITION} OR EXISTS (
     AND content.total != (SELECT ifnull(sum(amount), 0) FROM payments WHERE order_id = orders.id)
       + (SELECT ifnull(sum(credit), 0) FROM returns WHERE order_id = orders.id)))`;
 
-export function listUncancelledOrderIds(context: BusinessContext, customerId: string): string[] {
+export function listCustomerOrderIds(context: BusinessContext, customerId: string): string[] {
   return context.database
-    .listRows<{id: string}>(
-      `SELECT id FROM orders WHERE customer_id = ? AND +business_id = ? AND fulfillment != 'cancelled'`,
-      [customerId, context.businessId],
-    )
+    .listRows<{id: string}>(`SELECT id FROM orders WHERE customer_id = ? AND +business_id = ?`, [
+      customerId,
+      context.businessId,
+    ])
     .map(row => row.id);
 }
 
