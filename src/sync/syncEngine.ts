@@ -7,6 +7,7 @@ import {changesPulled, recordsReceived} from './cacheSlice';
 import {CacheStorage} from './cacheStorage';
 import type {Command} from './command';
 import {findNextCommand, findNextUpload} from './entryOrder';
+import {mergePages} from './mergePages';
 import {Outbox} from './outbox';
 import type {OutboxEntry} from './outboxEntry';
 import {entriesRemoved} from './outboxSlice';
@@ -15,6 +16,7 @@ import {sendEntry} from './sendEntry';
 import {sendingEnded, sendingStarted, statusChanged} from './statusSlice';
 import type {SyncStore} from './syncStore';
 
+const PAGE_BATCH_MS = 1500;
 export const LARGE_WRITE_DELAY_MS = 30_000;
 
 export interface SyncEngineOptions {
@@ -153,13 +155,31 @@ export class SyncEngine {
     }
   }
 
+  /** Merges the pages that arrive within `PAGE_BATCH_MS`, because each dispatch copies and re-sorts whole collections. */
+  private async fetchPages(initialCursors: Partial<PullResponse['cursors']>): Promise<PullResponse> {
+    const fetchPage = async (cursors: object) =>
+      (await this.options.client.send<PullResponse>({method: 'POST', url: '/sync/pull', data: {cursors}})).body;
+    // The first page of an empty cache is shown at once.
+    const deadlineMs = Date.now() + (Object.keys(initialCursors).length > 0 ? PAGE_BATCH_MS : 0);
+    let batch = await fetchPage(initialCursors);
+    while (batch.hasMore && Date.now() < deadlineMs && !this.isStopped) {
+      // After a failure the batch is kept, and the next step repeats the request and reports its error.
+      const page = await fetchPage(batch.cursors).catch(() => undefined);
+      if (!page) {
+        break;
+      }
+      batch = mergePages(batch, page);
+    }
+    return batch;
+  }
+
   private async pullPage(): Promise<'continue' | 'done'> {
-    const {store, client, clock} = this.options;
+    const {store, clock} = this.options;
     const acknowledgedEntries = this.outbox.getEntries().filter(entry => entry.status === 'acknowledged');
     const cursors = Object.fromEntries(
       Object.entries(store.getState().cache).map(([name, partition]) => [name, partition.cursor]),
     );
-    const {body} = await client.send<PullResponse>({method: 'POST', url: '/sync/pull', data: {cursors}});
+    const body = await this.fetchPages(cursors);
     store.dispatch(changesPulled(body));
     store.dispatch(statusChanged({connection: 'online', remainingCount: body.remainingCount}));
     if (!body.hasMore) {

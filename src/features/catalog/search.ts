@@ -1,4 +1,4 @@
-import {buildProductSearchText, matchesSearchTerms, splitSearchTerms} from '../../../server/src/domain/search';
+import {buildProductSearchText, splitSearchTerms} from '../../../server/src/domain/search';
 import type {Product} from '../../services/api.generated';
 
 export interface CatalogFilter {
@@ -37,18 +37,24 @@ export function buildCatalogIndex(products: readonly Product[]): IndexedProduct[
 
 export function searchCatalog(index: readonly IndexedProduct[], filter: CatalogFilter): Product[] {
   const {kind, category, manufacturer, collection, isArchived = false} = filter;
-  const terms = splitSearchTerms(filter.query);
-  return index
-    .filter(
-      ({product, searchText}) =>
-        product.archived === isArchived &&
-        (!kind || product.kind === kind) &&
-        (!category || product.category === category) &&
-        (!manufacturer || product.manufacturer === manufacturer) &&
-        (!collection || product.collection === collection) &&
-        matchesSearchTerms(searchText, terms),
-    )
-    .map(({product}) => product);
+  // One pass per term, each over fewer products, runs faster on Hermes than one pass with an inner loop.
+  const matches = splitSearchTerms(filter.query).reduce(
+    (candidates, term) => candidates.filter(({searchText}) => searchText.includes(term)),
+    index,
+  );
+  const products: Product[] = [];
+  for (const {product} of matches) {
+    if (
+      product.archived === isArchived &&
+      (!kind || product.kind === kind) &&
+      (!category || product.category === category) &&
+      (!manufacturer || product.manufacturer === manufacturer) &&
+      (!collection || product.collection === collection)
+    ) {
+      products.push(product);
+    }
+  }
+  return products;
 }
 
 /** Cameras report a UPC-A code as EAN-13, with a leading zero. */

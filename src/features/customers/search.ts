@@ -28,6 +28,14 @@ function getSearchText(customer: Customer): string {
   return searchText;
 }
 
+/** The search text starts with the name, and compares much faster than a collator does on Hermes. */
+export function sortCustomersByName(customers: readonly Customer[]): Customer[] {
+  return customers
+    .map(customer => ({customer, sortKey: getSearchText(customer)}))
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+    .map(({customer}) => customer);
+}
+
 /** Matches name, email and address by words, and a phone number by its digits alone. */
 export function searchCustomers(customers: readonly Customer[], query: string): readonly Customer[] {
   const terms = splitSearchTerms(query);

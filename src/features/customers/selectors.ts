@@ -3,14 +3,13 @@ import {getBalanceDue} from '../../../server/src/domain/payments';
 import {sumDecimals} from '../../../server/src/domain/decimal';
 import type {RootState} from '../../store';
 import {selectRecords} from '../records/selectors';
-
-const NAME_COLLATOR = new Intl.Collator();
+import {sortCustomersByName} from './search';
 
 const selectCustomerId = (_state: RootState, customerId: string) => customerId;
 
 export const selectCustomersByName = createSelector(
   [(state: RootState) => selectRecords(state, 'customers')],
-  customers => [...customers].sort((first, second) => NAME_COLLATOR.compare(first.name, second.name)),
+  sortCustomersByName,
 );
 
 /** Newest first. */
