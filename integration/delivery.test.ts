@@ -5,7 +5,14 @@ import {getConvertedOrderId} from '../server/src/domain/quotes.ts';
 import {addJobNote, addJobPhoto} from '../src/features/appointments/commands.ts';
 import {createOrder} from '../src/features/orders/commands.ts';
 import {acceptQuote, convertQuote, createQuote} from '../src/features/quotes/commands.ts';
-import {buildCashPayment, buildCustomerEdit, buildDocument, buildNewCustomer, buildNote, createDeviceFixture} from './support/dealer.ts';
+import {
+  buildCashPayment,
+  buildCustomerEdit,
+  buildDocument,
+  buildNewCustomer,
+  buildNote,
+  createDeviceFixture,
+} from './support/dealer.ts';
 import {FAULTS} from './support/networkLink.ts';
 
 const HOUR_MS = 3_600_000;
@@ -23,7 +30,10 @@ test('creates one $972 order when the response is lost after the commit', async 
   await device.synchronize();
 
   const savedOrders = await dealer.listItems('/orders');
-  assert.deepEqual(savedOrders.map(({total}) => total), [972]);
+  assert.deepEqual(
+    savedOrders.map(({total}) => total),
+    [972],
+  );
   assert.equal(device.findRecord('orders', order.id).number, savedOrders[0].number);
   assert.deepEqual(device.listEntryStatuses(), []);
 });
@@ -37,7 +47,10 @@ test('saves three notes once each and in order after a lost response and an expi
   await device.goOnline();
 
   const notes = device.listRecords('commEntries').toSorted((left, right) => left.version - right.version);
-  assert.deepEqual(notes.map(note => note.summary), ['First', 'Second', 'Third']);
+  assert.deepEqual(
+    notes.map(note => note.summary),
+    ['First', 'Second', 'Third'],
+  );
   assert.deepEqual(device.listEntryStatuses(), []);
 });
 
@@ -80,7 +93,10 @@ test('creates one order with the payment when two offline tablets convert one qu
   await device.goOnline();
   await secondDevice.goOnline();
 
-  assert.deepEqual((await dealer.listItems('/orders')).map(order => order.paid), [200]);
+  assert.deepEqual(
+    (await dealer.listItems('/orders')).map(order => order.paid),
+    [200],
+  );
   assert.deepEqual(secondDevice.listEntryStatuses(), []);
 });
 
@@ -96,7 +112,10 @@ test('orders the revision that was signed offline although the office saved a la
 
   await device.goOnline();
 
-  assert.deepEqual((await dealer.listItems('/orders')).map(order => order.total), [972]);
+  assert.deepEqual(
+    (await dealer.listItems('/orders')).map(order => order.total),
+    [972],
+  );
 });
 
 test('assigns 20 distinct numbers to the quotes of two offline tablets', async testContext => {
@@ -120,7 +139,10 @@ test('keeps the price of an offline sale when the product was repriced and archi
 
   await device.goOnline();
 
-  assert.deepEqual((await dealer.listItems('/orders')).map(order => order.total), [972]);
+  assert.deepEqual(
+    (await dealer.listItems('/orders')).map(order => order.total),
+    [972],
+  );
 });
 
 test('sends an offline sale although an earlier edit of its customer is in conflict', async testContext => {
@@ -131,7 +153,10 @@ test('sends an offline sale although an earlier edit of its customer is in confl
 
   await device.goOnline();
 
-  assert.deepEqual((await dealer.listItems('/orders')).map(order => order.total), [972]);
+  assert.deepEqual(
+    (await dealer.listItems('/orders')).map(order => order.total),
+    [972],
+  );
   assert.deepEqual(device.listEntryStatuses(), ['rejected']);
 });
 
@@ -171,7 +196,9 @@ test('sends an order while an earlier photo upload is stalled', async testContex
   const {engine} = device.workspace;
   device.link.selectFault = ({url}) => (url.endsWith('/photos') ? FAULTS.neverAnswer : FAULTS.none);
 
-  await engine.submitCommand(addJobPhoto({id: randomUUID(), appointmentId: job.id, photoPath: await device.takePhoto()}));
+  await engine.submitCommand(
+    addJobPhoto({id: randomUUID(), appointmentId: job.id, photoPath: await device.takePhoto()}),
+  );
   await engine.submitCommand(createOrder(buildDocument(dealer)));
   await engine.synchronize();
 

@@ -8,7 +8,14 @@ import {createQuote} from '../src/features/quotes/commands.ts';
 import {adjustStock} from '../src/features/stock/commands.ts';
 import {correctFields, listFieldConflicts, resolveConflicts} from '../src/features/sync/corrections.ts';
 import {selectDiscardImpact, selectRejectedEntries} from '../src/features/sync/selectors.ts';
-import {buildCashPayment, buildCustomerEdit, buildDocument, buildNewCustomer, buildNote, createDeviceFixture} from './support/dealer.ts';
+import {
+  buildCashPayment,
+  buildCustomerEdit,
+  buildDocument,
+  buildNewCustomer,
+  buildNote,
+  createDeviceFixture,
+} from './support/dealer.ts';
 import {createProblemFault, FAULTS} from './support/networkLink.ts';
 
 function getRejectedEntry(device) {
@@ -44,7 +51,9 @@ async function createInvalidCustomerFixture(testContext) {
 test('keeps an edit that was refused with 403, with the reason', async testContext => {
   const {device, product, locationId} = await createDeviceFixture(testContext);
 
-  await device.submit(adjustStock({id: randomUUID(), productId: product.id, locationId, delta: 5, lot: null, note: 'Found'}));
+  await device.submit(
+    adjustStock({id: randomUUID(), productId: product.id, locationId, delta: 5, lot: null, note: 'Found'}),
+  );
 
   assert.equal(getRejectedEntry(device).problem.code, 'forbidden');
   assert.ok(device.isSignedIn());
@@ -74,7 +83,10 @@ test('discards the quote of a discarded customer with it', async testContext => 
   await device.workspace.engine.discardEntries([entry, ...discardedEntries]);
   await device.restartApp();
 
-  assert.deepEqual(discardedEntries.map(({type}) => type), ['quote.create']);
+  assert.deepEqual(
+    discardedEntries.map(({type}) => type),
+    ['quote.create'],
+  );
   assert.equal(device.findRecord('quotes', quote.id), undefined);
 });
 
@@ -83,10 +95,16 @@ test('keeps a payment that only waited for a discarded change of its order', asy
   const order = buildDocument(dealer);
   await device.submit(createOrder(order));
   device.link.setFaultOnce(/change-orders/, createProblemFault(409, 'invalid_transition'));
-  await device.submit(createChangeOrder({...order, id: randomUUID(), orderId: order.id, reason: 'Less'}), buildCashPayment(order.id, 200));
+  await device.submit(
+    createChangeOrder({...order, id: randomUUID(), orderId: order.id, reason: 'Less'}),
+    buildCashPayment(order.id, 200),
+  );
   const entry = getRejectedEntry(device);
 
-  await device.workspace.engine.discardEntries([entry, ...selectDiscardImpact(device.getState(), entry).discardedEntries]);
+  await device.workspace.engine.discardEntries([
+    entry,
+    ...selectDiscardImpact(device.getState(), entry).discardedEntries,
+  ]);
   await device.synchronize();
 
   assert.equal((await dealer.listItems('/orders'))[0].paid, 200);
@@ -95,10 +113,15 @@ test('keeps a payment that only waited for a discarded change of its order', asy
 test('reports both values and the editor of a field that was refused with 409', async testContext => {
   const {entry, userIds} = await createConflictFixture(testContext);
 
-  assert.deepEqual(listFieldConflicts(entry), [{field: 'phone', ownValue: '555-0101', serverValue: '555-0102', editorId: userIds.admin}]);
+  assert.deepEqual(listFieldConflicts(entry), [
+    {field: 'phone', ownValue: '555-0101', serverValue: '555-0102', editorId: userIds.admin},
+  ]);
 });
 
-for (const [keptSide, expectedPhone] of [['own', '555-0101'], ['server', '555-0102']]) {
+for (const [keptSide, expectedPhone] of [
+  ['own', '555-0101'],
+  ['server', '555-0102'],
+]) {
   test(`saves phone=${expectedPhone} and the notes for keptSide=${keptSide}`, async testContext => {
     const {device, entry, listItems} = await createConflictFixture(testContext);
 
@@ -137,7 +160,12 @@ test('rejects an upload whose file is missing, and sends the next one', async te
   const {device, job} = await createDeviceFixture(testContext);
   const photoPaths = ['uploads/missing.jpg', await device.takePhoto()];
 
-  await device.submit(...photoPaths.map(photoPath => addJobPhoto({id: randomUUID(), appointmentId: job.id, photoPath})));
+  await device.submit(
+    ...photoPaths.map(photoPath => addJobPhoto({id: randomUUID(), appointmentId: job.id, photoPath})),
+  );
 
-  assert.deepEqual(device.getState().outbox.map(entry => entry.problem.code), ['photo_missing']);
+  assert.deepEqual(
+    device.getState().outbox.map(entry => entry.problem.code),
+    ['photo_missing'],
+  );
 });

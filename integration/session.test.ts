@@ -78,7 +78,10 @@ test("hides one user's unsent note from the next user, and sends it when its aut
   device.link.setFault(FAULTS.none);
 
   await device.signIn(userIds.otherSales);
-  assert.deepEqual([device.listEntryStatuses(), device.listRecords('commEntries'), await listAuthorIds()], [[], [], []]);
+  assert.deepEqual(
+    [device.listEntryStatuses(), device.listRecords('commEntries'), await listAuthorIds()],
+    [[], [], []],
+  );
 
   await device.signOut();
   await device.signIn(userIds.sales);

@@ -148,14 +148,18 @@ test('resumes an interrupted first sync after a restart', async testContext => {
   await device.synchronize();
 
   assert.ok(cachedCount > 900);
-  assert.equal(receivedCounts.reduce((total, count) => total + count), 2501 - cachedCount);
+  assert.equal(
+    receivedCounts.reduce((total, count) => total + count),
+    2501 - cachedCount,
+  );
 });
 
 test('writes a large partition only when the cache is flushed', async testContext => {
   const dealer = await startLargeDealer(testContext);
   const device = await dealer.openDevice('sales');
   const notes = randomUUID();
-  const isStored = async () => (await device.storage.fileStorage.readText(getPartitionPath(device, 'customers'))).includes(notes);
+  const isStored = async () =>
+    (await device.storage.fileStorage.readText(getPartitionPath(device, 'customers'))).includes(notes);
 
   await device.submit(buildCustomerEdit(dealer.customer, {notes}));
   assert.equal(await isStored(), false);
@@ -184,5 +188,8 @@ test('drops the records that a restored backup does not have', async testContext
 
   await device.synchronize();
 
-  assert.deepEqual(device.listRecords('customers').map(customer => customer.name), ['Maya Okafor']);
+  assert.deepEqual(
+    device.listRecords('customers').map(customer => customer.name),
+    ['Maya Okafor'],
+  );
 });

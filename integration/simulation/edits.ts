@@ -34,43 +34,85 @@ const EDIT_BUILDERS = {
 
   changePhone(context) {
     const customer = pickRecord(context, 'customers');
-    return customer && {command: buildCustomerEdit(customer, {phone: context.marker}), effect: ['phone_log', 'phone', context.marker]};
+    return (
+      customer && {
+        command: buildCustomerEdit(customer, {phone: context.marker}),
+        effect: ['phone_log', 'phone', context.marker],
+      }
+    );
   },
 
   addNote(context) {
     const customer = pickRecord(context, 'customers');
-    return customer && {command: buildNote(customer.id, context.marker), effect: ['comm_entries', 'summary', context.marker]};
+    return (
+      customer && {command: buildNote(customer.id, context.marker), effect: ['comm_entries', 'summary', context.marker]}
+    );
   },
 
-  createQuote: context => ({command: createQuote(buildSale(context)), effect: ['document_contents', 'notes', context.marker]}),
+  createQuote: context => ({
+    command: createQuote(buildSale(context)),
+    effect: ['document_contents', 'notes', context.marker],
+  }),
 
-  createOrder: context => ({command: createOrder(buildSale(context)), effect: ['document_contents', 'notes', context.marker]}),
+  createOrder: context => ({
+    command: createOrder(buildSale(context)),
+    effect: ['document_contents', 'notes', context.marker],
+  }),
 
   signQuote(context) {
     const quote = pickRecord(context, 'quotes', ({status}) => status === 'draft');
     const signature = {signerName: context.marker, path: 'M10 10L90 40'};
-    return quote && {command: acceptQuote({quoteId: quote.id, revisionId: quote.revisionId, signature}), effect: ['quotes', "status IN ('accepted', 'converted') AND id", quote.id], isShared: true};
+    return (
+      quote && {
+        command: acceptQuote({quoteId: quote.id, revisionId: quote.revisionId, signature}),
+        effect: ['quotes', "status IN ('accepted', 'converted') AND id", quote.id],
+        isShared: true,
+      }
+    );
   },
 
   convertQuote(context) {
     const quote = pickRecord(context, 'quotes', ({status}) => status !== 'converted');
-    return quote && {command: convertQuote({quoteId: quote.id, revisionId: quote.revisionId}), effect: ['orders', 'id', getConvertedOrderId(quote.id)], isShared: true};
+    return (
+      quote && {
+        command: convertQuote({quoteId: quote.id, revisionId: quote.revisionId}),
+        effect: ['orders', 'id', getConvertedOrderId(quote.id)],
+        isShared: true,
+      }
+    );
   },
 
   recordCash(context) {
     const order = pickRecord(context, 'orders', ({fulfillment}) => fulfillment !== 'cancelled');
-    return order && {command: buildCashPayment(order.id, 200, context.marker), effect: ['payments', 'note', context.marker]};
+    return (
+      order && {command: buildCashPayment(order.id, 200, context.marker), effect: ['payments', 'note', context.marker]}
+    );
   },
 
   cancelOrder(context) {
     const order = pickRecord(context, 'orders', ({fulfillment}) => fulfillment !== 'cancelled');
-    return order && {command: cancelOrder({orderId: order.id, reason: context.marker, restock: false, baseDeliveryCount: 0}), effect: ['orders', "fulfillment = 'cancelled' AND id", order.id], isShared: true};
+    return (
+      order && {
+        command: cancelOrder({orderId: order.id, reason: context.marker, restock: false, baseDeliveryCount: 0}),
+        effect: ['orders', "fulfillment = 'cancelled' AND id", order.id],
+        isShared: true,
+      }
+    );
   },
 
   /** The server refuses this from a Sales user, which exercises rejection. */
   adjustStock({dealer, random, marker}) {
-    const adjustment = {id: randomUUID(), productId: dealer.product.id, locationId: dealer.locationId, lot: null, note: marker};
-    return {command: adjustStock({...adjustment, delta: random.pickItem([-30, -5, 10, 25])}), effect: ['stock_movements', 'note', marker]};
+    const adjustment = {
+      id: randomUUID(),
+      productId: dealer.product.id,
+      locationId: dealer.locationId,
+      lot: null,
+      note: marker,
+    };
+    return {
+      command: adjustStock({...adjustment, delta: random.pickItem([-30, -5, 10, 25])}),
+      effect: ['stock_movements', 'note', marker],
+    };
   },
 
   addJobNote: ({dealer, marker}) => ({
@@ -80,7 +122,10 @@ const EDIT_BUILDERS = {
 
   async addJobPhoto({dealer, device}) {
     const id = randomUUID();
-    return {command: addJobPhoto({id, appointmentId: dealer.job.id, photoPath: await device.takePhoto()}), effect: ['appointment_photos', 'id', id]};
+    return {
+      command: addJobPhoto({id, appointmentId: dealer.job.id, photoPath: await device.takePhoto()}),
+      effect: ['appointment_photos', 'id', id],
+    };
   },
 };
 

@@ -6,7 +6,9 @@ import {listBlockedEntries} from '../../src/sync/entryOrder.ts';
 export function assertEditsAppliedOnce(server, edits) {
   for (const {command, device, entryId, effect, isShared, isDiscarded} of edits) {
     const [table, column, value] = effect;
-    const {rowCount} = server.getDatabase().getRow(`SELECT count(*) AS rowCount FROM ${table} WHERE ${column} = ?`, [value]);
+    const {rowCount} = server
+      .getDatabase()
+      .getRow(`SELECT count(*) AS rowCount FROM ${table} WHERE ${column} = ?`, [value]);
     const entry = device.getState().outbox.find(({id}) => id === entryId);
     const isApplied = entryId !== undefined && !isDiscarded && !entry;
     if (isApplied || !isShared) {

@@ -4,7 +4,9 @@ import {runSimulation} from './simulation.ts';
 
 const PROGRESS_INTERVAL = 50;
 
-const {values} = parseArgs({options: {first: {type: 'string', default: '1'}, count: {type: 'string', default: '1000'}}});
+const {values} = parseArgs({
+  options: {first: {type: 'string', default: '1'}, count: {type: 'string', default: '1000'}},
+});
 const firstSeed = Number(values.first);
 const seedCount = Number(values.count);
 if (!Number.isInteger(firstSeed) || !Number.isInteger(seedCount) || seedCount < 1) {

@@ -17,7 +17,6 @@ export function createRandom(seed) {
     drawInteger,
     pickItem,
     /** Picks a key of `weightsByKey` in proportion to its integer weight. */
-    pickKey: weightsByKey =>
-      pickItem(Object.entries(weightsByKey).flatMap(([key, weight]) => Array(weight).fill(key))),
+    pickKey: weightsByKey => pickItem(Object.entries(weightsByKey).flatMap(([key, weight]) => Array(weight).fill(key))),
   };
 }

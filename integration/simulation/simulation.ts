@@ -4,7 +4,12 @@ import {selectDiscardImpact, selectRejectedEntries} from '../../src/features/syn
 import {startDealer} from '../support/dealer.ts';
 import {FAULTS} from '../support/networkLink.ts';
 import {buildRandomEdit, PHONE_LOG_SQL} from './edits.ts';
-import {assertDatabaseConsistent, assertDeviceEqualsServer, assertEditsAppliedOnce, assertOutboxDrained} from './invariants.ts';
+import {
+  assertDatabaseConsistent,
+  assertDeviceEqualsServer,
+  assertEditsAppliedOnce,
+  assertOutboxDrained,
+} from './invariants.ts';
 import {createRandom} from './random.ts';
 
 const STEP_COUNT = 40;
@@ -12,7 +17,15 @@ const USER_NAMES = ['admin', 'sales', 'otherSales'];
 const MINUTE_MS = 60_000;
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
 
-const FAULT_WEIGHTS = {none: 20, dropRequest: 2, loseResponse: 4, duplicateRequest: 3, captivePortal: 1, badGateway: 1, serverError: 1};
+const FAULT_WEIGHTS = {
+  none: 20,
+  dropRequest: 2,
+  loseResponse: 4,
+  duplicateRequest: 3,
+  captivePortal: 1,
+  badGateway: 1,
+  serverError: 1,
+};
 
 const STEP_WEIGHTS = {
   makeEdit: 24,
@@ -34,7 +47,8 @@ function connectUnreliably({device, random}) {
   // Uploads run beside commands. Separate generators keep the faults independent of their interleaving.
   const commandRandom = createRandom(random.drawInteger(2 ** 31));
   const uploadRandom = createRandom(random.drawInteger(2 ** 31));
-  device.link.selectFault = ({url}) => FAULTS[(url.endsWith('/photos') ? uploadRandom : commandRandom).pickKey(FAULT_WEIGHTS)];
+  device.link.selectFault = ({url}) =>
+    FAULTS[(url.endsWith('/photos') ? uploadRandom : commandRandom).pickKey(FAULT_WEIGHTS)];
 }
 
 async function makeEdit(context) {
@@ -101,7 +115,10 @@ const STEPS = {
     await device.signIn(userId);
   },
   changeCatalog: ({dealer, random}) =>
-    dealer.sendAsAdmin('PATCH', `/products/${dealer.product.id}`, {price: 4 + random.drawInteger(4), archived: random.drawInteger(2) === 0}),
+    dealer.sendAsAdmin('PATCH', `/products/${dealer.product.id}`, {
+      price: 4 + random.drawInteger(4),
+      archived: random.drawInteger(2) === 0,
+    }),
 };
 
 /** On a reliable network, with a user who retries what failed on a server error. */

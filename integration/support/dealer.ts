@@ -32,7 +32,15 @@ export async function seedDealer(server) {
     otherSales: await addUser('kim', 'sales'),
     installer: await addUser('luis', 'installer'),
   };
-  const product = await create('/products', {sku: 'OAK', name: 'Oak Plank', manufacturer: 'Mill', category: 'Hardwood', unit: 'sqft', price: 5, cost: 3});
+  const product = await create('/products', {
+    sku: 'OAK',
+    name: 'Oak Plank',
+    manufacturer: 'Mill',
+    category: 'Hardwood',
+    unit: 'sqft',
+    price: 5,
+    cost: 3,
+  });
   const customer = await create('/customers', {name: 'Maya Okafor', phone: '555-0100'});
   await create('/stock/movements', {productId: product.id, locationId, delta: 50, note: 'Opening stock'});
   const job = await create('/appointments', {
@@ -93,13 +101,29 @@ export async function createDeviceFixture(testContext, userName = 'sales') {
 
 /** The payload of a new quote or order. With the seeded product and the defaults it totals $972. */
 export function buildDocument({product, customer, locationId}, fields = {}) {
-  const line = {...takeProductSnapshot(product), id: randomUUID(), requestedQty: 200, wastePercent: 0, rooms: [], rollDirection: null};
+  const line = {
+    ...takeProductSnapshot(product),
+    id: randomUUID(),
+    requestedQty: 200,
+    wastePercent: 0,
+    rooms: [],
+    rollDirection: null,
+  };
   const terms = {discountPercent: 10, discountAmount: null, taxRate: 0.08, jobSiteAddress: null, notes: ''};
   return {id: randomUUID(), customerId: customer.id, locationId, lines: [line], ...terms, ...fields};
 }
 
 export function buildNewCustomer(fields = {}) {
-  return createCustomer({id: randomUUID(), name: 'Joon Park', phone: null, email: null, address: null, notes: '', taxExempt: false, ...fields});
+  return createCustomer({
+    id: randomUUID(),
+    name: 'Joon Park',
+    phone: null,
+    email: null,
+    address: null,
+    notes: '',
+    taxExempt: false,
+    ...fields,
+  });
 }
 
 export function buildCustomerEdit(customer, fields) {

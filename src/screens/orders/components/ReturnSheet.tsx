@@ -23,17 +23,15 @@ import {QuantityRow} from './QuantityRow';
 import {RestockChoice} from './RestockChoice';
 
 function listQuantitySources(order: Order) {
-  return order.lines
-    .filter(isStockLine)
-    .flatMap(line =>
-      listReturnableLots(order, line.id).map(({lot, qty}) => ({
-        key: `${line.id} ${lot}`,
-        line,
-        lot,
-        maxQty: qty,
-        defaultQty: 0,
-      })),
-    );
+  return order.lines.filter(isStockLine).flatMap(line =>
+    listReturnableLots(order, line.id).map(({lot, qty}) => ({
+      key: `${line.id} ${lot}`,
+      line,
+      lot,
+      maxQty: qty,
+      defaultQty: 0,
+    })),
+  );
 }
 
 export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
