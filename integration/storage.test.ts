@@ -193,3 +193,28 @@ test('drops the records that a restored backup does not have', async testContext
     ['Maya Okafor'],
   );
 });
+
+test('reloads the cache and sends an unsent edit once after a backup is restored', async testContext => {
+  const {device, server, customer} = await createDeviceFixture(testContext);
+  const backup = server.createSnapshot();
+  await device.submit(buildNote(customer.id, 'Sent after the backup'));
+  device.goOffline();
+  await device.submit(buildNote(customer.id, 'Unsent'));
+  server.restart(backup);
+  server.getDatabase().run('UPDATE database_epoch SET epoch = ?', [randomUUID()]);
+  const requestUrls = [];
+  device.link.selectFault = ({url}) => {
+    requestUrls.push(url);
+    return FAULTS.none;
+  };
+
+  await device.synchronize();
+  await device.restartApp();
+
+  assert.deepEqual(
+    device.listRecords('commEntries').map(note => note.summary),
+    ['Unsent'],
+  );
+  assert.equal(requestUrls.filter(url => url.endsWith('/comm-entries')).length, 1);
+  assert.deepEqual(device.listEntryStatuses(), []);
+});
