@@ -8,14 +8,18 @@ ALTER TABLE integrations ADD COLUMN consecutive_failure_count INTEGER NOT NULL D
 CREATE TABLE sync_records (
   id INTEGER PRIMARY KEY,
   business_id TEXT NOT NULL REFERENCES businesses,
-  kind TEXT NOT NULL CHECK (kind IN ('pos', 'accounting')),
+  kind TEXT NOT NULL CHECK (kind IN ('payment', 'pos', 'accounting')),
   resource TEXT NOT NULL
-    CHECK (resource IN ('products', 'stock', 'sales', 'customers', 'invoices', 'credits', 'payments')),
+    CHECK (resource IN (
+      'products', 'stock', 'sales', 'customers', 'invoices', 'credits', 'payments', 'checkouts', 'events'
+    )),
   record_id TEXT NOT NULL,
   label TEXT NOT NULL,
   payload TEXT NOT NULL CHECK (json_valid(payload)),
   status TEXT NOT NULL CHECK (status IN ('pending', 'synced', 'failed')),
   error TEXT,
+  -- Set only for a failed checkout or event of the payment connection.
+  error_code TEXT,
   updated_at TEXT NOT NULL,
   UNIQUE (business_id, resource, record_id)
 ) STRICT;

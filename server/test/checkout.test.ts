@@ -180,3 +180,75 @@ describe('webhook', () => {
     );
   });
 });
+
+describe('connection log', () => {
+  test('logs a checkout and sets the last sync', async () => {
+    const {order, request, submitPayNow, listLog, getConnection} = await createGatewayFixture();
+
+    await submitPayNow(request);
+
+    expect(await listLog('synced')).toMatchObject([
+      {resource: 'checkouts', label: `$200.00 for order ${order.number}`},
+    ]);
+    expect((await getConnection()).lastSyncAt).not.toBeNull();
+  });
+
+  test('logs a failed checkout with its cause and sets the last error', async () => {
+    const {request, submitPayNow, listLog, getConnection} = await createGatewayFixture(response =>
+      response.writeHead(500).end(),
+    );
+
+    await submitPayNow(request);
+
+    expect(await listLog('failed')).toMatchObject([{resource: 'checkouts', errorCode: 'server_error'}]);
+    expect(await getConnection()).toMatchObject({status: 'error', lastErrorCode: 'server_error', lastSyncAt: null});
+  });
+
+  test('replaces a failed checkout when the next attempt succeeds', async () => {
+    const responders = [response => response.writeHead(500).end(), sendCheckout];
+    const {request, submitPayNow, getConnection} = await createGatewayFixture(response => responders.shift()(response));
+
+    await submitPayNow(request);
+    await submitPayNow(request);
+
+    expect(await getConnection()).toMatchObject({status: 'connected', syncedCount: 1, failedCount: 0});
+  });
+
+  test.each([
+    ['payment.succeeded', 'Paid'],
+    ['payment.failed', 'Declined'],
+  ])('logs a repeated %s event once and sets the last sync', async (type, outcome) => {
+    const {order, connection, requestPayment, postWebhook, listLog, getConnection} = await createPaymentFixture();
+    const body = buildEventBody(type, await requestPayment(200));
+    const headers = signEvent(connection.webhookSecret, body);
+
+    await postWebhook(body, headers);
+    await postWebhook(body, headers);
+
+    expect(await listLog('synced')).toMatchObject([
+      {resource: 'events', label: `${outcome}: $200.00 for order ${order.number}`},
+    ]);
+    expect((await getConnection()).lastSyncAt).not.toBeNull();
+  });
+
+  test('logs a malformed event with its cause and sets the last error', async () => {
+    const {requestPayment, sendEvent, listLog, getConnection} = await createPaymentFixture();
+
+    await sendEvent('payment.succeeded', await requestPayment(200), {amount: 'all'});
+
+    expect(await listLog('failed')).toMatchObject([
+      {errorCode: 'invalid_event', error: expect.stringContaining('amount')},
+    ]);
+    expect((await getConnection()).lastErrorCode).toBe('invalid_event');
+  });
+
+  test('keeps one entry for all events with an invalid signature', async () => {
+    const {postWebhook, listLog} = await createPaymentFixture();
+    const otherSecret = `whsec_${btoa('another-secret-of-24-byte')}`;
+
+    await postWebhook('{}', signEvent(otherSecret, '{}'));
+    await postWebhook('{}', signEvent(otherSecret, '{}'));
+
+    expect(await listLog('failed')).toMatchObject([{errorCode: 'invalid_signature'}]);
+  });
+});

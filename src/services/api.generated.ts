@@ -2973,6 +2973,8 @@ export type Integration = {
         | "rejected"
         | "redirected"
         | "malformed_response"
+        | "invalid_signature"
+        | "invalid_event"
         | null
       )
     | null;
@@ -2998,6 +3000,8 @@ export type SavedIntegration = {
         | "rejected"
         | "redirected"
         | "malformed_response"
+        | "invalid_signature"
+        | "invalid_event"
         | null
       )
     | null;
@@ -3022,10 +3026,28 @@ export type SyncLogEntry = {
     | "customers"
     | "invoices"
     | "credits"
-    | "payments";
+    | "payments"
+    | "checkouts"
+    | "events";
   label: string;
   status: "pending" | "synced" | "failed";
   error: string | null;
+  errorCode:
+    | (
+        | "address_refused"
+        | "unreachable"
+        | "timeout"
+        | "unauthorized"
+        | "rate_limited"
+        | "server_error"
+        | "rejected"
+        | "redirected"
+        | "malformed_response"
+        | "invalid_signature"
+        | "invalid_event"
+        | null
+      )
+    | null;
   updatedAt: string;
 };
 export type JobSite = {

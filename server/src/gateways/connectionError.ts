@@ -8,10 +8,12 @@ export const CONNECTION_ERROR_CODES = [
   'rejected',
   'redirected',
   'malformed_response',
+  'invalid_signature',
+  'invalid_event',
 ] as const;
 export type ConnectionErrorCode = (typeof CONNECTION_ERROR_CODES)[number];
 
-/** A failed call to an outside system. */
+/** A failed call to an outside system, or a refused webhook event from one. */
 export class ConnectionError extends Error {
   readonly code: ConnectionErrorCode;
   /** The delay that the response's `Retry-After` header asked for. */

@@ -32,6 +32,8 @@ export async function createPaymentFixture({gatewayUrl = undefined, ...options} 
     requestPayment: (amount, orderId = order.id) =>
       salesClient.create(`/orders/${orderId}/payment-requests`, {amount, channel: 'email'}),
     getOrder: async (orderId = order.id) => (await salesClient.get(`/orders/${orderId}`)).body,
+    getConnection: async () => (await adminClient.get('/integrations')).body.items.find(({kind}) => kind === 'payment'),
+    listLog: async status => (await adminClient.get(`/integrations/payment/log?status=${status}`)).body.items,
     openLink: request => server.publicClient.get(new URL(request.link).pathname),
     submitPayNow: request => server.publicClient.post(new URL(request.link).pathname),
   };

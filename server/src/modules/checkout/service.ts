@@ -1,9 +1,12 @@
 import {v7 as createId} from 'uuid';
 import {createBusinessContext, type BusinessContext, type Runtime} from '../../context.ts';
+import {formatMoney} from '../../domain/formatting.ts';
 import {getBalanceDue, isRequestOpen} from '../../domain/payments.ts';
+import {ConnectionError} from '../../gateways/connectionError.ts';
 import {runTransaction} from '../../transaction.ts';
 import {getBusiness} from '../businesses/queries.ts';
-import {findPaymentConnection, getWebhookUrl, postToConnection} from '../integrations/connections.ts';
+import {callConnection, findPaymentConnection, getWebhookUrl} from '../integrations/connections.ts';
+import {logGatewayFailure, logGatewaySuccess, type GatewayLogEntry} from '../integrations/gatewayLog.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getOrder} from '../orders/service.ts';
 import {findLinkTarget, savePaymentRequest} from '../paymentRequests/queries.ts';
@@ -36,10 +39,14 @@ export function findPaymentLink(runtime: Runtime, token: string): PaymentLink | 
   };
 }
 
-/** Returns the URL of the gateway's checkout page. Throws a `ConnectionError` when the gateway fails. */
-export async function createCheckout({context, request, order}: PaymentLink): Promise<string> {
+/** Names an amount of an order in the connection's log. */
+export function formatLogLabel(context: BusinessContext, orderId: string, amount: number): string {
+  return `${formatMoney(amount, getBusiness(context).currency)} for order ${getOrder(context, orderId).number}`;
+}
+
+function requestCheckout({context, request, order}: PaymentLink) {
   const business = getBusiness(context);
-  const {checkoutUrl, providerRef} = await postToConnection(context, 'payment', {
+  return callConnection(context, 'payment', {
     idempotencyKey: createId(),
     responseSchema: checkoutResponseSchema,
     body: {
@@ -51,12 +58,28 @@ export async function createCheckout({context, request, order}: PaymentLink): Pr
       webhookUrl: getWebhookUrl(context),
     },
   });
-  runTransaction(context, () => {
-    // A webhook may have changed the request during the call.
-    const currentRequest = getPaymentRequest(context, request.id);
-    if (isRequestOpen(currentRequest)) {
-      savePaymentRequest(context, {...currentRequest, providerRef});
+}
+
+/** Returns the URL of the gateway's checkout page. Throws a `ConnectionError` when the gateway fails. */
+export async function createCheckout(link: PaymentLink): Promise<string> {
+  const {context, request} = link;
+  const label = formatLogLabel(context, request.orderId, request.amount);
+  const logEntry: GatewayLogEntry = {resource: 'checkouts', recordId: request.id, label};
+  try {
+    const {checkoutUrl, providerRef} = await requestCheckout(link);
+    runTransaction(context, () => {
+      logGatewaySuccess(context, logEntry);
+      // A webhook may have changed the request during the call.
+      const currentRequest = getPaymentRequest(context, request.id);
+      if (isRequestOpen(currentRequest)) {
+        savePaymentRequest(context, {...currentRequest, providerRef});
+      }
+    });
+    return checkoutUrl;
+  } catch (error) {
+    if (error instanceof ConnectionError) {
+      logGatewayFailure(context, logEntry, error);
     }
-  });
-  return checkoutUrl;
+    throw error;
+  }
 }

@@ -1,15 +1,19 @@
 import {Webhook} from 'standardwebhooks';
 import {v7 as createId} from 'uuid';
 import type {BusinessContext} from '../../context.ts';
+import {ConnectionError} from '../../gateways/connectionError.ts';
 import {ApiError} from '../../http/apiError.ts';
 import {parseInput} from '../../http/mountRoutes.ts';
 import {runTransaction} from '../../transaction.ts';
 import {findPaymentConnection} from '../integrations/connections.ts';
+import {logGatewayFailure, logGatewaySuccess} from '../integrations/gatewayLog.ts';
 import {savePaymentRequest} from '../paymentRequests/queries.ts';
+import type {PaymentRequest} from '../paymentRequests/schemas.ts';
 import {getPaymentRequest} from '../paymentRequests/service.ts';
 import {hasProviderPayment, insertPayment} from '../payments/queries.ts';
 import {sendReceiptIfPossible} from '../payments/receipts.ts';
 import {eventEnvelopeSchema, failedEventSchema, succeededEventSchema, type SucceededPayment} from './schemas.ts';
+import {formatLogLabel} from './service.ts';
 
 export interface WebhookDelivery {
   rawBody: string;
@@ -17,13 +21,9 @@ export interface WebhookDelivery {
 }
 
 /** The library checks the signature on the raw body, and that the timestamp is within 5 minutes of the wall clock. */
-function verifyEvent(context: BusinessContext, {rawBody, headers}: WebhookDelivery): unknown {
-  const connection = findPaymentConnection(context);
-  if (!connection) {
-    throw new ApiError(401, 'invalid_signature', `businessId=${context.businessId} has no payment connection`);
-  }
+function verifyEvent(webhookSecret: string, {rawBody, headers}: WebhookDelivery): unknown {
   try {
-    return new Webhook(connection.webhookSecret).verify(rawBody, headers);
+    return new Webhook(webhookSecret).verify(rawBody, headers);
   } catch (error) {
     throw error instanceof SyntaxError
       ? new ApiError(422, 'validation_failed', 'body: Expected JSON')
@@ -32,8 +32,11 @@ function verifyEvent(context: BusinessContext, {rawBody, headers}: WebhookDelive
 }
 
 /** Money that arrived is recorded whatever the state of its request or order, once per `providerRef`. */
-function recordSucceededPayment(context: BusinessContext, succeededPayment: SucceededPayment): void {
-  const request = getPaymentRequest(context, succeededPayment.paymentRequestId);
+function recordSucceededPayment(
+  context: BusinessContext,
+  request: PaymentRequest,
+  succeededPayment: SucceededPayment,
+): void {
   if (hasProviderPayment(context, succeededPayment.providerRef)) {
     return;
   }
@@ -44,22 +47,58 @@ function recordSucceededPayment(context: BusinessContext, succeededPayment: Succ
 }
 
 /** A failure that arrives after the payment or the expiry changes nothing. */
-function recordFailedPayment(context: BusinessContext, paymentRequestId: string): void {
-  const request = getPaymentRequest(context, paymentRequestId);
+function recordFailedPayment(context: BusinessContext, request: PaymentRequest): void {
   if (request.status === 'pending') {
     savePaymentRequest(context, {...request, status: 'failed'});
   }
 }
 
-/** Ignores other event types, so that the gateway does not retry them. */
-export function receivePaymentEvent(context: BusinessContext, delivery: WebhookDelivery): void {
-  const event = verifyEvent(context, delivery);
+/** Returns the event's log label. Ignores other event types, so that the gateway does not retry them. */
+function applyEvent(context: BusinessContext, event: unknown): string | undefined {
   const {type} = parseInput(eventEnvelopeSchema, event);
   if (type === 'payment.succeeded') {
     const {data} = parseInput(succeededEventSchema, event);
-    runTransaction(context, () => recordSucceededPayment(context, data));
-  } else if (type === 'payment.failed') {
-    const {data} = parseInput(failedEventSchema, event);
-    runTransaction(context, () => recordFailedPayment(context, data.paymentRequestId));
+    const request = getPaymentRequest(context, data.paymentRequestId);
+    recordSucceededPayment(context, request, data);
+    return `Paid: ${formatLogLabel(context, request.orderId, data.amount)}`;
+  }
+  if (type === 'payment.failed') {
+    const request = getPaymentRequest(context, parseInput(failedEventSchema, event).data.paymentRequestId);
+    recordFailedPayment(context, request);
+    return `Declined: ${formatLogLabel(context, request.orderId, request.amount)}`;
+  }
+  return undefined;
+}
+
+function logRefusedEvent(context: BusinessContext, eventId: string, {code, message}: ApiError): void {
+  if (code === 'invalid_signature') {
+    // Anyone can send an unsigned request, so these share one entry and cannot fill the log.
+    const entry = {resource: 'events', recordId: 'unverified', label: 'Unverified notice'} as const;
+    logGatewayFailure(context, entry, new ConnectionError('invalid_signature', message));
+  } else {
+    const entry = {resource: 'events', recordId: eventId, label: 'Unrecognized notice'} as const;
+    logGatewayFailure(context, entry, new ConnectionError('invalid_event', message));
+  }
+}
+
+export function receivePaymentEvent(context: BusinessContext, delivery: WebhookDelivery): void {
+  const connection = findPaymentConnection(context);
+  if (!connection) {
+    throw new ApiError(401, 'invalid_signature', `businessId=${context.businessId} has no payment connection`);
+  }
+  const eventId = delivery.headers['webhook-id'] ?? '';
+  try {
+    const event = verifyEvent(connection.webhookSecret, delivery);
+    runTransaction(context, () => {
+      const label = applyEvent(context, event);
+      if (label) {
+        logGatewaySuccess(context, {resource: 'events', recordId: eventId, label});
+      }
+    });
+  } catch (error) {
+    if (error instanceof ApiError) {
+      logRefusedEvent(context, eventId, error);
+    }
+    throw error;
   }
 }

@@ -5,7 +5,7 @@ import type {BusinessContext} from '../../context.ts';
 import {ConnectionError} from '../../gateways/connectionError.ts';
 import {postGuardedJson} from '../../gateways/guardedHttp.ts';
 import {decryptSecret} from '../../security/secrets.ts';
-import {findIntegrationRow, updateLastError, updateLastSync} from './queries.ts';
+import {findIntegrationRow} from './queries.ts';
 import type {IntegrationKind} from './schemas.ts';
 
 export interface PaymentConnection {
@@ -52,7 +52,7 @@ export function createSignatureHeaders(secret: string, messageId: string, body: 
   };
 }
 
-/** Like `postToConnection`, but leaves the connection's status as it is. */
+/** Posts JSON with the connection's credentials. Call it outside a transaction. Every failure is a `ConnectionError`. */
 export async function callConnection<Response>(
   context: BusinessContext,
   kind: IntegrationKind,
@@ -81,27 +81,6 @@ export async function callConnection<Response>(
     throw new ConnectionError('malformed_response', `The response does not match the contract at path=${path}`);
   }
   return result.data;
-}
-
-/**
- * Posts JSON with the connection's credentials and records the outcome as its status.
- * Call it outside a transaction. Every failure is a `ConnectionError`.
- */
-export async function postToConnection<Response>(
-  context: BusinessContext,
-  kind: IntegrationKind,
-  call: ConnectionCall<Response>,
-): Promise<Response> {
-  try {
-    const response = await callConnection(context, kind, call);
-    updateLastSync(context, kind);
-    return response;
-  } catch (error) {
-    if (error instanceof ConnectionError) {
-      updateLastError(context, kind, error);
-    }
-    throw error;
-  }
 }
 
 /** Checks the address and the credentials without changing anything in the outside system. */

@@ -90,7 +90,9 @@ export const integrationsModule: ServerModule = {
       permission: 'business.manage',
       query: syncLogQuerySchema,
       response: z.object({items: z.array(syncLogEntrySchema)}),
-      handle: (context, {params, query}) => ({items: listSyncLog(context, parseKind(params.kind, SYNC_KINDS), query)}),
+      handle: (context, {params, query}) => ({
+        items: listSyncLog(context, parseKind(params.kind, INTEGRATION_KINDS), query),
+      }),
     }),
     defineRoute({
       method: 'post',

@@ -56,18 +56,24 @@ export type SaveIntegrationInput = z.infer<typeof saveIntegrationSchema>;
 
 const syncStatusSchema = z.enum(['pending', 'synced', 'failed']);
 
+const SYNC_RESOURCES = ['products', 'stock', 'sales', 'customers', 'invoices', 'credits', 'payments'] as const;
+export type SyncResource = (typeof SYNC_RESOURCES)[number];
+
+const GATEWAY_RESOURCES = ['checkouts', 'events'] as const;
+export type GatewayResource = (typeof GATEWAY_RESOURCES)[number];
+
 export const syncLogEntrySchema = z
   .object({
     id: z.number(),
-    resource: z.enum(['products', 'stock', 'sales', 'customers', 'invoices', 'credits', 'payments']),
+    resource: z.enum([...SYNC_RESOURCES, ...GATEWAY_RESOURCES]),
     label: z.string(),
     status: syncStatusSchema,
     error: z.string().nullable(),
+    errorCode: errorCodeSchema.nullable(),
     updatedAt: z.string(),
   })
   .meta({id: 'SyncLogEntry'});
 export type SyncLogEntry = z.infer<typeof syncLogEntrySchema>;
-export type SyncResource = SyncLogEntry['resource'];
 
 export const syncLogQuerySchema = pageQuerySchema
   .pick({limit: true})

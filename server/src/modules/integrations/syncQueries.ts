@@ -111,7 +111,7 @@ export function countSyncRecords(
 
 export function listSyncLog(context: BusinessContext, kind: IntegrationKind, query: SyncLogQuery): SyncLogEntry[] {
   return context.database.listRows(
-    `SELECT id, resource, label, status, error, updated_at AS updatedAt FROM sync_records
+    `SELECT id, resource, label, status, error, error_code AS errorCode, updated_at AS updatedAt FROM sync_records
      WHERE business_id = ? AND kind = ? AND status = ? ORDER BY updated_at DESC, id DESC LIMIT ?`,
     [context.businessId, kind, query.status, query.limit],
   );

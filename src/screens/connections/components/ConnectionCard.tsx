@@ -87,7 +87,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
       )}
       <LabeledValue label={t('connections.address')} value={url ?? t('connections.noCheckout')} />
       <LabeledValue
-        label={t(isPayment ? 'connections.lastCheckout' : 'connections.lastSync')}
+        label={t(isPayment ? 'connections.lastActivity' : 'connections.lastSync')}
         value={lastSyncAt ? formatDayAndTime(lastSyncAt) : t('connections.never')}
       />
       {lastError && <LabeledValue label={t('connections.lastError')} value={lastError} />}

@@ -47,11 +47,10 @@ export function ConnectionDetail({integration, onChange}: {integration: Integrat
         ) : (
           <>
             <ConnectionCard integration={integration} onEdit={formSheet.open} onChange={onChange} />
-            {kind === 'payment' ? (
+            {kind === 'payment' && (
               <WebhookCard integration={integration} issuedSecret={issuedSecret} onSaved={handleSaved} />
-            ) : (
-              <SyncLogCard integration={integration} onChange={onChange} />
             )}
+            <SyncLogCard integration={integration} onChange={onChange} />
           </>
         )}
       </ScrollView>

@@ -25,6 +25,7 @@ type SyncStatus = SyncLogEntry['status'];
 
 const ENTRY_LIMIT = 30;
 const STATUSES = ['synced', 'pending', 'failed'] as const;
+const PAYMENT_STATUSES = ['synced', 'failed'] as const;
 const STATUS_ICONS = {
   synced: {name: 'check', tone: 'success'},
   pending: {name: 'clock-outline', tone: 'neutral'},
@@ -34,7 +35,7 @@ const STATUS_ICONS = {
 interface SyncLogEntriesProps {
   kind: Integration['kind'];
   status: SyncStatus;
-  onRetry(entryId: number): void;
+  onRetry?(entryId: number): void;
 }
 
 function SyncLogEntries({kind, status, onRetry}: SyncLogEntriesProps) {
@@ -43,8 +44,11 @@ function SyncLogEntries({kind, status, onRetry}: SyncLogEntriesProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const {data, error, refetch} = useListSyncLogQuery({kind, status, limit: ENTRY_LIMIT}, {skip: isOffline});
 
-  /** Our server refuses a counter sale in technical terms. Every other cause is the outside system's own text. */
+  /** Replaces our server's technical causes. Every other cause is the outside system's own text. */
   function describeRefusal(entry: SyncLogEntry): string | null {
+    if (entry.errorCode) {
+      return t(`connections.errors.${entry.errorCode}`);
+    }
     return entry.error && entry.resource === 'sales' ? t('connections.log.invalidSale') : entry.error;
   }
 
@@ -70,7 +74,8 @@ function SyncLogEntries({kind, status, onRetry}: SyncLogEntriesProps) {
       )}
       leading={<IconBox {...STATUS_ICONS[status]} size={32} />}
       trailing={
-        status === 'failed' && (
+        status === 'failed' &&
+        onRetry && (
           <Button
             variant="tinted"
             label={t('connections.log.retry')}
@@ -90,9 +95,12 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
   const isOffline = useAppSelector(selectIsOffline);
   const [retrySyncRecords] = useRetrySyncRecordsMutation();
   const [selectedStatus, setSelectedStatus] = useState<SyncStatus>();
-  const {kind, syncedCount, pendingCount, failedCount, lastSyncAt} = integration;
+  const {kind, syncedCount, pendingCount, failedCount, lastSyncAt, lastError} = integration;
+  // The customer starts a checkout and the gateway resends its events, so payment entries are never queued or retried.
+  const hasQueue = kind !== 'payment';
+  const needsAttention = failedCount > 0 && (hasQueue || lastError !== null);
   const counts = {synced: syncedCount, pending: pendingCount, failed: failedCount};
-  const status = selectedStatus ?? (failedCount > 0 ? 'failed' : 'synced');
+  const status = selectedStatus ?? (needsAttention ? 'failed' : 'synced');
 
   function retryEntries(entryId?: number): void {
     runAction(async () => {
@@ -106,13 +114,14 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
     <SectionCard
       title={t('connections.log.title')}
       action={
+        hasQueue &&
         failedCount > 1 && (
           <Button variant="link" label={t('connections.log.retryAll')} isDisabled={isOffline} onPress={retryEntries} />
         )
       }>
       <View className="px-4 pb-2">
         <ChipGroup
-          options={STATUSES.map(value => ({
+          options={(hasQueue ? STATUSES : PAYMENT_STATUSES).map(value => ({
             value,
             label: t(`connections.log.statuses.${value}`, {entryCount: counts[value]}),
           }))}
@@ -122,10 +131,10 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
       </View>
       {/* The key reloads the entries after each sync. */}
       <SyncLogEntries
-        key={`${status} ${counts[status]} ${lastSyncAt}`}
+        key={`${status} ${counts[status]} ${lastSyncAt} ${lastError}`}
         kind={kind}
         status={status}
-        onRetry={retryEntries}
+        onRetry={hasQueue ? retryEntries : undefined}
       />
       {counts[status] > ENTRY_LIMIT && (
         <Text variant="caption" className="border-t border-border p-4 text-center">
