@@ -11,6 +11,9 @@ const FONT_FILES = {
     require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 };
 
+// On a phone a covered screen keeps its layout. In a browser it collapses, and its list would render every row.
+const COVERED_SCREEN_STYLE = '[aria-hidden=true][style*="display: none"]{display:flex!important;visibility:hidden}';
+
 /** The page that hosts the preview. It expects each font at `/fonts/<family>`. */
 function renderPreviewPage({serverUrl, scriptUrl, styleSheetUrl}) {
   const fontFaces = Object.keys(FONT_FILES).map(
@@ -18,7 +21,7 @@ function renderPreviewPage({serverUrl, scriptUrl, styleSheetUrl}) {
   );
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Floorwright</title>
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-<style>${fontFaces.join('')}html,body,#root{height:100%;margin:0;overflow:hidden}#root{display:flex}</style>
+<style>${fontFaces.join('')}html,body,#root{height:100%;margin:0;overflow:hidden}#root{display:flex}${COVERED_SCREEN_STYLE}</style>
 <body><div id="root"></div><script>globalThis.previewServerUrl=${JSON.stringify(serverUrl)}</script>
 <script src="${scriptUrl}"></script>${styleSheetUrl ? `<link rel="stylesheet" href="${styleSheetUrl}">` : ''}</body></html>`;
 }
