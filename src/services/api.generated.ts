@@ -2973,7 +2973,6 @@ export type Integration = {
         | "rejected"
         | "redirected"
         | "malformed_response"
-        | "invalid_signature"
         | "invalid_event"
         | null
       )
@@ -3000,7 +2999,6 @@ export type SavedIntegration = {
         | "rejected"
         | "redirected"
         | "malformed_response"
-        | "invalid_signature"
         | "invalid_event"
         | null
       )
@@ -3043,7 +3041,6 @@ export type SyncLogEntry = {
         | "rejected"
         | "redirected"
         | "malformed_response"
-        | "invalid_signature"
         | "invalid_event"
         | null
       )

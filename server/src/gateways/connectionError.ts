@@ -8,7 +8,6 @@ export const CONNECTION_ERROR_CODES = [
   'rejected',
   'redirected',
   'malformed_response',
-  'invalid_signature',
   'invalid_event',
 ] as const;
 export type ConnectionErrorCode = (typeof CONNECTION_ERROR_CODES)[number];

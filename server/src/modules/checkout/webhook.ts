@@ -70,17 +70,6 @@ function applyEvent(context: BusinessContext, event: unknown): string | undefine
   return undefined;
 }
 
-function logRefusedEvent(context: BusinessContext, eventId: string, {code, message}: ApiError): void {
-  if (code === 'invalid_signature') {
-    // Anyone can send an unsigned request, so these share one entry and cannot fill the log.
-    const entry = {resource: 'events', recordId: 'unverified', label: 'Unverified notice'} as const;
-    logGatewayFailure(context, entry, new ConnectionError('invalid_signature', message));
-  } else {
-    const entry = {resource: 'events', recordId: eventId, label: 'Unrecognized notice'} as const;
-    logGatewayFailure(context, entry, new ConnectionError('invalid_event', message));
-  }
-}
-
 export function receivePaymentEvent(context: BusinessContext, delivery: WebhookDelivery): void {
   const connection = findPaymentConnection(context);
   if (!connection) {
@@ -96,8 +85,10 @@ export function receivePaymentEvent(context: BusinessContext, delivery: WebhookD
       }
     });
   } catch (error) {
-    if (error instanceof ApiError) {
-      logRefusedEvent(context, eventId, error);
+    // Anyone can send an unsigned request, so it must not change even the connection's status.
+    if (error instanceof ApiError && error.code !== 'invalid_signature') {
+      const entry = {resource: 'events', recordId: eventId, label: 'Unrecognized notice'} as const;
+      logGatewayFailure(context, entry, new ConnectionError('invalid_event', error.message));
     }
     throw error;
   }
