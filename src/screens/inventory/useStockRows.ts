@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {searchCatalog} from '../../features/catalog/search';
 import {selectCatalogIndex} from '../../features/catalog/selectors';
@@ -21,13 +21,10 @@ export function useStockRows({query, isLowOnly, sortOrder, locationId}: StockFil
     const locationIds = locationId === null ? selectLocations(state).map(location => location.id) : [locationId];
     return Object.fromEntries(locationIds.map(id => [id, selectLocationStock(state, id)]));
   }, shallowEqual);
-  const deferredQuery = useDeferredValue(query);
 
   return useMemo(() => {
-    const products = [false, true].flatMap(isArchived =>
-      searchCatalog(catalogIndex, {query: deferredQuery, isArchived}),
-    );
+    const products = [false, true].flatMap(isArchived => searchCatalog(catalogIndex, {query, isArchived}));
     const rows = buildStockRows(products, levelsByLocationId);
     return sortStockRows(isLowOnly ? rows.filter(row => row.isLow) : rows, sortOrder);
-  }, [catalogIndex, deferredQuery, levelsByLocationId, isLowOnly, sortOrder]);
+  }, [catalogIndex, query, levelsByLocationId, isLowOnly, sortOrder]);
 }

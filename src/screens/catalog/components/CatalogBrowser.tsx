@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
@@ -29,9 +29,8 @@ export function CatalogBrowser({onCreate, children}: {onCreate?(): void; childre
   const allProducts = useRecords('products');
   const index = useAppSelector(selectCatalogIndex);
   const categories = useAppSelector(selectCategories);
-  // Typing stays responsive while the grid renders the results.
-  const appliedFilter = useDeferredValue(filter);
-  const products = useMemo(() => searchCatalog(index, appliedFilter), [index, appliedFilter]);
+  // Not deferred: FlashList mutates its layout while rendering, so an interrupted render gives it undefined items.
+  const products = useMemo(() => searchCatalog(index, filter), [index, filter]);
   const sheetFilterLabel =
     filter.collection ?? filter.manufacturer ?? (filter.isArchived ? t('catalog.archived') : undefined);
   const filterButton = {
@@ -73,7 +72,7 @@ export function CatalogBrowser({onCreate, children}: {onCreate?(): void; childre
         />
       )}
       <StockAgeNotice />
-      <ProductGrid products={products} filter={appliedFilter} onChangeFilter={setFilter} onCreate={onCreate} />
+      <ProductGrid products={products} filter={filter} onChangeFilter={setFilter} onCreate={onCreate} />
       {children}
       {filterSheet.isOpen && (
         <CatalogFilterSheet
