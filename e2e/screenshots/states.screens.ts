@@ -1,31 +1,19 @@
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../../dev/server/logins.ts';
+import {TAB_NAMES_BY_ROLE} from '../support/device.ts';
 import {createBusiness} from '../support/newBusiness.ts';
-import {defineScreenshots} from '../support/screenshots.ts';
+import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
-const TAB_NAMES = [
-  'Home',
-  'Catalog',
-  'Quotes',
-  'Orders',
-  'Customers',
-  'Pipeline',
-  'Calendar',
-  'Inventory',
-  'Reports',
-  'Settings',
-];
-
-async function captureTabs({device, capture}) {
-  for (const tabName of TAB_NAMES) {
+async function captureTabs({device, capture}, role = 'admin') {
+  for (const tabName of TAB_NAMES_BY_ROLE[role]) {
     await device.openTab(tabName);
-    await capture(tabName.toLowerCase());
+    await capture(tabName.toLowerCase().replace(' ', '-'));
   }
 }
 
 /** Signs in while `handlePull` answers the change feed, so that the first sync never ends. */
-async function signInWithoutSync(device, handlePull) {
+async function signInWithoutSync(device, role, handlePull) {
   await device.page.route('**/sync/pull', handlePull);
-  await device.fill('Email', DEMO_LOGINS.admin.email);
+  await device.fill('Email', DEMO_LOGINS[role].email);
   await device.fill('Password', DEMO_PASSWORD);
   await device.press('Sign in');
 }
@@ -35,12 +23,59 @@ defineScreenshots('empty', undefined, async context => {
   await captureTabs(context);
 });
 
-defineScreenshots('loading', undefined, async context => {
-  await signInWithoutSync(context.device, () => undefined);
-  await captureTabs(context);
+for (const role of Object.keys(TAB_NAMES_BY_ROLE)) {
+  defineScreenshots(`loading/${role}`, undefined, async context => {
+    await signInWithoutSync(context.device, role, () => undefined);
+    await captureTabs(context, role);
+  });
+
+  defineScreenshots(`unavailable/${role}`, undefined, async context => {
+    await signInWithoutSync(context.device, role, route => route.abort());
+    await captureTabs(context, role);
+  });
+
+  defineScreenshots(`offline/${role}`, role, async context => {
+    await context.device.goOffline();
+    await captureTabs(context, role);
+  });
+
+  defineLongTextScreenshots(`long-text/${role}`, role, context => captureTabs(context, role));
+}
+
+defineScreenshots('not-permitted', 'installer', async ({device, capture, api}) => {
+  for (const listName of ['quotes', 'orders', 'transfers']) {
+    const [record] = await api.listItems(`/${listName}`);
+    await device.openLink(`floorwright://${listName}/${record.id}`);
+    await device.expectText('Your role can’t open this');
+    await capture(`${listName}-link`);
+    await device.press('Back');
+  }
+
+  const jobs = await api.listItems('/appointments');
+  const ownJobIds = (await api.installer.get('/appointments')).items.map(({id}) => id);
+  await device.openLink(`floorwright://jobs/${jobs.find(({id}) => !ownJobIds.includes(id)).id}`);
+  await capture('job-of-another-installer');
 });
 
-defineScreenshots('unavailable', undefined, async context => {
-  await signInWithoutSync(context.device, route => route.abort());
-  await captureTabs(context);
+defineScreenshots('not-permitted', 'sales', async ({device, capture, api}) => {
+  const warehouse = await api.getLocation('North Warehouse');
+  const salesUser = (await api.listItems('/users')).find(({email}) => email === DEMO_LOGINS.sales.email);
+  const showroomId = (await api.getLocation()).id;
+  await api.admin.send('PATCH', `/users/${salesUser.id}`, {locationIds: [showroomId]});
+  const document = {
+    customerId: (await api.getCustomer('Joon Park')).id,
+    locationId: warehouse.id,
+    lines: [{productId: (await api.getProduct('HW-1010')).id, requestedQty: 100}],
+  };
+  for (const listName of ['quotes', 'orders']) {
+    const {id} = await api.admin.post(`/${listName}`, document);
+    await device.openLink(`floorwright://${listName}/${id}`);
+    await capture(`${listName}-of-another-location`);
+    await device.press('Back');
+  }
+
+  await device.openTab('Orders');
+  await api.admin.send('PATCH', `/users/${salesUser.id}`, {role: 'installer'});
+  await device.getByRole('tab', 'My Jobs').waitFor();
+  await capture('role-changed');
 });

@@ -7,6 +7,23 @@ export const VIEWPORTS = {
   phone: {width: 390, height: 844},
 };
 
+/** Every tab of the app, under a role that has it. */
+export const TAB_NAMES_BY_ROLE = {
+  admin: [
+    'Home',
+    'Catalog',
+    'Quotes',
+    'Orders',
+    'Customers',
+    'Pipeline',
+    'Calendar',
+    'Inventory',
+    'Reports',
+    'Settings',
+  ],
+  installer: ['My Jobs'],
+};
+
 /** The actions of a user on one device. Locators match only what is visible, since inactive tabs stay mounted. */
 export function createDevice(page, networkLink) {
   const getByRole = (role, name, options = {}) =>
@@ -36,6 +53,10 @@ export function createDevice(page, networkLink) {
         await getByRole('tab', 'More').click();
         await device.press(name);
       }
+    },
+    /** Opens a record link such as `floorwright://orders/<id>`, as a tap on a notification does. */
+    async openLink(link) {
+      await page.evaluate(detail => dispatchEvent(new CustomEvent('preview.openNotification', {detail})), link);
     },
     async signIn(role, {email, password = DEMO_PASSWORD} = DEMO_LOGINS[role]) {
       await device.fill('Email', email);

@@ -9,8 +9,14 @@ import {createDevice, VIEWPORTS} from './device.ts';
 import {DEMO_DATA_DIRECTORY} from './globalSetup.ts';
 import {startNetworkLink} from './networkLink.ts';
 import {startPreviewHost} from './previewHost.ts';
+import {SIMULATED_ERROR_MESSAGE} from './renderFailure.ts';
 
 export {expect};
+
+/** The preview's crash reporter calls `console.error`. The browser's own network messages have no arguments. */
+function isReportedError(message) {
+  return message.type() === 'error' && message.args().length > 0 && !message.text().includes(SIMULATED_ERROR_MESSAGE);
+}
 
 export const test = baseTest.extend({
   previewHost: [
@@ -49,7 +55,10 @@ export const test = baseTest.extend({
     });
   },
 
-  /** Opens the app on a new device, signed in when `role` is given. An uncaught error in the app fails the test. */
+  /**
+   * Opens the app on a new device, signed in when `role` is given. The test fails on an uncaught error in the app, and
+   * on one that goes to the crash reporter, as the error boundary's do.
+   */
   async openDevice({browser, server, previewHost}, use) {
     const cleanups = [];
     const pageErrors = [];
@@ -60,6 +69,11 @@ export const test = baseTest.extend({
       await context.addCookies([{name: 'serverUrl', value: networkLink.url, url: previewHost.url}]);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
+      page.on('console', message => {
+        if (isReportedError(message)) {
+          pageErrors.push(message.text());
+        }
+      });
       await page.goto(previewHost.url);
       const device = createDevice(page, networkLink);
       if (role) {
