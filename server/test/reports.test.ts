@@ -108,9 +108,10 @@ describe('figures', () => {
   });
 
   test.each([
-    ['2027-03-22T15:00:00Z', [972, 0, 0, 0]],
-    ['2027-03-23T15:00:00Z', [0, 972, 0, 0]],
-    ['2027-06-01T15:00:00Z', [0, 0, 0, 972]],
+    ['2027-02-20T23:00:00Z', [972, 0, 0, 0, 0]],
+    ['2027-03-22T15:00:00Z', [0, 972, 0, 0, 0]],
+    ['2027-03-23T15:00:00Z', [0, 0, 972, 0, 0]],
+    ['2027-06-01T15:00:00Z', [0, 0, 0, 0, 972]],
   ])('receivables at %s are %j by age', async (time, expectedAmounts) => {
     const {adminClient, server} = await createOrderFixture();
 
@@ -181,6 +182,22 @@ describe('scope', () => {
 });
 
 describe('long reads', () => {
+  test('continues a record list after its cursor when a newer order arrives', async () => {
+    const {adminClient, server, documentInput} = await createOrderFixture();
+    await adminClient.create('/orders', documentInput);
+    const {nextCursor} = await getReport(adminClient, 'salesByWeek/records', 'limit=1');
+    server.setTime('2027-02-21T15:00:00Z');
+    await adminClient.create('/orders', documentInput);
+
+    const page = await getReport(
+      adminClient,
+      'salesByWeek/records',
+      `limit=1&cursor=${encodeURIComponent(nextCursor)}`,
+    );
+
+    expect(page).toMatchObject({items: [{number: 'SO-1002'}], nextCursor: null});
+  });
+
   test('counts every order when more than a page share one time', async () => {
     const {adminClient, server} = await createOrderFixture();
     server.database.run(

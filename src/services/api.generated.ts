@@ -1094,6 +1094,19 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getPeriodClosing: build.query<
+      GetPeriodClosingApiResponse,
+      GetPeriodClosingApiArg
+    >({
+      query: () => ({ url: `/period-closing` }),
+    }),
+    closePeriod: build.mutation<ClosePeriodApiResponse, ClosePeriodApiArg>({
+      query: (queryArg) => ({
+        url: `/period-closing`,
+        method: "PUT",
+        body: queryArg.closePeriodInput,
+      }),
+    }),
     reserveOrder: build.mutation<ReserveOrderApiResponse, ReserveOrderApiArg>({
       query: (queryArg) => ({
         url: `/orders/${queryArg.id}/reserve`,
@@ -2070,6 +2083,13 @@ export type ListReportRecordsApiArg = {
   cursor?: string;
   /** The key of one group. Defaults to all groups. */
   group?: string;
+};
+export type GetPeriodClosingApiResponse =
+  /** status 200 Success */ PeriodClosing;
+export type GetPeriodClosingApiArg = void;
+export type ClosePeriodApiResponse = /** status 200 Success */ PeriodClosing;
+export type ClosePeriodApiArg = {
+  closePeriodInput: ClosePeriodInput;
 };
 export type ReserveOrderApiResponse = /** status 200 Success */ Order;
 export type ReserveOrderApiArg = {
@@ -3461,18 +3481,35 @@ export type Report = {
 };
 export type ReportRecord = {
   key: string;
-  type: "order" | "quote" | "product";
-  /** The order, quote or product to open. */
-  id: string;
+  type:
+    | "order"
+    | "changeOrder"
+    | "return"
+    | "cancellation"
+    | "counterSale"
+    | "payment"
+    | "quote"
+    | "product";
+  /** The order, quote or product to open; null for a counter sale. */
+  id: string | null;
   /** A document number or a SKU. */
   number: string;
   /** A customer or a product. */
   name: string;
   locationName: string;
   date: string | null;
+  /** Set in the receivables report. */
+  dueDate: string | null;
   outcome: ("won" | "open" | "lost" | null) | null;
   amount: number;
   baseAmount: number;
+};
+export type PeriodClosing = {
+  /** The last date of the closed period. */
+  closedThrough: string | null;
+};
+export type ClosePeriodInput = {
+  closedThrough: string;
 };
 export type ReserveOrderInput = {
   allowPartial?: boolean;
@@ -3760,6 +3797,8 @@ export const {
   useDeclineQuoteMutation,
   useGetReportQuery,
   useListReportRecordsQuery,
+  useGetPeriodClosingQuery,
+  useClosePeriodMutation,
   useReserveOrderMutation,
   useReturnGoodsMutation,
   useCancelOrderMutation,

@@ -1,5 +1,5 @@
 import type {Role} from './permissions.ts';
-import {addDaysToDate} from './time.ts';
+import {addDaysToDate, getLocalDate} from './time.ts';
 
 export const REPORT_NAMES = [
   'salesByWeek',
@@ -14,6 +14,10 @@ export const REPORT_NAMES = [
   'stockValue',
 ] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
+
+/** The events that change the sales. Each counts on its own date. */
+export const SALES_ENTRY_KINDS = ['order', 'changeOrder', 'return', 'cancellation', 'counterSale'] as const;
+export type SalesEntryKind = (typeof SALES_ENTRY_KINDS)[number];
 
 /** A Sales user's reports cover only that user's orders and quotes. */
 const REPORTS_BY_ROLE: Record<Role, readonly ReportName[]> = {
@@ -32,6 +36,11 @@ export function listPermittedReports(role: Role): readonly ReportName[] {
 /** A snapshot report shows the present state and ignores the period. */
 export function isSnapshotReport(name: ReportName): boolean {
   return name === 'receivables' || name === 'stockValue';
+}
+
+/** Returns the date (`yyyy-MM-dd`) on which the order's invoice is due. */
+export function getDueDate(order: {createdAt: string; paymentTermsDays: number}, timeZone: string): string {
+  return addDaysToDate(getLocalDate(order.createdAt, timeZone), order.paymentTermsDays);
 }
 
 /** Returns the Monday on or before `localDate` (`yyyy-MM-dd`). */

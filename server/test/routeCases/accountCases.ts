@@ -86,6 +86,8 @@ export const ACCOUNT_CASES = {
   getReport: expectLocationRecord(SALES, targetSalesReport),
   listReportRecords: expectLocationRecord(SALES, targetSalesReport),
   exportReport: expectLocationRecord(SALES, targetSalesReport),
+  getPeriodClosing: expectOwnBusiness(ADMIN),
+  closePeriod: expectOwnBusiness(ADMIN, () => ({body: {closedThrough: '2026-12-31'}})),
   exportProducts: expectOwnBusiness(ADMIN),
   exportStock: expectOwnBusiness(ADMIN),
   exportCustomers: expectOwnBusiness(ADMIN),

@@ -62,6 +62,10 @@ export function formatShortCalendarDate(date: string): string {
   return format(parseISO(date), 'MMM d');
 }
 
+export function formatMonthName(date: string): string {
+  return format(parseISO(date), 'MMMM');
+}
+
 export function formatDateRange({from, to}: DateRange): string {
   const isOneYear = from.slice(0, 4) === to.slice(0, 4);
   return `${isOneYear ? formatShortCalendarDate(from) : formatCalendarDate(from)} – ${formatCalendarDate(to)}`;

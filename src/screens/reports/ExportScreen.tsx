@@ -10,6 +10,7 @@ import {selectIsOffline} from '../../features/records/selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import {Screen} from '../shared/Screen';
+import {CloseMonthRow} from './components/CloseMonthRow';
 import {ExportButton} from './components/ExportButton';
 import {FilterBar} from './components/FilterBar';
 import {useReportFilters, type ReportQuery} from './useReportFilters';
@@ -54,6 +55,7 @@ export function ExportScreen() {
           </View>
           <ExportRow name="invoices" query={filters.query} hasPeriod />
           <ExportRow name="payments" query={filters.query} hasPeriod />
+          <CloseMonthRow />
         </SectionCard>
         <SectionCard title={t('reports.export.lists')}>
           <ExportRow name="products" query={allLocationsQuery} />

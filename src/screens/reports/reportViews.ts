@@ -45,6 +45,16 @@ export function getGroupLabel(
   return key.startsWith(':') && isTranslatedGroup(groupName) ? t(`reports.groups.${groupName}`) : label;
 }
 
+function isAgeGroup(name: string): name is keyof typeof en.reports.ageColumns {
+  return name in en.reports.ageColumns;
+}
+
+/** The short label under a column of the chart. */
+export function getColumnLabel({key}: ReportGroup, t: TFunction): string {
+  const groupName = key.slice(1);
+  return isAgeGroup(groupName) ? t(`reports.ageColumns.${groupName}`) : formatShortCalendarDate(key);
+}
+
 export function formatRate(rate: number): string {
   return `${Math.round(rate * 1000) / 10}%`.replace('-', '−');
 }

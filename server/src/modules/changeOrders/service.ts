@@ -1,7 +1,6 @@
 import type {RequestContext} from '../../context.ts';
 import {subtractDecimals, sumDecimals} from '../../domain/decimal.ts';
 import {hasUndeliveredGoods} from '../../domain/fulfillment.ts';
-import {clampOccurredAt} from '../../domain/time.ts';
 import {ApiError, createFieldError} from '../../http/apiError.ts';
 import {insertContent, type StoredContent} from '../documents/queries.ts';
 import type {LineInput} from '../documents/schemas.ts';
@@ -9,6 +8,7 @@ import {buildContent} from '../documents/service.ts';
 import {savePickedQty} from '../fulfillment/queries.ts';
 import type {Order} from '../orders/schemas.ts';
 import {advanceFulfillment, assertNotCancelled, getAssignedOrder, getOrder} from '../orders/service.ts';
+import {getPostingTime} from '../reports/closing.ts';
 import {releaseLineReservations} from '../reservations/ledger.ts';
 import {insertChangeOrder} from './queries.ts';
 import type {CreateChangeOrderInput} from './schemas.ts';
@@ -87,7 +87,7 @@ export function createChangeOrder(context: RequestContext, orderId: string, inpu
   assertKeepsDeliveredGoods(order, content);
   releaseExcessGoods(context, order, content);
 
-  const at = clampOccurredAt(input.occurredAt, context.now);
+  const at = getPostingTime(context, order.locationId, input.occurredAt);
   insertChangeOrder(context, orderId, {
     number: changeOrderCount + 1,
     contentId: insertContent(context, content),

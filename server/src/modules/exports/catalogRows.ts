@@ -2,7 +2,7 @@ import type {BusinessContext} from '../../context.ts';
 import {subtractDecimals} from '../../domain/decimal.ts';
 import {getCustomer} from '../customers/service.ts';
 import {getProduct} from '../products/service.ts';
-import {multiplyToCents} from '../reports/orderShares.ts';
+import {multiplyToCents} from '../reports/cents.ts';
 import {iterateStock} from '../reports/queries.ts';
 import type {LocationScope} from '../reports/scope.ts';
 import {formatBoolean, type CsvRow} from './csv.ts';

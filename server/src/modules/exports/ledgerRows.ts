@@ -1,8 +1,10 @@
 import type {BusinessContext} from '../../context.ts';
+import {getDueDate} from '../../domain/reports.ts';
 import {getLocalDate} from '../../domain/time.ts';
-import {getPaymentMethodGroup} from '../reports/groups.ts';
-import {calculateInvoicedShares, calculateKeptShares, sumCents} from '../reports/orderShares.ts';
-import {iterateOrders, iteratePayments, listOrderLines, type OrderRow} from '../reports/queries.ts';
+import {sumCents} from '../reports/cents.ts';
+import {getPaymentMethodGroup, RECORD_TYPE_LABELS} from '../reports/groups.ts';
+import {iteratePayments} from '../reports/queries.ts';
+import {iterateOrderEntries, type OrderEntry} from '../reports/salesEntries.ts';
 import type {LocationScope} from '../reports/scope.ts';
 import type {CsvRow} from './csv.ts';
 
@@ -18,40 +20,49 @@ const INVOICE_HEADERS = [
   'Amount',
   'Tax',
   'Location',
+  'Type',
 ];
 const PAYMENT_HEADERS = ['Date', 'Invoice number', 'Customer', 'Method', 'Amount', 'Reference', 'Note', 'Location'];
 
-function buildDeductionCells(item: string, description: string, netCents: number, taxCents: number): CsvRow[] {
-  return netCents === 0 && taxCents === 0
+function buildAdjustmentCells(item: string, amountCents: number, taxCents: number): CsvRow[] {
+  return amountCents === 0 && taxCents === 0
     ? []
-    : [[item, description, 1, -netCents / 100, -netCents / 100, -taxCents / 100]];
+    : [[item, item, 1, amountCents / 100, amountCents / 100, taxCents / 100]];
 }
 
-/** The cells from Item to Tax. Amount and Tax sum to the order's `amountOwed`. */
-function buildItemCells(context: BusinessContext, order: OrderRow): CsvRow[] {
-  const lines = listOrderLines(context, order);
-  const keptTaxCents = sumCents(calculateKeptShares(order, lines).shares.map(share => share.taxCents));
-  const creditedTaxCents = order.taxCents - keptTaxCents;
-  const creditDescription = order.isCancelled ? 'Order cancelled' : 'Returned goods';
+/** The cells from Item to Tax. Amount and Tax sum to the entry's total. */
+function buildItemCells({shares, feeCents}: OrderEntry): CsvRow[] {
+  const itemShares = shares.filter(share => share.qty !== 0);
+  // A change order moves discount and tax on lines whose quantity it keeps.
+  const otherShares = shares.filter(share => share.qty === 0);
+  const discountCents =
+    sumCents(otherShares.map(share => share.netCents)) - sumCents(itemShares.map(share => share.discountCents));
+  const otherTaxCents = sumCents(otherShares.map(share => share.taxCents));
   return [
-    ...calculateInvoicedShares(order, lines).map(({line, taxCents}) => {
-      return [line.sku ?? line.name, line.name, line.qty, line.unitPrice, line.amountCents / 100, taxCents / 100];
+    ...itemShares.map(({line, qty, netCents, discountCents: lineDiscountCents, taxCents}) => {
+      const amount = (netCents + lineDiscountCents) / 100;
+      return [line.sku ?? line.name, line.name, qty, line.unitPrice, amount, taxCents / 100];
     }),
-    ...buildDeductionCells('Discount', 'Discount', order.discountCents, 0),
-    ...buildDeductionCells('Credit', creditDescription, order.creditCents - creditedTaxCents, creditedTaxCents),
+    ...buildAdjustmentCells(discountCents === 0 ? 'Tax adjustment' : 'Discount', discountCents, otherTaxCents),
+    ...buildAdjustmentCells('Restocking fee', feeCents, 0),
   ];
 }
 
+function buildInvoiceRows(entry: OrderEntry, {timeZone, locationName}: LocationScope): CsvRow[] {
+  const {orderedAt, paymentTermsDays, customerName} = entry.order;
+  const date = getLocalDate(entry.at, timeZone);
+  const orderDueDate = getDueDate({createdAt: orderedAt, paymentTermsDays}, timeZone);
+  const documentCells = [entry.number, customerName, date, orderDueDate > date ? orderDueDate : date];
+  const type = RECORD_TYPE_LABELS[entry.kind];
+  return buildItemCells(entry).map(itemCells => [...documentCells, ...itemCells, locationName, type]);
+}
+
+/** A change order, return or cancellation is a document of its own, so an exported invoice never changes. */
 export async function* iterateInvoiceRows(context: BusinessContext, scopes: LocationScope[]): AsyncGenerator<CsvRow[]> {
   yield [INVOICE_HEADERS];
   for (const scope of scopes) {
-    for await (const orders of iterateOrders(context, scope)) {
-      yield orders.flatMap(order => {
-        // An invoice is due on receipt.
-        const date = getLocalDate(order.at, scope.timeZone);
-        const invoiceCells = [order.number, order.customerName, date, date];
-        return buildItemCells(context, order).map(itemCells => [...invoiceCells, ...itemCells, scope.locationName]);
-      });
+    for await (const entries of iterateOrderEntries(context, scope)) {
+      yield entries.flatMap(entry => buildInvoiceRows(entry, scope));
     }
   }
 }

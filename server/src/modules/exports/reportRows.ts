@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import type {ReportName} from '../../domain/reports.ts';
+import {RECORD_TYPE_LABELS} from '../reports/groups.ts';
 import {PAGE_SIZE} from '../reports/pages.ts';
 import type {Figures, Report, ReportRecord} from '../reports/schemas.ts';
 import type {CsvRow} from './csv.ts';
@@ -12,18 +13,24 @@ interface ReportHeaders {
   rate?: string;
 }
 
-const SALES_HEADERS = {count: 'Orders', amount: 'Sales', baseAmount: 'Sales before tax'};
+const SALES_HEADERS = {count: 'Transactions', amount: 'Sales', baseAmount: 'Sales before tax'};
 
 const REPORT_HEADERS: Record<ReportName, ReportHeaders> = {
   salesByWeek: {group: 'Week of', ...SALES_HEADERS},
   salesBySalesperson: {group: 'Salesperson', ...SALES_HEADERS},
   salesByCategory: {group: 'Category', ...SALES_HEADERS},
   salesByProduct: {group: 'Product', ...SALES_HEADERS},
-  margin: {group: 'Category', count: 'Orders', amount: 'Margin', baseAmount: 'Sales before tax', rate: 'Margin %'},
+  margin: {
+    group: 'Category',
+    count: 'Transactions',
+    amount: 'Margin',
+    baseAmount: 'Sales before tax',
+    rate: 'Margin %',
+  },
   winRate: {group: 'Lead source', count: 'Quotes', amount: 'Won', baseAmount: 'Quoted', rate: 'Win rate %'},
   receivables: {group: 'Age', count: 'Orders', amount: 'Owed', baseAmount: 'Order value'},
   payments: {group: 'Method', count: 'Payments', amount: 'Amount'},
-  tax: {group: 'Tax rate', count: 'Orders', amount: 'Tax', baseAmount: 'Sales before tax'},
+  tax: {group: 'Tax rate', count: 'Transactions', amount: 'Tax', baseAmount: 'Sales before tax'},
   stockValue: {group: 'Category', count: 'Stock items', amount: 'Value at cost', baseAmount: 'Value at retail'},
 };
 
@@ -55,19 +62,22 @@ export function iterateGroupRows({name, groups, total}: Report): AsyncGenerator<
 
 export function iterateRecordRows(name: ReportName, records: ReportRecord[]): AsyncGenerator<CsvRow[]> {
   const headers = REPORT_HEADERS[name];
+  const hasDueDate = name === 'receivables';
   const isStock = name === 'stockValue';
   return iterateRows(
     [
-      ...(isStock ? ['SKU', 'Product'] : ['Date', 'Number', 'Customer']),
+      ...(isStock ? ['SKU', 'Product'] : ['Date', 'Type', 'Number', 'Customer']),
+      hasDueDate ? 'Due date' : undefined,
       'Location',
       headers.amount,
       headers.baseAmount,
     ],
     records,
     record => [
-      ...(isStock ? [] : [record.date]),
+      ...(isStock ? [] : [record.date, RECORD_TYPE_LABELS[record.type]]),
       record.number,
       record.name,
+      ...(hasDueDate ? [record.dueDate] : []),
       record.locationName,
       record.amount,
       ...(headers.baseAmount ? [record.baseAmount] : []),

@@ -2,12 +2,12 @@ import {v7 as createId} from 'uuid';
 import type {BusinessContext, RequestContext} from '../../context.ts';
 import {isStockLine} from '../../domain/documentContent.ts';
 import {canAdvanceFulfillment, type Fulfillment} from '../../domain/fulfillment.ts';
-import {clampOccurredAt} from '../../domain/time.ts';
 import {assertLocationAccess} from '../../http/access.ts';
 import {ApiError, createFieldError, requireRecord} from '../../http/apiError.ts';
 import {insertContent} from '../documents/queries.ts';
 import type {SalesDocumentInput} from '../documents/schemas.ts';
 import {buildNewDocumentContent} from '../documents/service.ts';
+import {getPostingTime} from '../reports/closing.ts';
 import {findOrder} from './collection.ts';
 import {insertOrder, updateFulfillment} from './queries.ts';
 import type {Order, OrderLine} from './schemas.ts';
@@ -59,7 +59,7 @@ export function createOrder(context: RequestContext, input: SalesDocumentInput):
     quoteId: null,
     salespersonId: context.user.id,
     contentId: insertContent(context, content),
-    createdAt: clampOccurredAt(input.occurredAt, context.now),
+    createdAt: getPostingTime(context, locationId, input.occurredAt),
   });
   return id;
 }

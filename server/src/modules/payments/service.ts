@@ -1,10 +1,10 @@
 import {v7 as createId} from 'uuid';
 import type {RequestContext} from '../../context.ts';
 import {getBalanceDue, type PaymentMethod} from '../../domain/payments.ts';
-import {clampOccurredAt} from '../../domain/time.ts';
 import {createFieldError} from '../../http/apiError.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getAssignedOrder} from '../orders/service.ts';
+import {getPostingTime} from '../reports/closing.ts';
 import {insertPayment} from './queries.ts';
 import {sendReceiptIfPossible} from './receipts.ts';
 import type {RecordPaymentInput, RecordRefundInput} from './schemas.ts';
@@ -18,7 +18,7 @@ export function assertWithinBalance(order: Order, amount: number): void {
 
 function appendLedgerEntry(
   context: RequestContext,
-  orderId: string,
+  order: Order,
   entry: RecordRefundInput & {method: PaymentMethod},
 ): void {
   const payment = {
@@ -28,12 +28,12 @@ function appendLedgerEntry(
     note: entry.note ?? '',
     paymentRequestId: null,
     providerRef: null,
-    at: clampOccurredAt(entry.occurredAt, context.now),
+    at: getPostingTime(context, order.locationId, entry.occurredAt),
     by: context.user.id,
   };
-  insertPayment(context, orderId, payment);
+  insertPayment(context, order.id, payment);
   if (entry.sendReceipt) {
-    sendReceiptIfPossible(context, orderId, payment);
+    sendReceiptIfPossible(context, order.id, payment);
   }
 }
 
@@ -42,15 +42,15 @@ export function recordPayment(context: RequestContext, orderId: string, input: R
   if (!input.allowOverpayment) {
     assertWithinBalance(order, input.amount);
   }
-  appendLedgerEntry(context, orderId, input);
+  appendLedgerEntry(context, order, input);
   return orderId;
 }
 
 export function recordRefund(context: RequestContext, orderId: string, input: RecordRefundInput): string {
-  const {paid} = getAssignedOrder(context, orderId);
-  if (input.amount > paid) {
-    throw createFieldError('amount', `amount=${input.amount} exceeds paid=${paid}`, 'refund_exceeds_paid');
+  const order = getAssignedOrder(context, orderId);
+  if (input.amount > order.paid) {
+    throw createFieldError('amount', `amount=${input.amount} exceeds paid=${order.paid}`, 'refund_exceeds_paid');
   }
-  appendLedgerEntry(context, orderId, {...input, method: 'refund', amount: -input.amount});
+  appendLedgerEntry(context, order, {...input, method: 'refund', amount: -input.amount});
   return orderId;
 }

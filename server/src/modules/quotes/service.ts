@@ -9,6 +9,7 @@ import {allocateDocumentNumber, getContent, insertContent} from '../documents/qu
 import {buildNewDocumentContent} from '../documents/service.ts';
 import {getLocation} from '../locations/service.ts';
 import {insertOrder} from '../orders/queries.ts';
+import {getPostingTime} from '../reports/closing.ts';
 import {getProduct} from '../products/service.ts';
 import {
   findQuoteHeader,
@@ -128,7 +129,7 @@ export function convertQuote(context: RequestContext, id: string, input: Revisio
     locationId: quote.locationId,
     salespersonId: quote.salespersonId,
     contentId,
-    createdAt: occurredAt,
+    createdAt: getPostingTime(context, quote.locationId, occurredAt),
   });
   saveQuoteHeader(context, {...quote, status: 'converted', revision: revision.revision, customerId});
   return orderId;

@@ -1,131 +1,132 @@
 import type {BusinessContext} from '../../context.ts';
 import {formatTaxRate} from '../../domain/formatting.ts';
-import {getWeekStart, type ReportName} from '../../domain/reports.ts';
+import {getDueDate, getWeekStart, type ReportName} from '../../domain/reports.ts';
 import {getLocalDate, MILLISECONDS_PER_DAY} from '../../domain/time.ts';
+import {multiplyToCents, sumCents} from './cents.ts';
 import {AGE_GROUPS, getFixedGroup, getLeadSourceGroup, getPaymentMethodGroup, type Group} from './groups.ts';
-import {
-  calculateCostCents,
-  calculateKeptShares,
-  getAmountOwedCents,
-  multiplyToCents,
-  sumCents,
-  type LineShare,
-} from './orderShares.ts';
-import {
-  iterateOrders,
-  iteratePayments,
-  iterateQuotes,
-  iterateStock,
-  listOrderLines,
-  type OrderLineRow,
-  type OrderRow,
-  type QuoteRow,
-} from './queries.ts';
+import type {LineShare} from './lineShares.ts';
+import {mapPages} from './pages.ts';
+import {iteratePayments, iterateQuotes, iterateStock, type QuoteRow} from './queries.ts';
+import {iterateSalesEntries, type SalesEntry} from './salesEntries.ts';
+import {iterateOrderBalances, type LineRow} from './salesQueries.ts';
 import type {ReportRecord} from './schemas.ts';
 import type {LocationScope} from './scope.ts';
 
-/** What one record contributes to one group. A report and its record list both sum the same facts. */
-export interface Fact {
+interface Contribution {
   group: Group;
-  record: Omit<ReportRecord, 'amount' | 'baseAmount'>;
   amountCents: number;
   baseCents: number;
 }
 
+/** What one record contributes to one group. A report and its record list both sum the same facts. */
+export interface Fact extends Contribution {
+  record: Omit<ReportRecord, 'amount' | 'baseAmount'>;
+}
+
 type FactSource = (context: BusinessContext, scope: LocationScope) => AsyncGenerator<Fact[]>;
 
-interface ReportedOrder extends OrderRow {
-  date: string;
-  ageDays: number;
-  shares: LineShare[];
-  feeCents: number;
-}
-
-function describeDocument(
-  type: 'order' | 'quote',
-  row: Pick<OrderRow, 'id' | 'number' | 'customerName' | 'at'>,
+function describeRecord(
   scope: LocationScope,
-) {
-  const {id, number, customerName} = row;
-  const date = getLocalDate(row.at, scope.timeZone);
-  return {key: id, type, id, number, name: customerName, locationName: scope.locationName, date, outcome: null};
+  at: string | null,
+  fields: Pick<ReportRecord, 'key' | 'type' | 'id' | 'number' | 'name'>,
+): Fact['record'] {
+  const date = at && getLocalDate(at, scope.timeZone);
+  return {...fields, locationName: scope.locationName, date, dueDate: null, outcome: null};
 }
 
-function createOrderSource(buildFacts: (order: ReportedOrder) => Omit<Fact, 'record'>[]): FactSource {
-  return async function* (context, scope) {
-    const today = getLocalDate(context.now, scope.timeZone);
-    for await (const orders of iterateOrders(context, scope)) {
-      yield orders.flatMap(order => {
-        const record = describeDocument('order', order, scope);
-        const ageDays = (Date.parse(today) - Date.parse(record.date)) / MILLISECONDS_PER_DAY;
-        const keptShares = calculateKeptShares(order, listOrderLines(context, order));
-        return buildFacts({...order, ...keptShares, date: record.date, ageDays})
-          .filter(fact => fact.amountCents !== 0 || fact.baseCents !== 0)
-          .map(fact => ({...fact, record}));
+function createSalesSource(listContributions: (entry: SalesEntry, scope: LocationScope) => Contribution[]): FactSource {
+  return (context, scope) =>
+    mapPages(iterateSalesEntries(context, scope), entry => {
+      const {kind, number, order} = entry;
+      const record = describeRecord(scope, entry.at, {
+        key: `${kind}:${number}`,
+        type: kind,
+        id: order?.orderId ?? null,
+        number,
+        name: order?.customerName ?? getFixedGroup(':counterSales').label,
       });
-    }
-  };
+      return listContributions(entry, scope)
+        .filter(({amountCents, baseCents}) => amountCents !== 0 || baseCents !== 0)
+        .map(({group, amountCents, baseCents}) => ({group, amountCents, baseCents, record}));
+    });
 }
 
-function buildFeeFact({feeCents}: ReportedOrder): Omit<Fact, 'record'> {
+function getFeeContribution({feeCents}: SalesEntry): Contribution {
   return {group: getFixedGroup(':restockingFees'), amountCents: feeCents, baseCents: feeCents};
 }
 
-function createOrderSalesSource(getGroup: (order: ReportedOrder) => Group): FactSource {
-  return createOrderSource(order => {
-    const amountCents = getAmountOwedCents(order);
-    const baseCents = amountCents - sumCents(order.shares.map(share => share.taxCents));
-    return [{group: getGroup(order), amountCents, baseCents}];
+function createEntrySalesSource(getGroup: (entry: SalesEntry, scope: LocationScope) => Group): FactSource {
+  return createSalesSource((entry, scope) => {
+    const baseCents = entry.feeCents + sumCents(entry.shares.map(share => share.netCents));
+    const amountCents = baseCents + sumCents(entry.shares.map(share => share.taxCents));
+    return [{group: getGroup(entry, scope), amountCents, baseCents}];
   });
 }
 
-function createLineSalesSource(getGroup: (line: OrderLineRow) => Group): FactSource {
-  return createOrderSource(order => [
-    ...order.shares.map(({line, netCents, taxCents}) => {
+function createLineSalesSource(getGroup: (line: LineRow) => Group): FactSource {
+  return createSalesSource(entry => [
+    ...entry.shares.map(({line, netCents, taxCents}) => {
       return {group: getGroup(line), amountCents: netCents + taxCents, baseCents: netCents};
     }),
-    buildFeeFact(order),
+    getFeeContribution(entry),
   ]);
+}
+
+function getWeekGroup({at}: SalesEntry, {timeZone}: LocationScope): Group {
+  const weekStart = getWeekStart(getLocalDate(at, timeZone));
+  return {key: weekStart, label: weekStart};
+}
+
+function getSalespersonGroup({order}: SalesEntry): Group {
+  return order ? {key: order.salespersonId, label: order.salespersonName} : getFixedGroup(':counterSales');
 }
 
 function getCategoryGroup({category}: {category: string | null}): Group {
   return category === null ? getFixedGroup(':customLines') : {key: category, label: category};
 }
 
-function getProductGroup({productId, currentName, name}: OrderLineRow): Group {
+function getProductGroup({productId, currentName, name}: LineRow): Group {
   return productId === null ? getFixedGroup(':customLines') : {key: productId, label: currentName ?? name};
 }
 
-const iterateMarginFacts = createOrderSource(order => [
-  ...order.shares.flatMap(({line, netCents}) => {
-    const costCents = calculateCostCents(order, line);
-    return costCents === null
-      ? []
-      : {group: getCategoryGroup(line), amountCents: netCents - costCents, baseCents: netCents};
-  }),
-  buildFeeFact(order),
+/** The POS reports the tax that it charged, and not its rate. */
+function getTaxGroup({kind}: SalesEntry, {taxRate, taxCents}: LineShare): Group {
+  if (kind === 'counterSale' && taxCents > 0) {
+    return getFixedGroup(':counterSales');
+  }
+  return taxRate > 0 ? {key: String(taxRate), label: formatTaxRate(taxRate)} : getFixedGroup(':untaxed');
+}
+
+const iterateMarginFacts = createSalesSource(entry => [
+  ...entry.shares
+    .filter(({line}) => line.cost !== null)
+    .map(({line, netCents, costCents}) => {
+      return {group: getCategoryGroup(line), amountCents: netCents - costCents, baseCents: netCents};
+    }),
+  getFeeContribution(entry),
 ]);
 
-const iterateTaxFacts = createOrderSource(order => {
-  const rateGroup = {key: String(order.taxRate), label: formatTaxRate(order.taxRate)};
-  const untaxedGroup = getFixedGroup(':untaxed');
-  return [
-    ...order.shares.map(({line, netCents, taxCents}) => {
-      return {
-        group: line.taxable && order.taxRate > 0 ? rateGroup : untaxedGroup,
-        amountCents: taxCents,
-        baseCents: netCents,
-      };
-    }),
-    {group: untaxedGroup, amountCents: 0, baseCents: order.feeCents},
-  ];
-});
+const iterateTaxFacts = createSalesSource(entry => [
+  ...entry.shares.map(share => {
+    return {group: getTaxGroup(entry, share), amountCents: share.taxCents, baseCents: share.netCents};
+  }),
+  {group: getFixedGroup(':untaxed'), amountCents: 0, baseCents: entry.feeCents},
+]);
 
-const iterateReceivableFacts = createOrderSource(order => {
-  const baseCents = getAmountOwedCents(order);
-  const group = AGE_GROUPS.find(({maxAgeDays}) => order.ageDays <= maxAgeDays);
-  return group && baseCents > order.paidCents ? [{group, amountCents: baseCents - order.paidCents, baseCents}] : [];
-});
+const iterateReceivableFacts: FactSource = (context, scope) => {
+  const today = getLocalDate(context.now, scope.timeZone);
+  return mapPages(iterateOrderBalances(context, scope), order => {
+    const {orderId: id, number, customerName: name, at, paymentTermsDays, amountOwedCents, paidCents} = order;
+    if (paidCents >= amountOwedCents) {
+      return [];
+    }
+    const dueDate = getDueDate({createdAt: at, paymentTermsDays}, scope.timeZone);
+    const overdueDays = (Date.parse(today) - Date.parse(dueDate)) / MILLISECONDS_PER_DAY;
+    const group = AGE_GROUPS.find(({maxOverdueDays}) => overdueDays <= maxOverdueDays);
+    const record = {...describeRecord(scope, at, {key: id, type: 'order', id, number, name}), dueDate};
+    return group ? {group, record, amountCents: amountOwedCents - paidCents, baseCents: amountOwedCents} : [];
+  });
+};
 
 function getQuoteOutcome(quote: QuoteRow, now: string): ReportRecord['outcome'] {
   if (quote.status === 'accepted' || quote.status === 'converted') {
@@ -134,57 +135,42 @@ function getQuoteOutcome(quote: QuoteRow, now: string): ReportRecord['outcome'] 
   return quote.status === 'declined' || quote.expiresAt < now ? 'lost' : 'open';
 }
 
-const iterateQuoteFacts: FactSource = async function* (context, scope) {
-  for await (const quotes of iterateQuotes(context, scope)) {
-    yield quotes.map(quote => {
-      const outcome = getQuoteOutcome(quote, context.now);
-      return {
-        group: getLeadSourceGroup(quote.source),
-        record: {...describeDocument('quote', quote, scope), outcome},
-        amountCents: outcome === 'won' ? quote.totalCents : 0,
-        baseCents: quote.totalCents,
-      };
-    });
-  }
-};
+const iterateQuoteFacts: FactSource = (context, scope) =>
+  mapPages(iterateQuotes(context, scope), quote => {
+    const {id, number, customerName: name, at, totalCents} = quote;
+    const outcome = getQuoteOutcome(quote, context.now);
+    return {
+      group: getLeadSourceGroup(quote.source),
+      record: {...describeRecord(scope, at, {key: id, type: 'quote', id, number, name}), outcome},
+      amountCents: outcome === 'won' ? totalCents : 0,
+      baseCents: totalCents,
+    };
+  });
 
-const iteratePaymentFacts: FactSource = async function* (context, scope) {
-  for await (const payments of iteratePayments(context, scope)) {
-    yield payments.map(payment => ({
-      group: getPaymentMethodGroup(payment.method),
-      record: {...describeDocument('order', payment, scope), key: payment.paymentId},
-      amountCents: payment.amountCents,
-      baseCents: 0,
-    }));
-  }
-};
+const iteratePaymentFacts: FactSource = (context, scope) =>
+  mapPages(iteratePayments(context, scope), ({id, orderId, number, customerName, at, method, amountCents}) => ({
+    group: getPaymentMethodGroup(method),
+    record: describeRecord(scope, at, {key: id, type: 'payment', id: orderId, number, name: customerName}),
+    amountCents,
+    baseCents: 0,
+  }));
 
-const iterateStockFacts: FactSource = async function* (context, scope) {
-  const {locationId, locationName} = scope;
-  for await (const levels of iterateStock(context, scope)) {
-    yield levels
-      .filter(level => level.onHand !== 0)
-      .map(({id, sku, name, category, onHand, cost, price}) => ({
-        group: getCategoryGroup({category}),
-        record: {
-          key: `${id}:${locationId}`,
-          type: 'product',
-          id,
-          number: sku,
-          name,
-          locationName,
-          date: null,
-          outcome: null,
-        },
-        amountCents: multiplyToCents(onHand, cost ?? 0),
-        baseCents: multiplyToCents(onHand, price),
-      }));
-  }
-};
+const iterateStockFacts: FactSource = (context, scope) =>
+  mapPages(iterateStock(context, scope), ({id, sku, name, category, onHand, cost, price}) => {
+    if (onHand === 0) {
+      return [];
+    }
+    return {
+      group: getCategoryGroup({category}),
+      record: describeRecord(scope, null, {key: `${id}:${scope.locationId}`, type: 'product', id, number: sku, name}),
+      amountCents: multiplyToCents(onHand, cost ?? 0),
+      baseCents: multiplyToCents(onHand, price),
+    };
+  });
 
 export const FACT_SOURCES: Record<ReportName, FactSource> = {
-  salesByWeek: createOrderSalesSource(({date}) => ({key: getWeekStart(date), label: getWeekStart(date)})),
-  salesBySalesperson: createOrderSalesSource(order => ({key: order.salespersonId, label: order.salespersonName})),
+  salesByWeek: createEntrySalesSource(getWeekGroup),
+  salesBySalesperson: createEntrySalesSource(getSalespersonGroup),
   salesByCategory: createLineSalesSource(getCategoryGroup),
   salesByProduct: createLineSalesSource(getProductGroup),
   margin: iterateMarginFacts,

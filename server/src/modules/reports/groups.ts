@@ -1,3 +1,5 @@
+import type {ReportRecord} from './schemas.ts';
+
 /** `label` is a name that users typed, or English text for the CSV. The app translates keys that start with a colon. */
 export interface Group {
   key: string;
@@ -8,15 +10,29 @@ const FIXED_LABELS = {
   ':customLines': 'One-off lines',
   ':restockingFees': 'Restocking fees',
   ':untaxed': 'Not taxed',
+  ':counterSales': 'Counter sales',
   ':noLead': 'No lead',
 };
 
 export const AGE_GROUPS = [
-  {key: ':age0', label: '0–30 days', maxAgeDays: 30},
-  {key: ':age31', label: '31–60 days', maxAgeDays: 60},
-  {key: ':age61', label: '61–90 days', maxAgeDays: 90},
-  {key: ':age91', label: 'Over 90 days', maxAgeDays: Infinity},
+  {key: ':age0', label: 'Not overdue', maxOverdueDays: 0},
+  {key: ':age1', label: '1–30 days overdue', maxOverdueDays: 30},
+  {key: ':age31', label: '31–60 days overdue', maxOverdueDays: 60},
+  {key: ':age61', label: '61–90 days overdue', maxOverdueDays: 90},
+  {key: ':age91', label: 'Over 90 days overdue', maxOverdueDays: Infinity},
 ];
+
+/** English text for the CSV. */
+export const RECORD_TYPE_LABELS: Record<ReportRecord['type'], string> = {
+  order: 'Invoice',
+  changeOrder: 'Change order',
+  return: 'Return',
+  cancellation: 'Cancellation',
+  counterSale: 'Counter sale',
+  payment: 'Payment',
+  quote: 'Quote',
+  product: 'Product',
+};
 
 export function getFixedGroup(key: keyof typeof FIXED_LABELS): Group {
   return {key, label: FIXED_LABELS[key]};

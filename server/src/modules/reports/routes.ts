@@ -3,8 +3,16 @@ import {REPORT_NAMES, type ReportName} from '../../domain/reports.ts';
 import {requireRecord} from '../../http/apiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {periodQuerySchema, recordsQuerySchema, reportRecordSchema, reportSchema} from './schemas.ts';
-import {buildReport, listReportRecords} from './service.ts';
+import {closePeriod, findClosedThrough} from './closing.ts';
+import {
+  closePeriodSchema,
+  periodClosingSchema,
+  periodQuerySchema,
+  recordsQuerySchema,
+  reportRecordSchema,
+  reportSchema,
+} from './schemas.ts';
+import {buildReport, listReportRecordPage} from './service.ts';
 
 export function parseReportName(value: string): ReportName {
   return requireRecord(
@@ -34,14 +42,28 @@ export const reportsModule: ServerModule = {
       permission: 'reports.read',
       query: recordsQuerySchema,
       response: z.object({items: z.array(reportRecordSchema), nextCursor: z.string().nullable()}),
-      async handle(context, {params, query}) {
-        const records = await listReportRecords(context, parseReportName(params.name), query);
-        const startIndex = Number(query.cursor ?? 0);
-        const endIndex = startIndex + query.limit;
-        return {
-          items: records.slice(startIndex, endIndex),
-          nextCursor: endIndex < records.length ? String(endIndex) : null,
-        };
+      handle: (context, {params, query}) => listReportRecordPage(context, parseReportName(params.name), query),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/period-closing',
+      operationId: 'getPeriodClosing',
+      summary: 'Get the last date of the closed period',
+      permission: 'business.manage',
+      response: periodClosingSchema,
+      handle: context => ({closedThrough: findClosedThrough(context)}),
+    }),
+    defineRoute({
+      method: 'put',
+      path: '/period-closing',
+      operationId: 'closePeriod',
+      summary: 'Close all dates up to one, so that a late sale, credit or payment counts on the first open day',
+      permission: 'business.manage',
+      body: closePeriodSchema,
+      response: periodClosingSchema,
+      handle(context, {body}) {
+        closePeriod(context, body.closedThrough);
+        return {closedThrough: findClosedThrough(context)};
       },
     }),
   ],

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {REPORT_NAMES} from '../../domain/reports.ts';
+import {REPORT_NAMES, SALES_ENTRY_KINDS} from '../../domain/reports.ts';
 import {idSchema, newestFirstQuerySchema} from '../../http/schemas.ts';
 
 const dateSchema = z.iso.date().regex(/^20/, 'Expected a year from 2000 to 2099');
@@ -13,7 +13,14 @@ export type PeriodQuery = z.infer<typeof periodQuerySchema>;
 
 const groupKeySchema = z.string().max(500).optional().describe('The key of one group. Defaults to all groups.');
 
-export const recordsQuerySchema = periodQuerySchema.extend({...newestFirstQuerySchema.shape, group: groupKeySchema});
+/** The date, the amount and the key of a page's last record. */
+export const RECORD_CURSOR_PATTERN = /^([\d-]*)_(-?\d+(?:\.\d+)?)_(.+)$/s;
+
+export const recordsQuerySchema = periodQuerySchema.extend({
+  limit: newestFirstQuerySchema.shape.limit,
+  cursor: z.string().max(500).regex(RECORD_CURSOR_PATTERN).optional(),
+  group: groupKeySchema,
+});
 export type RecordsQuery = z.infer<typeof recordsQuerySchema>;
 
 export const reportExportQuerySchema = periodQuerySchema.extend({
@@ -44,15 +51,22 @@ export type Report = z.infer<typeof reportSchema>;
 export const reportRecordSchema = z
   .object({
     key: z.string(),
-    type: z.enum(['order', 'quote', 'product']),
-    id: z.string().describe('The order, quote or product to open.'),
+    type: z.enum([...SALES_ENTRY_KINDS, 'payment', 'quote', 'product']),
+    id: z.string().nullable().describe('The order, quote or product to open; null for a counter sale.'),
     number: z.string().describe('A document number or a SKU.'),
     name: z.string().describe('A customer or a product.'),
     locationName: z.string(),
     date: z.string().nullable(),
+    dueDate: z.string().nullable().describe('Set in the receivables report.'),
     outcome: z.enum(['won', 'open', 'lost']).nullable(),
     amount: z.number(),
     baseAmount: z.number(),
   })
   .meta({id: 'ReportRecord'});
 export type ReportRecord = z.infer<typeof reportRecordSchema>;
+
+export const periodClosingSchema = z
+  .object({closedThrough: z.string().nullable().describe('The last date of the closed period.')})
+  .meta({id: 'PeriodClosing'});
+
+export const closePeriodSchema = z.object({closedThrough: dateSchema}).meta({id: 'ClosePeriodInput'});

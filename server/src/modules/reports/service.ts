@@ -3,7 +3,15 @@ import {isSnapshotReport, listPermittedReports, listWeekStarts, type ReportName}
 import {ApiError} from '../../http/apiError.ts';
 import {FACT_SOURCES, type Fact} from './facts.ts';
 import {AGE_GROUPS, type Group} from './groups.ts';
-import type {Figures, PeriodQuery, Report, ReportGroup, ReportRecord} from './schemas.ts';
+import {
+  RECORD_CURSOR_PATTERN,
+  type Figures,
+  type PeriodQuery,
+  type RecordsQuery,
+  type Report,
+  type ReportGroup,
+  type ReportRecord,
+} from './schemas.ts';
 import {listLocationScopes} from './scope.ts';
 
 /** Sums facts in integer cents. */
@@ -63,7 +71,7 @@ function listAxisGroups(name: ReportName, {from, to}: PeriodQuery): Group[] {
 
 function compareGroups(name: ReportName, left: ReportGroup, right: ReportGroup): number {
   if (name === 'salesByWeek' || name === 'receivables') {
-    return left.key < right.key ? -1 : 1;
+    return compareStrings(left.key, right.key);
   }
   const rateDifference = name === 'winRate' ? (right.rate ?? 0) - (left.rate ?? 0) : 0;
   return rateDifference || right.amount - left.amount || left.label.localeCompare(right.label);
@@ -82,7 +90,22 @@ export async function buildReport(context: RequestContext, name: ReportName, que
   return {name, total: total.getFigures(name), groups: groups.sort((left, right) => compareGroups(name, left, right))};
 }
 
-/** Returns the records behind one group or the whole report: newest first, then largest first. */
+type RecordPosition = Pick<ReportRecord, 'date' | 'amount' | 'key'>;
+
+function compareStrings(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** Newest first, then largest first. */
+function compareRecords(left: RecordPosition, right: RecordPosition): number {
+  return (
+    compareStrings(right.date ?? '', left.date ?? '') ||
+    right.amount - left.amount ||
+    compareStrings(left.key, right.key)
+  );
+}
+
+/** Returns the records behind one group or the whole report. */
 export async function listReportRecords(
   context: RequestContext,
   name: ReportName,
@@ -101,5 +124,22 @@ export async function listReportRecords(
   });
   return [...factsByRecord.values()]
     .map(({record, amountCents, baseCents}) => ({...record, amount: amountCents / 100, baseAmount: baseCents / 100}))
-    .sort((left, right) => (right.date ?? '').localeCompare(left.date ?? '') || right.amount - left.amount);
+    .sort(compareRecords);
+}
+
+/** The cursor is a position in the sort order, so a write between two pages neither repeats nor skips a record. */
+export async function listReportRecordPage(
+  context: RequestContext,
+  name: ReportName,
+  query: RecordsQuery,
+): Promise<{items: ReportRecord[]; nextCursor: string | null}> {
+  const records = await listReportRecords(context, name, query);
+  const [, date = '', amount, key] = query.cursor?.match(RECORD_CURSOR_PATTERN) ?? [];
+  const remainingRecords =
+    key === undefined
+      ? records
+      : records.filter(record => compareRecords({date, amount: Number(amount), key}, record) < 0);
+  const items = remainingRecords.slice(0, query.limit);
+  const last = remainingRecords.length > query.limit ? items.at(-1) : undefined;
+  return {items, nextCursor: last ? `${last.date ?? ''}_${last.amount}_${last.key}` : null};
 }

@@ -23,8 +23,9 @@ export function listReturns({database}: BusinessContext, orderId: string): Order
 
 export function insertReturn(context: BusinessContext, orderId: string, orderReturn: OrderReturn): void {
   context.database.run(
-    `INSERT INTO returns (id, order_id, kind, restock, credit, restocking_fee, reason, occurred_at, user_id)
-     VALUES (@id, @orderId, @kind, @restock, round(@credit * 1e4), round(@restockingFee * 1e4), @reason, @at, @by)`,
+    `INSERT INTO returns (id, order_id, kind, restock, credit, restocking_fee, reason, occurred_at, user_id, content_id)
+     SELECT @id, id, @kind, @restock, round(@credit * 1e4), round(@restockingFee * 1e4), @reason, @at, @by, content_id
+     FROM orders WHERE id = @orderId`,
     {...orderReturn, orderId, restock: Number(orderReturn.restock)},
   );
   for (const line of orderReturn.lines) {

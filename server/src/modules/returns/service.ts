@@ -8,6 +8,7 @@ import {savePickedQty} from '../fulfillment/queries.ts';
 import type {LotQuantity} from '../fulfillment/schemas.ts';
 import type {Order} from '../orders/schemas.ts';
 import {advanceFulfillment, getAssignedOrder, getStockLine} from '../orders/service.ts';
+import {getPostingTime} from '../reports/closing.ts';
 import {releaseOrderReservations} from '../reservations/ledger.ts';
 import {postMovement} from '../stock/ledger.ts';
 import {insertReturn} from './queries.ts';
@@ -39,9 +40,9 @@ function allocateToLots(order: Order, {lineId, qty, lot}: ReturnLine, allocated:
     .filter(allocation => allocation.qty > 0);
 }
 
-/** A write-off posts no movement: the goods left stock with their delivery. */
+/** A write-off posts no movement: the goods left stock with their delivery. A closed period defers only the credit. */
 function postReturn(context: RequestContext, order: Order, orderReturn: OrderReturn): void {
-  insertReturn(context, order.id, orderReturn);
+  insertReturn(context, order.id, {...orderReturn, at: getPostingTime(context, order.locationId, orderReturn.at)});
   if (!orderReturn.restock) {
     return;
   }

@@ -8,11 +8,12 @@ import {EmptyState} from '../../../components/EmptyState';
 import {selectIsOffline} from '../../../features/records/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useGetReportQuery, type ReportGroup} from '../../../services/api.generated';
+import {QueryPlaceholder} from '../../shared/QueryPlaceholder';
 import {REPORT_VIEWS} from '../reportViews';
 import type {ReportQuery} from '../useReportFilters';
+import {CloseMonthRow} from './CloseMonthRow';
 import {ExportButton} from './ExportButton';
 import {GroupRow} from './GroupRow';
-import {QueryPlaceholder} from '../../shared/QueryPlaceholder';
 import {ReportSummary} from './ReportSummary';
 
 export function ReportCard({name, query}: {name: ReportName; query: ReportQuery}) {
@@ -57,6 +58,7 @@ export function ReportCard({name, query}: {name: ReportName; query: ReportQuery}
         refreshing={false}
         onRefresh={refetch}
         ListHeaderComponent={<ReportSummary report={report} onOpenRecords={openRecords} />}
+        ListFooterComponent={name === 'tax' ? <CloseMonthRow /> : null}
         renderItem={({item}) => (
           <GroupRow name={name} group={item} maxAmount={maxAmount} onPress={() => openRecords(item)} />
         )}

@@ -3,12 +3,11 @@ import {Pressable, View} from 'react-native';
 import {ColumnChart} from '../../../components/ColumnChart';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {formatShortCalendarDate} from '../../../features/reports/periods';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Report, ReportGroup} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
-import {formatRate, getGroupLabel, REPORT_VIEWS} from '../reportViews';
+import {formatRate, getColumnLabel, REPORT_VIEWS} from '../reportViews';
 
 /** The total and the column chart. `onOpenRecords` gets no group for the total. */
 export function ReportSummary({report, onOpenRecords}: {report: Report; onOpenRecords(group?: ReportGroup): void}) {
@@ -47,7 +46,7 @@ export function ReportSummary({report, onOpenRecords}: {report: Report; onOpenRe
           className={isPhone ? 'h-44' : 'h-56'}
           columns={groups.map(group => ({
             key: group.key,
-            label: name === 'salesByWeek' ? formatShortCalendarDate(group.key) : getGroupLabel(name, group, t),
+            label: getColumnLabel(group, t),
             value: group.amount,
             valueLabel: formatMoney(group.amount),
           }))}
