@@ -3,6 +3,7 @@ import {createServer} from 'node:http';
 import {pino} from 'pino';
 import {createApp} from './app.ts';
 import {parseConfig} from './config.ts';
+import {createMessageClasses} from './http/messageClasses.ts';
 import {isJobQueuePaused} from './jobs/queuePause.ts';
 import {closeHttpServer} from './operations/closeHttpServer.ts';
 import {startMaintenance} from './operations/maintenance.ts';
@@ -27,7 +28,10 @@ async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   logger.level = config.LOG_LEVEL;
   const app = createApp(createProductionDependencies(config, logger));
-  const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app.requestHandler);
+  const httpServer = createServer(
+    {...createMessageClasses(app.requestHandler), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    app.requestHandler,
+  );
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopApp = app.start(httpServer);
   const stopMaintenance = startMaintenance(app.runtime, config.BACKUP_DIRECTORY);

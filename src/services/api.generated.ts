@@ -229,6 +229,12 @@ const injectedRtkApi = api.injectEndpoints({
     getImage: build.query<GetImageApiResponse, GetImageApiArg>({
       query: (queryArg) => ({ url: `/images/${queryArg.fileName}` }),
     }),
+    getStockedProduct: build.query<
+      GetStockedProductApiResponse,
+      GetStockedProductApiArg
+    >({
+      query: (queryArg) => ({ url: `/products/${queryArg.id}/stock` }),
+    }),
     listStockLevels: build.query<
       ListStockLevelsApiResponse,
       ListStockLevelsApiArg
@@ -755,6 +761,21 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders`,
         method: "POST",
         body: queryArg.createOrderInput,
+      }),
+    }),
+    listOrderSummaries: build.query<
+      ListOrderSummariesApiResponse,
+      ListOrderSummariesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/order-summaries`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+          locationId: queryArg.locationId,
+          customerId: queryArg.customerId,
+          search: queryArg.search,
+        },
       }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
@@ -1435,6 +1456,11 @@ export type GetImageApiResponse = /** status 200 Success */ Blob;
 export type GetImageApiArg = {
   fileName: string;
 };
+export type GetStockedProductApiResponse =
+  /** status 200 Success */ StockedProduct;
+export type GetStockedProductApiArg = {
+  id: string;
+};
 export type ListStockLevelsApiResponse = /** status 200 Success */ {
   items: StockLevel[];
   nextCursor: string | null;
@@ -1455,7 +1481,7 @@ export type ListStockMovementsApiArg = {
   productId: string;
   locationId?: string;
 };
-export type AdjustStockApiResponse = /** status 201 Success */ StockMovement;
+export type AdjustStockApiResponse = /** status 201 Success */ StockAdjustment;
 export type AdjustStockApiArg = {
   adjustStockInput: AdjustStockInput;
 };
@@ -1846,6 +1872,17 @@ export type ListOrdersApiArg = {
 export type CreateOrderApiResponse = /** status 201 Success */ Order;
 export type CreateOrderApiArg = {
   createOrderInput: CreateOrderInput;
+};
+export type ListOrderSummariesApiResponse = /** status 200 Success */ {
+  items: OrderSummary[];
+  nextCursor: string | null;
+};
+export type ListOrderSummariesApiArg = {
+  limit?: number;
+  cursor?: string;
+  locationId?: string;
+  customerId?: string;
+  search?: string;
 };
 export type GetOrderApiResponse = /** status 200 Success */ Order;
 export type GetOrderApiArg = {
@@ -2412,6 +2449,39 @@ export type UpdateProductInput = {
     [key: string]: unknown | null;
   };
 };
+export type StockTotals = {
+  locationId: string;
+  onHand: number;
+  reserved: number;
+  available: number;
+  incoming: number;
+  reorderPoint: number | null;
+};
+export type StockedProduct = {
+  id: string;
+  version: number;
+  sku: string;
+  name: string;
+  manufacturer: string;
+  collection: string | null;
+  category: string;
+  kind: "goods" | "service";
+  unit: "sqft" | "unit";
+  price: number;
+  coveragePerBox: number | null;
+  rollWidth: number | null;
+  taxable: boolean;
+  barcode: string | null;
+  specs: {
+    [key: string]: string;
+  };
+  imageUrls: string[];
+  archived: boolean;
+  externalId: string | null;
+  cost?: number | null;
+  /** One entry for each location that has had the product */
+  stockLevels: StockTotals[];
+};
 export type StockLot = {
   lot: string | null;
   onHand: number;
@@ -2441,8 +2511,8 @@ export type StockLevel = {
   reserved: number;
   available: number;
   incoming: number;
-  outgoing: number;
   reorderPoint: number | null;
+  outgoing: number;
   lots: StockLot[];
   reservations: StockReservation[];
   arrivals: StockArrival[];
@@ -2460,6 +2530,21 @@ export type StockMovement = {
   note: string;
   at: string;
   by: string | null;
+};
+export type StockAdjustment = {
+  id: string;
+  version: number;
+  productId: string;
+  locationId: string;
+  delta: number;
+  reason: "sale" | "transfer" | "receipt" | "adjust" | "return";
+  refId: string | null;
+  refNumber: string | null;
+  lot: string | null;
+  note: string;
+  at: string;
+  by: string | null;
+  stockLevel: StockTotals;
 };
 export type AdjustStockInput = {
   occurredAt?: string;
@@ -3175,6 +3260,17 @@ export type CreateOrderInput = {
   locationId: string;
   occurredAt?: string;
 };
+export type OrderSummary = {
+  id: string;
+  number: string;
+  customerId: string;
+  fulfillment: Fulfillment;
+  total: number;
+  paid: number;
+  paymentStatus: PaymentStatus;
+  createdAt: string;
+  customerName: string;
+};
 export type CreatePaymentRequestInput = {
   id?: string;
   amount: number;
@@ -3700,6 +3796,7 @@ export const {
   useAddProductImageMutation,
   useRemoveProductImageMutation,
   useGetImageQuery,
+  useGetStockedProductQuery,
   useListStockLevelsQuery,
   useListStockMovementsQuery,
   useAdjustStockMutation,
@@ -3758,6 +3855,7 @@ export const {
   useSavePushTokenMutation,
   useListOrdersQuery,
   useCreateOrderMutation,
+  useListOrderSummariesQuery,
   useGetOrderQuery,
   useRequestPasswordResetMutation,
   useResetPasswordMutation,

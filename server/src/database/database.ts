@@ -1,13 +1,12 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-
-/** Named parameters (`@name`) as an object, or positional ones (`?`) as an array. */
-type Parameters = object;
+import {Query, type Parameters} from './query.ts';
 
 /** A better-sqlite3 connection that prepares each SQL string once. */
 export class Database {
   readonly connection: Sqlite.Database;
   readonly #statements = new Map<string, Sqlite.Statement<[Parameters]>>();
+  readonly #queries = new Map<string, Query>();
   readonly #transaction: Sqlite.Transaction<(callback: () => unknown) => unknown>;
 
   constructor(connection: Sqlite.Database) {
@@ -15,7 +14,7 @@ export class Database {
     this.#transaction = connection.transaction(callback => callback());
   }
 
-  #prepare(sql: string): Sqlite.Statement<[Parameters]> {
+  #prepareStatement(sql: string): Sqlite.Statement<[Parameters]> {
     let statement = this.#statements.get(sql);
     if (!statement) {
       statement = this.connection.prepare<[Parameters]>(sql);
@@ -24,9 +23,18 @@ export class Database {
     return statement;
   }
 
+  #prepareQuery(sql: string): Query {
+    let query = this.#queries.get(sql);
+    if (!query) {
+      query = new Query(this.connection, sql);
+      this.#queries.set(sql, query);
+    }
+    return query;
+  }
+
   /** Returns the first row, or `undefined` when there is none. */
   findRow<Row>(sql: string, parameters: Parameters = []): Row | undefined {
-    return this.#prepare(sql).get(parameters) as Row | undefined;
+    return this.#prepareQuery(sql).findRow(parameters) as Row | undefined;
   }
 
   /** Returns the first row of a statement that always has one, such as an aggregate. */
@@ -39,11 +47,11 @@ export class Database {
   }
 
   listRows<Row>(sql: string, parameters: Parameters = []): Row[] {
-    return this.#prepare(sql).all(parameters) as Row[];
+    return this.#prepareQuery(sql).listRows(parameters) as Row[];
   }
 
   run(sql: string, parameters: Parameters = []): Sqlite.RunResult {
-    return this.#prepare(sql).run(parameters);
+    return this.#prepareStatement(sql).run(parameters);
   }
 
   runInTransaction<Result>(callback: () => Result): Result {

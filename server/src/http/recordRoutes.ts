@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {RequestContext} from '../context.ts';
 import type {Permission} from '../domain/permissions.ts';
 import {PARTITION_HEADER} from '../domain/protocol.ts';
@@ -6,6 +5,7 @@ import {getRecordPartition, getVisibleRecord, type Collection} from '../feed/col
 import {createRecordSerializer} from '../feed/recordJson.ts';
 import {runTransaction} from '../transaction.ts';
 import {runIdempotently} from './idempotency.ts';
+import {createPageSchema, readPage} from './pages.ts';
 import {CustomResponse, defineRoute, type Route, type RouteDeclaration, type RouteInput} from './route.ts';
 import type {PageQuery} from './schemas.ts';
 
@@ -72,17 +72,13 @@ export function defineListRoute<Path extends string, Query extends PageQuery>(ro
   return defineRoute<Path, Query, unknown>({
     ...route,
     method: 'get',
-    response: z.object({items: z.array(route.collection.schema), nextCursor: z.string().nullable()}),
+    response: createPageSchema(route.collection.schema),
     handle(context, input) {
-      const {limit} = input.query;
-      // One extra row tells whether another page exists.
-      const positions = route.listPositions(context, {...input, query: {...input.query, limit: limit + 1}});
+      const {items: positions, nextCursor} = readPage(input.query.limit, limit =>
+        route.listPositions(context, {...input, query: {...input.query, limit}}),
+      );
       const serializeRecord = createRecordSerializer(context, route.collection);
-      const items = positions
-        .slice(0, limit)
-        .map(position => serializeRecord(position.id))
-        .filter(json => json !== undefined);
-      const nextCursor = positions.length > limit ? String(positions[limit - 1]?.cursor) : null;
+      const items = positions.map(position => serializeRecord(position.id)).filter(json => json !== undefined);
       return Buffer.from(`{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
     },
   });

@@ -55,6 +55,7 @@ export const SALES_CASES = {
   declineQuoteByLink: expectPublic(targetQuoteLink({reason: 'Price'})),
 
   listOrders: expectLocationList(SALES),
+  listOrderSummaries: expectLocationList(SALES, ({locationId}) => ({query: {locationId}})),
   getOrder: expectLocationRecord(SALES, targetRecord('order')),
   createOrder: expectLocationRecord(SALES, ({documentInput}) => ({body: documentInput})),
   createChangeOrder: expectLocationRecord(

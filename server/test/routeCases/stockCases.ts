@@ -30,6 +30,7 @@ export const STOCK_CASES = {
   })),
   getImage: expectPublic(({imageFileName}) => ({params: {fileName: imageFileName}})),
 
+  getStockedProduct: expectBusinessRecord(OFFICE, targetRecord('product')),
   listStockLevels: expectOwnBusiness(OFFICE),
   listStockMovements: expectOwnBusiness(OFFICE, ({product}) => ({query: {productId: product.id}})),
   adjustStock: expectLocationRecord(INVENTORY, targetStock({delta: 5, note: 'Found'})),

@@ -3,7 +3,7 @@ import {v7 as createId} from 'uuid';
 import type {BusinessContext} from '../../context.ts';
 import {ConnectionError} from '../../gateways/connectionError.ts';
 import {ApiError} from '../../http/apiError.ts';
-import {parseInput} from '../../http/mountRoutes.ts';
+import {parseInput} from '../../http/router.ts';
 import {runTransaction} from '../../transaction.ts';
 import {findPaymentConnection} from '../integrations/connections.ts';
 import {logGatewayFailure, logGatewaySuccess} from '../integrations/gatewayLog.ts';

@@ -58,25 +58,27 @@ export function getContent({database}: BusinessContext, contentId: number): Stor
   return {...header, lines: rows.map(row => ({...row, taxable: row.taxable === 1, rooms: JSON.parse(row.rooms)}))};
 }
 
-export function listDocumentPositions(
+/** Lists `columns` of a page of quotes or orders at the caller's locations, newest first. */
+export function listDocumentRows<Row extends ListPosition>(
   context: RequestContext,
   table: 'quotes' | 'orders',
+  columns: string,
   query: DocumentQuery,
-): ListPosition[] {
+): Row[] {
   // A unary plus keeps SQLite from using that column's index, so that it takes the more selective one.
   const conditions = [
-    'business_id = @businessId',
+    '+business_id = @businessId',
     'rowid < @cursor',
-    query.locationId
-      ? `${query.customerId ? '+' : ''}location_id = @locationId`
-      : '+location_id IN (SELECT value FROM json_each(@locationIds))',
+    '+location_id IN (SELECT value FROM json_each(@locationIds))',
+    query.locationId && `${query.customerId ? '+' : ''}location_id = @locationId`,
     query.customerId && 'customer_id = @customerId',
     query.search &&
       `(instr(lower(number), lower(@search))
         OR instr(lower((SELECT name FROM customers WHERE id = customer_id)), lower(@search)))`,
   ];
   return context.database.listRows(
-    `SELECT id, rowid AS cursor FROM ${table} WHERE +${conditions.filter(Boolean).join(' AND ')} ORDER BY rowid DESC LIMIT @limit`,
+    `SELECT ${columns}, rowid AS cursor FROM ${table}
+     WHERE ${conditions.filter(Boolean).join(' AND ')} ORDER BY rowid DESC LIMIT @limit`,
     {
       ...query,
       businessId: context.businessId,
@@ -84,4 +86,12 @@ export function listDocumentPositions(
       cursor: parseRowidCursor(query.cursor),
     },
   );
+}
+
+export function listDocumentPositions(
+  context: RequestContext,
+  table: 'quotes' | 'orders',
+  query: DocumentQuery,
+): ListPosition[] {
+  return listDocumentRows(context, table, 'id', query);
 }

@@ -4,7 +4,7 @@ import type {BusinessContext} from '../../context.ts';
 import {LIMITS} from '../../domain/limits.ts';
 import {clampOccurredAt} from '../../domain/time.ts';
 import {ApiError, requireRecord} from '../../http/apiError.ts';
-import {parseInput} from '../../http/mountRoutes.ts';
+import {parseInput} from '../../http/router.ts';
 import {idSchema, nameSchema, qtySchema, timeSchema} from '../../http/schemas.ts';
 import {runTransaction} from '../../transaction.ts';
 import {findLocation} from '../locations/queries.ts';

@@ -1,12 +1,16 @@
-import type {BusinessContext} from '../../context.ts';
+import type {BusinessContext, RequestContext} from '../../context.ts';
 import {recordChange} from '../../feed/changes.ts';
-import {allocateDocumentNumber} from '../documents/queries.ts';
-import type {Order, OrderEvent} from './schemas.ts';
+import type {ListPosition} from '../../http/recordRoutes.ts';
+import {allocateDocumentNumber, listDocumentRows} from '../documents/queries.ts';
+import type {DocumentQuery} from '../documents/schemas.ts';
+import type {Order, OrderEvent, OrderSummary} from './schemas.ts';
 
 type NewOrder = Pick<Order, 'id' | 'quoteId' | 'customerId' | 'locationId' | 'salespersonId' | 'createdAt'> & {
   contentId: number;
 };
 export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'externalId'>;
+export type OrderSummaryRow = ListPosition &
+  Omit<OrderSummary, 'paymentStatus'> & {credit: number; hasPaymentRequests: number};
 
 /** A condition on `changes.record_id`. */
 export const UNDELIVERED_ORDER_CONDITION = `EXISTS (
@@ -35,6 +39,16 @@ export function findOrderHeader(context: BusinessContext, id: string): OrderHead
      FROM orders WHERE id = ? AND business_id = ?`,
     [id, context.businessId],
   );
+}
+
+export function listOrderSummaryRows(context: RequestContext, query: DocumentQuery): OrderSummaryRow[] {
+  const columns = `id, number, customer_id AS customerId, fulfillment, created_at AS createdAt,
+    (SELECT name FROM customers WHERE id = customer_id) AS customerName,
+    (SELECT total FROM document_contents WHERE id = content_id) / 1e4 AS total,
+    (SELECT total(amount) FROM payments WHERE order_id = orders.id) / 1e4 AS paid,
+    (SELECT total(credit) FROM returns WHERE order_id = orders.id) / 1e4 AS credit,
+    EXISTS (SELECT 1 FROM payment_requests WHERE order_id = orders.id) AS hasPaymentRequests`;
+  return listDocumentRows(context, 'orders', columns, query);
 }
 
 export function listOrderEvents(context: BusinessContext, orderId: string): OrderEvent[] {

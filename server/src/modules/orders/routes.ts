@@ -1,10 +1,13 @@
+import {createPageSchema} from '../../http/pages.ts';
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
+import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {listDocumentPositions} from '../documents/queries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection as collection} from './collection.ts';
-import {createOrderSchema} from './schemas.ts';
+import {createOrderSchema, orderSummarySchema} from './schemas.ts';
 import {createOrder} from './service.ts';
+import {listOrderSummaries} from './summaries.ts';
 
 export const ordersModule: ServerModule = {
   collections: [collection],
@@ -17,6 +20,16 @@ export const ordersModule: ServerModule = {
       collection,
       query: documentQuerySchema,
       listPositions: (context, {query}) => listDocumentPositions(context, 'orders', query),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/order-summaries',
+      operationId: 'listOrderSummaries',
+      summary: "List orders with the customer's name and without lines, newest first",
+      permission: 'sales.manage',
+      query: documentQuerySchema,
+      response: createPageSchema(orderSummarySchema),
+      handle: (context, {query}) => listOrderSummaries(context, query),
     }),
     defineGetRoute({
       path: '/orders/:id',

@@ -51,4 +51,19 @@ export const orderWithoutCostSchema = salesDocumentSchema.extend({
 export const orderSchema = orderWithoutCostSchema.extend({lines: z.array(orderLineSchema)}).meta({id: 'Order'});
 export type Order = Unversioned<typeof orderSchema>;
 
+export const orderSummarySchema = orderSchema
+  .pick({
+    id: true,
+    number: true,
+    customerId: true,
+    fulfillment: true,
+    total: true,
+    paid: true,
+    paymentStatus: true,
+    createdAt: true,
+  })
+  .extend({customerName: z.string()})
+  .meta({id: 'OrderSummary'});
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
 export const createOrderSchema = salesDocumentInputSchema.meta({id: 'CreateOrderInput'});

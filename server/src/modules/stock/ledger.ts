@@ -2,7 +2,7 @@ import {v7 as createId} from 'uuid';
 import type {BusinessContext} from '../../context.ts';
 import {allocateDecrease, type LotQty} from '../../domain/lots.ts';
 import {insertMovement, listLaterCounts} from './movementQueries.ts';
-import {addToStockLevel, findStockLevel, initializeReorderPoint, listStockLots, type StockKey} from './queries.ts';
+import {addToStockLevel, findStockTotals, initializeReorderPoint, listStockLots, type StockKey} from './queries.ts';
 import type {StockMovement} from './schemas.ts';
 
 const COUNT_CORRECTION_NOTE = 'Already included in a later count';
@@ -70,5 +70,5 @@ export function postMovement(context: BusinessContext, movement: NewMovement): s
 }
 
 export function getAvailableQty(context: BusinessContext, key: StockKey): number {
-  return findStockLevel(context, key)?.available ?? 0;
+  return findStockTotals(context, key)?.available ?? 0;
 }

@@ -2,7 +2,7 @@ import type {BusinessContext} from '../../context.ts';
 import {getStockId} from '../../domain/stock.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
-import type {StockArrival, StockLevel, StockLot, StockQuery, StockReservation} from './schemas.ts';
+import type {StockArrival, StockLevel, StockLot, StockQuery, StockReservation, StockTotals} from './schemas.ts';
 
 export interface StockKey {
   productId: string;
@@ -10,6 +10,9 @@ export interface StockKey {
 }
 
 const MATCHES_KEY = 'product_id = @productId AND location_id = @locationId';
+const TOTALS_COLUMNS = `location_id AS locationId, on_hand / 1e4 AS onHand, reserved / 1e4 AS reserved,
+  (on_hand - reserved) / 1e4 AS available, incoming / 1e4 AS incoming, reorder_point / 1e4 AS reorderPoint`;
+const SELECT_TOTALS = `SELECT ${TOTALS_COLUMNS} FROM stock_levels WHERE business_id = ? AND product_id = ?`;
 
 export function parseStockId(stockId: string): StockKey {
   const [productId = '', locationId = ''] = stockId.split(':');
@@ -42,11 +45,21 @@ function listStockArrivals(context: BusinessContext, key: StockKey): StockArriva
   );
 }
 
+export function findStockTotals(context: BusinessContext, key: StockKey): StockTotals | undefined {
+  return context.database.findRow(`${SELECT_TOTALS} AND location_id = ?`, [
+    context.businessId,
+    key.productId,
+    key.locationId,
+  ]);
+}
+
+export function listStockTotals(context: BusinessContext, productId: string): StockTotals[] {
+  return context.database.listRows(SELECT_TOTALS, [context.businessId, productId]);
+}
+
 export function findStockLevel(context: BusinessContext, key: StockKey): StockLevel | undefined {
   const totals = context.database.findRow<Omit<StockLevel, 'lots' | 'reservations' | 'arrivals'>>(
-    `SELECT product_id || ':' || location_id AS id, product_id AS productId, location_id AS locationId,
-       on_hand / 1e4 AS onHand, reserved / 1e4 AS reserved, (on_hand - reserved) / 1e4 AS available,
-       incoming / 1e4 AS incoming, outgoing / 1e4 AS outgoing, reorder_point / 1e4 AS reorderPoint
+    `SELECT product_id || ':' || location_id AS id, product_id AS productId, outgoing / 1e4 AS outgoing, ${TOTALS_COLUMNS}
      FROM stock_levels WHERE product_id = ? AND location_id = ? AND business_id = ?`,
     [key.productId, key.locationId, context.businessId],
   );

@@ -1,39 +1,31 @@
-import type {Collection} from '../../feed/collection.ts';
+import {getVisibleRecord} from '../../feed/collection.ts';
 import {defineCommandRoute, defineListRoute} from '../../http/recordRoutes.ts';
+import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {findMovement, listMovementPositions} from './movementQueries.ts';
-import {findStockLevel, listStockPositions, parseStockId} from './queries.ts';
+import {adjustmentCollection, movementCollection, stockCollection, stockedProductCollection} from './collections.ts';
+import {listMovementPositions} from './movementQueries.ts';
+import {listStockPositions} from './queries.ts';
 import {
   adjustStockSchema,
   countStockSchema,
   movementQuerySchema,
   setReorderPointSchema,
-  stockLevelSchema,
-  stockMovementSchema,
   stockQuerySchema,
-  type StockLevel,
-  type StockMovement,
 } from './schemas.ts';
 import {adjustStock, countStock, setReorderPoint} from './service.ts';
-
-const stockCollection: Collection<StockLevel> = {
-  name: 'stock',
-  schema: stockLevelSchema,
-  views: {admin: stockLevelSchema, sales: stockLevelSchema, inventory: stockLevelSchema},
-  findRecord: (context, id) => findStockLevel(context, parseStockId(id)),
-  getLocationId: id => parseStockId(id).locationId,
-};
-
-const movementCollection: Collection<StockMovement> = {
-  name: 'stockMovements',
-  schema: stockMovementSchema,
-  views: {admin: stockMovementSchema, sales: stockMovementSchema, inventory: stockMovementSchema},
-  findRecord: findMovement,
-};
 
 export const stockModule: ServerModule = {
   collections: [stockCollection],
   routes: [
+    defineRoute({
+      method: 'get',
+      path: '/products/:id/stock',
+      operationId: 'getStockedProduct',
+      summary: 'Read a product with its stock at each location',
+      permission: 'catalog.read',
+      response: stockedProductCollection.schema,
+      handle: (context, {params}) => getVisibleRecord(context, stockedProductCollection, params.id),
+    }),
     defineListRoute({
       path: '/stock',
       operationId: 'listStockLevels',
@@ -56,10 +48,10 @@ export const stockModule: ServerModule = {
       method: 'post',
       path: '/stock/movements',
       operationId: 'adjustStock',
-      summary: 'Adjust stock with a reason',
+      summary: 'Adjust stock with a reason. The answer includes the current stock level',
       status: 201,
       permission: 'stock.manage',
-      collection: movementCollection,
+      collection: adjustmentCollection,
       body: adjustStockSchema,
       execute: (context, {body}) => adjustStock(context, body),
     }),

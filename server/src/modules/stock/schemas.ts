@@ -11,8 +11,28 @@ import {
   textSchema,
   type Unversioned,
 } from '../../http/schemas.ts';
+import {productSchema, productWithoutCostSchema} from '../products/schemas.ts';
 
 export const lotQtySchema = z.object({lot: z.string().nullable(), qty: z.number()}).meta({id: 'LotQty'});
+
+const stockTotalsSchema = z
+  .object({
+    locationId: z.string(),
+    onHand: z.number(),
+    reserved: z.number(),
+    available: z.number(),
+    incoming: z.number(),
+    reorderPoint: z.number().nullable(),
+  })
+  .meta({id: 'StockTotals'});
+export type StockTotals = z.infer<typeof stockTotalsSchema>;
+
+const stockLevelsShape = {
+  stockLevels: z.array(stockTotalsSchema).describe('One entry for each location that has had the product'),
+};
+export const stockedProductSchema = productSchema.extend(stockLevelsShape).meta({id: 'StockedProduct'});
+export const stockedProductWithoutCostSchema = productWithoutCostSchema.extend(stockLevelsShape);
+export type StockedProduct = Unversioned<typeof stockedProductSchema>;
 
 const stockLotSchema = z
   .object({lot: z.string().nullable(), onHand: z.number(), reserved: z.number(), available: z.number()})
@@ -40,14 +60,9 @@ export type StockArrival = z.infer<typeof stockArrivalSchema>;
 export const stockLevelSchema = recordSchema
   .extend({
     productId: z.string(),
-    locationId: z.string(),
-    onHand: z.number(),
-    reserved: z.number(),
-    available: z.number(),
-    incoming: z.number(),
+    ...stockTotalsSchema.shape,
     /** Sent from this location and not yet received. */
     outgoing: z.number(),
-    reorderPoint: z.number().nullable(),
     lots: z.array(stockLotSchema),
     reservations: z.array(stockReservationSchema),
     /** Earliest first. */
@@ -72,6 +87,11 @@ export const stockMovementSchema = recordSchema
   })
   .meta({id: 'StockMovement'});
 export type StockMovement = Unversioned<typeof stockMovementSchema>;
+
+export const stockAdjustmentSchema = stockMovementSchema
+  .extend({stockLevel: stockTotalsSchema})
+  .meta({id: 'StockAdjustment'});
+export type StockAdjustment = Unversioned<typeof stockAdjustmentSchema>;
 
 export const adjustStockSchema = actionSchema
   .extend({

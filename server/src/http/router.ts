@@ -1,4 +1,4 @@
-import type {Express, Request, RequestHandler, Response} from 'express';
+import {Router, type Request, type RequestHandler, type Response} from 'express';
 import type {z} from 'zod';
 import {createRequestContext, type AuthenticatedUser, type Runtime} from '../context.ts';
 import {authenticateAccessToken} from '../modules/sessions/service.ts';
@@ -7,6 +7,7 @@ import {ApiError} from './apiError.ts';
 import {BODY_PARSERS} from './bodyParsers.ts';
 import {createRateLimiters} from './rateLimits.ts';
 import {CustomResponse, type AuthenticatedRoute, type Route, type RouteInput} from './route.ts';
+import {DOCUMENT_SECURITY_HEADERS} from './securityHeaders.ts';
 
 export function parseInput<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
@@ -60,14 +61,27 @@ function createHandler(runtime: Runtime, route: Route): RequestHandler {
   };
 }
 
-export function mountRoutes(app: Express, runtime: Runtime): void {
+function getFirstSegment(path: string): string {
+  return path.split('/', 2)[1]?.toLowerCase() ?? '';
+}
+
+/** An Express router tries its routes one by one, so each first path segment gets its own router. */
+export function createRouter(runtime: Runtime): RequestHandler {
   const rateLimiters = createRateLimiters();
+  const routersBySegment = new Map<string, Router>();
   for (const route of runtime.modules.flatMap(serverModule => serverModule.routes ?? [])) {
-    app[route.method](route.path, [
+    const router = routersBySegment.get(getFirstSegment(route.path)) ?? Router();
+    routersBySegment.set(getFirstSegment(route.path), router);
+    router[route.method](route.path, [
+      ...(typeof route.response === 'string' ? [DOCUMENT_SECURITY_HEADERS] : []),
       ...(route.permission === 'public' ? [] : [createAuthorizer(runtime, route)]),
       ...(route.rateLimit ? [rateLimiters[route.rateLimit]] : []),
       ...(route.method === 'get' ? [] : BODY_PARSERS[route.bodyEncoding ?? 'json']),
       createHandler(runtime, route),
     ]);
   }
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
