@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures.ts';
-import {chooseFile, chooseImportFixture, openImport} from './support/imports.ts';
+import {chooseFile, chooseImportFixture, chooseMsDosFile, openImport} from './support/imports.ts';
 
 test('a vendor’s prices are previewed as cost with a markup, then imported', async ({openDevice, api}) => {
   const device = await openDevice({role: 'admin'});
@@ -47,4 +47,23 @@ test('a column with an unknown title is mapped by hand', async ({openDevice}) =>
   await device.press('Import 1 customer');
 
   await device.expectText('1 customer imported');
+});
+
+test('misread accents are shown before anything is saved, and corrected from the file’s own words', async ({
+  openDevice,
+  api,
+}) => {
+  const device = await openDevice({role: 'admin', size: 'phone'});
+  await openImport(device);
+  await chooseMsDosFile(device);
+  await expect(device.page.getByText('7«', {exact: true})).toBeInViewport();
+
+  await device.press('No, fix them');
+  await device.press(/^7½/);
+  await device.expectText('Oak Plank 7½ in');
+  await device.press('Preview');
+  await device.press('Import 1 product');
+
+  await device.expectText('1 product imported');
+  expect((await api.getProduct('OP-1')).name).toBe('Oak Plank 7½ in');
 });

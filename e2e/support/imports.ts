@@ -12,3 +12,9 @@ export async function openImport(device) {
 export function chooseImportFixture(device, fileName) {
   return chooseFile(device, 'Choose file', `server/test/fixtures/import/${fileName}`);
 }
+
+/** "Oak Plank 7½ in" in code page 437, which Windows-1252 reads as "7«". */
+export function chooseMsDosFile(device) {
+  const buffer = Buffer.from('SKU,Name,Price\r\nOP-1,Oak Plank 7\xAB in,4.10\r\n', 'latin1');
+  return chooseFile(device, 'Choose file', {name: 'prices.csv', mimeType: 'text/csv', buffer});
+}

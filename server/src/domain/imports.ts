@@ -57,5 +57,6 @@ export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 /** Fields that several columns may be mapped to. */
 export const REPEATABLE_FIELDS: readonly ImportField[] = ['variant', 'spec', 'street', 'notes'];
 
-/** Encodings that a user can name when detection gets the accents wrong. */
-export const IMPORT_ENCODINGS = ['utf-8', 'windows-1252', 'cp437', 'cp850', 'macintosh'] as const;
+/** The encodings that a user can choose among when the proposed one misreads the accents. */
+export const IMPORT_ENCODINGS = ['windows-1252', 'cp437', 'cp850', 'macintosh', 'utf-8'] as const;
+export type ImportEncoding = (typeof IMPORT_ENCODINGS)[number];

@@ -15,6 +15,8 @@ const REASONS: Record<RowIssue['code'], string> = {
   invalid_email: 'is not an email address',
   invalid_phone: 'is not a phone number',
   scientific_notation: 'lost digits to scientific notation',
+  unreadable_character: 'has a byte that is invalid in the encoding; set mapping.encoding',
+  formula_error: 'is a formula error',
   duplicate: 'is a duplicate',
   extra_cells: 'has more cells than the header',
   unit_mismatch: 'cannot be converted to the unit of the row',
@@ -30,7 +32,16 @@ const BOOLEANS = new Map([
   ...['no', 'n', 'false', '0'].map(word => [word, false] as const),
 ]);
 const NO_VALUE_PATTERN = /^([-–—]+|n\/?a|null)$/i;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|NAME\?)$/;
+/** A decoder writes a C1 control or the replacement character for a byte that the encoding does not define. */
+const UNDEFINED_CHARACTER_PATTERN = /[\u0080-\u009F\uFFFD]/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+
+interface IssueDetails {
+  /** Defaults to the field's first column. */
+  columnIndex?: number;
+  firstRowNumber?: number;
+}
 
 /** Refuses one row. The import continues with the next. */
 export class RowError extends Error {
@@ -60,9 +71,10 @@ export class ImportRow {
     return columnIndex === -1 ? '' : (this.#cells[columnIndex] ?? '');
   }
 
-  #createIssue(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowIssue {
-    const column = field && this.#table.columnTitles[this.#table.columnFields.indexOf(field)];
-    const value = field && String(this.#getCell(field)).slice(0, LIMITS.nameLength);
+  #createIssue(code: RowIssue['code'], field?: ImportField, details: IssueDetails = {}): RowIssue {
+    const {firstRowNumber, columnIndex = field ? this.#table.columnFields.indexOf(field) : -1} = details;
+    const column = this.#table.columnTitles[columnIndex];
+    const value = field && String(this.#cells[columnIndex] ?? '').slice(0, LIMITS.nameLength);
     const labelCell = this.#getCell('sku') || this.#getCell('name') || this.#getCell('lastName');
     const detail = [
       field ? `field=${field}` : 'The row',
@@ -84,19 +96,31 @@ export class ImportRow {
   }
 
   createError(code: RowIssue['code'], field?: ImportField, firstRowNumber?: number): RowError {
-    return new RowError(this.#createIssue(code, field, firstRowNumber));
+    return new RowError(this.#createIssue(code, field, {firstRowNumber}));
   }
 
   addNotice(code: RowIssue['code'], field: ImportField): void {
     this.notices.push(this.#createIssue(code, field));
   }
 
-  /** In a text file, an unquoted delimiter inside a value shifts the later cells into the wrong columns. */
-  assertNoExtraCells(): void {
-    const extraCells = this.#cells.slice(this.#table.header.cells.length);
-    if (extraCells.some(cell => cell !== '')) {
+  /** Refuses a row whose cells were damaged before or while the file was read. */
+  assertIntact(): void {
+    // In a text file, an unquoted delimiter inside a value shifts the later cells into the wrong columns.
+    if (this.#cells.slice(this.#table.header.cells.length).some(cell => cell !== '')) {
       throw this.createError('extra_cells');
     }
+    this.#table.columnFields.forEach((field, index) => {
+      const cell = this.#cells[index];
+      if (!field || typeof cell !== 'string') {
+        return;
+      }
+      if (UNDEFINED_CHARACTER_PATTERN.test(cell)) {
+        throw new RowError(this.#createIssue('unreadable_character', field, {columnIndex: index}));
+      }
+      if (FORMULA_ERROR_PATTERN.test(cell)) {
+        throw new RowError(this.#createIssue('formula_error', field, {columnIndex: index}));
+      }
+    });
   }
 
   isMapped(field: ImportField): boolean {

@@ -19,11 +19,13 @@ export function createEmptyResult(table: Table, dataRows: readonly SheetRow[], m
   return {
     mapping: {
       ...mapping,
+      encoding: table.sheet.encoding,
       sheetName: table.sheet.name,
       headerRowNumber: table.header.rowNumber,
       columnFields: table.columnFields,
     },
     sheetNames: table.sheetNames,
+    readings: table.sheet.readings ?? [],
     columns: table.columnTitles.map((title, index) => ({title, samples: listSamples(sampledRows, index)})),
     createdCount: 0,
     updatedCount: 0,

@@ -3,7 +3,11 @@ import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {findImportProgress} from './queries.ts';
 import {importProgressSchema, importRequestSchema, importResultSchema} from './schemas.ts';
-import {importFile} from './service.ts';
+import type * as ImportService from './service.ts';
+
+/** Loads the parsers on the first import, so that a server that never imports does not hold them in memory. */
+const importFile: typeof ImportService.importFile = async (...parameters) =>
+  (await import('./service.ts')).importFile(...parameters);
 
 export const importsModule: ServerModule = {
   routes: [

@@ -54,6 +54,8 @@ const rowIssueSchema = z
       'invalid_email',
       'invalid_phone',
       'scientific_notation',
+      'unreadable_character',
+      'formula_error',
       'duplicate',
       'extra_cells',
       'unit_mismatch',
@@ -96,11 +98,19 @@ const previewRowSchema = z
   .meta({id: 'ImportPreviewRow'});
 export type PreviewRow = z.infer<typeof previewRowSchema>;
 
+const textReadingSchema = z
+  .object({encoding: z.enum(IMPORT_ENCODINGS), words: z.array(z.string())})
+  .meta({id: 'ImportTextReading'});
+export type TextReading = z.infer<typeof textReadingSchema>;
+
 /** `mapping` is the one that was used, with the proposed values filled in. */
 export const importResultSchema = z
   .object({
     mapping: mappingSchema,
     sheetNames: z.array(z.string()).describe('Empty for a text file'),
+    readings: z
+      .array(textReadingSchema)
+      .describe('The accented words under each possible encoding, the used one first. Empty when the file is Unicode'),
     columns: z.array(z.object({title: z.string(), samples: z.array(z.string())})),
     createdCount: z.number(),
     updatedCount: z.number(),

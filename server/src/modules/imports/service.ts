@@ -14,7 +14,7 @@ import type {ImportRequest, ImportResult} from './schemas.ts';
 import {readTable} from './table.ts';
 
 /** Bounds the time for which one batch blocks other requests. */
-const ROWS_PER_BATCH = 500;
+const BATCH_DURATION_MS = 25;
 const PLANNER_FACTORIES = {products: createProductPlanner, customers: createCustomerPlanner};
 
 /** Adds the row to `result`. Returns `undefined` when the row is refused. */
@@ -25,7 +25,7 @@ function evaluateRow(
   result: ImportResult,
 ): RowPlan | undefined {
   try {
-    row.assertNoExtraCells();
+    row.assertIntact();
     const plan = planRow(context, row);
     addAcceptedRow(result, {...plan.preview, rowNumber: row.rowNumber}, row.notices);
     return plan;
@@ -49,22 +49,39 @@ export async function importFile(
     throw createFieldError('file', 'Expected an upload');
   }
   const table = await readTable(kind, bytes, mapping);
+  await yieldToEventLoop();
   const dataRows = listDataRows(table, mapping.repeatEmptyCells ?? false);
   const result = createEmptyResult(table, dataRows, mapping);
   const planRow = PLANNER_FACTORIES[kind](context, mapping);
-  for (let startIndex = 0; startIndex < dataRows.length; startIndex += ROWS_PER_BATCH) {
-    await yieldToEventLoop();
-    const rows = dataRows.slice(startIndex, startIndex + ROWS_PER_BATCH).map(row => new ImportRow(table, row));
-    if (dryRun === 'true') {
-      rows.forEach(row => evaluateRow(context, row, planRow, result));
-      continue;
-    }
-    runTransaction(context, () => {
-      rows.forEach(row => evaluateRow(context, row, planRow, result)?.apply());
-      if (id) {
-        saveImportProgress(context, id, {processedCount: startIndex + rows.length, totalCount: dataRows.length});
+  const isDryRun = dryRun === 'true';
+  const pendingRows = dataRows.values();
+  let processedCount = 0;
+
+  function processBatch(): void {
+    const deadline = performance.now() + BATCH_DURATION_MS;
+    // An array iterator resumes where the previous batch stopped.
+    for (const row of pendingRows) {
+      const plan = evaluateRow(context, new ImportRow(table, row), planRow, result);
+      if (!isDryRun) {
+        plan?.apply();
       }
-    });
+      processedCount++;
+      if (performance.now() > deadline) {
+        break;
+      }
+    }
+    if (id && !isDryRun) {
+      saveImportProgress(context, id, {processedCount, totalCount: dataRows.length});
+    }
+  }
+
+  while (processedCount < dataRows.length) {
+    await yieldToEventLoop();
+    if (isDryRun) {
+      processBatch();
+    } else {
+      runTransaction(context, processBatch);
+    }
   }
   return result;
 }

@@ -82,7 +82,7 @@ export async function readTable(kind: ImportKind, bytes: Buffer, mapping: Import
   const columnFields = columnTitles.map((_title, index) => chosenFields[index] ?? null);
   assertFieldsOfKind(kind, columnFields);
   return {
-    sheetNames: sheets.flatMap(({name, rows: sheetRows}) => (name !== undefined && sheetRows.length > 0 ? [name] : [])),
+    sheetNames: sheets.flatMap(({name}) => name ?? []),
     sheet,
     header,
     columnTitles,

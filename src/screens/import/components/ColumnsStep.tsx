@@ -16,6 +16,7 @@ import {joinDetails} from '../../../utils/formatters';
 import {buildOptionValues, convertOptionsToMapping, optionsSchema} from '../optionsForm';
 import type {ImportFlow, ReadFile} from '../useImportFlow';
 import {OptionsCard} from './OptionsCard';
+import {ReadingCard} from './ReadingCard';
 import {SourceCard} from './SourceCard';
 import {StepButtons} from './StepButtons';
 
@@ -88,21 +89,27 @@ export function ColumnsStep({kind, file, flow}: {kind: ImportKind; file: ReadFil
   return (
     <>
       <KeyboardAwareScrollView bottomOffset={24} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
-        <View
-          pointerEvents={flow.isBusy ? 'none' : 'auto'}
-          className={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
-          {!hasTwoPanes && sourceCard}
-          <View className={hasTwoPanes ? 'flex-1' : ''}>
-            <ColumnsCard
-              kind={kind}
-              columns={result.columns}
-              columnFields={columnFields}
-              onChange={changeColumnFields}
+        <View pointerEvents={flow.isBusy ? 'none' : 'auto'} className="gap-4">
+          {result.readings.length > 0 && (
+            <ReadingCard
+              readings={result.readings}
+              onChange={encoding => flow.readFile(file, {...result.mapping, encoding}, 'columns')}
             />
-          </View>
-          <View className={`gap-4 ${hasTwoPanes ? 'w-[400px]' : ''}`}>
-            {hasTwoPanes && sourceCard}
-            {kind === 'products' && <OptionsCard control={control} columnFields={columnFields} />}
+          )}
+          <View className={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
+            {!hasTwoPanes && sourceCard}
+            <View className={hasTwoPanes ? 'flex-1' : ''}>
+              <ColumnsCard
+                kind={kind}
+                columns={result.columns}
+                columnFields={columnFields}
+                onChange={changeColumnFields}
+              />
+            </View>
+            <View className={`gap-4 ${hasTwoPanes ? 'w-[400px]' : ''}`}>
+              {hasTwoPanes && sourceCard}
+              {kind === 'products' && <OptionsCard control={control} columnFields={columnFields} />}
+            </View>
           </View>
         </View>
       </KeyboardAwareScrollView>

@@ -1,8 +1,6 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {IMPORT_ENCODINGS} from '../../../../server/src/domain/imports';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FormTextField} from '../../../components/FormFields';
@@ -63,27 +61,15 @@ export function SourceCard({file, onChange}: {file: ReadFile; onChange(mapping: 
         subtitle={t('imports.source.headerRow', {rowNumber: headerRowNumber})}
         trailing={<Button variant="link" label={t('imports.source.changeRow')} onPress={headerSheet.open} />}
       />
-      <View className="px-4 pb-4">
-        {sheetName === undefined ? (
-          <SelectField
-            label={t('imports.source.encoding')}
-            hint={t('imports.source.encodingHint')}
-            options={[undefined, ...IMPORT_ENCODINGS].map(value => ({
-              value,
-              label: t(`imports.encodings.${value ?? 'automatic'}`),
-            }))}
-            value={encoding}
-            onChange={value => onChange({...mapping, encoding: value})}
-          />
-        ) : (
-          <SelectField
-            label={t('imports.source.sheet')}
-            options={sheetNames.map(value => ({value, label: value}))}
-            value={sheetName}
-            onChange={value => onChange({sheetName: value})}
-          />
-        )}
-      </View>
+      {sheetNames.length > 1 && (
+        <SelectField
+          label={t('imports.source.sheet')}
+          options={sheetNames.map(value => ({value, label: value}))}
+          value={sheetName}
+          onChange={value => onChange({sheetName: value})}
+          className="px-4 pb-4"
+        />
+      )}
       {headerSheet.isOpen && (
         <HeaderRowSheet
           rowNumber={headerRowNumber}

@@ -1,23 +1,19 @@
 import {Readable} from 'node:stream';
-import {CsvError, parse, type Options} from 'csv-parse';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {CsvError, parse, type Info, type Options} from 'csv-parse';
 import {parse as parseSync} from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import {chardet} from 'jschardet';
-import {IMPORT_LIMITS} from '../../../domain/imports.ts';
-import {LIMITS} from '../../../domain/limits.ts';
+import {IMPORT_LIMITS, type ImportEncoding} from '../../../domain/imports.ts';
 import {createFieldError} from '../../../http/apiError.ts';
+import {decodeText} from './encoding.ts';
 import {
   cleanCellText,
   createRowLimitError,
-  createUnreadableFileError,
   MAX_HEADER_ROW_COUNT,
-  splitIntoChunks,
+  MAX_SHEET_ROW_COUNT,
   type Sheet,
   type SheetRow,
 } from './sheet.ts';
 
-/** What Excel on Windows writes: CSV UTF-8, Unicode Text, plain CSV and MS-DOS CSV. */
-const EXCEL_ENCODINGS = ['utf-8', 'utf-16', 'cp1252', 'cp437'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
 const CHUNK_LENGTH = 16 * 1024;
@@ -25,19 +21,15 @@ const CHUNK_LENGTH = 16 * 1024;
 const MAX_LINE_COUNT = 1_048_576;
 
 // relax_quotes keeps the inch marks of an unquoted 12" x 24".
-const PARSER_OPTIONS: Options = {relax_quotes: true, relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r']};
+const PARSER_OPTIONS: Options = {
+  relax_quotes: true,
+  relax_column_count: true,
+  skip_empty_lines: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
 
 /** Rates how much a row looks like the header. */
 export type HeaderScorer = (cells: readonly string[]) => number;
-
-function decodeText(bytes: Buffer, chosenEncoding: string | undefined): string {
-  const encoding =
-    chosenEncoding ?? chardet.detect(bytes, {includeEncodings: EXCEL_ENCODINGS, maxBytes: LIMITS.uploadBytes}).encoding;
-  if (!encoding) {
-    throw createUnreadableFileError('the content is binary');
-  }
-  return iconv.decode(bytes, encoding);
-}
 
 /** Chooses the delimiter that gives the most recognizable header, then the most columns. */
 function chooseDelimiter(text: string, scoreHeader: HeaderScorer): string {
@@ -46,7 +38,6 @@ function chooseDelimiter(text: string, scoreHeader: HeaderScorer): string {
     const rows = parseSync(sample, {
       ...PARSER_OPTIONS,
       delimiter,
-      skip_empty_lines: true,
       skip_records_with_error: true,
       to: MAX_HEADER_ROW_COUNT,
     });
@@ -56,19 +47,26 @@ function chooseDelimiter(text: string, scoreHeader: HeaderScorer): string {
   return best?.delimiter ?? ',';
 }
 
+/** Yields to the event loop between chunks, so that other requests are served during a long read. */
+async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
+    yield bytes.subarray(offset, offset + CHUNK_LENGTH);
+    await yieldToEventLoop();
+  }
+}
+
 async function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
-  const records: AsyncIterable<string[]> = Readable.from(splitIntoChunks(Buffer.from(text), CHUNK_LENGTH)).pipe(
-    parse({...PARSER_OPTIONS, delimiter}),
+  const records: AsyncIterable<{record: string[]; info: Info}> = Readable.from(splitIntoChunks(Buffer.from(text))).pipe(
+    parse({...PARSER_OPTIONS, delimiter, info: true}),
   );
   const rows: SheetRow[] = [];
-  let rowNumber = 0;
-  for await (const record of records) {
-    rowNumber++;
+  for await (const {record, info} of records) {
+    const rowNumber = info.records + info.empty_lines;
     const cells = record.slice(0, IMPORT_LIMITS.columnCount).map(cleanCellText);
     if (cells.some(cell => cell !== '')) {
       rows.push({rowNumber, cells});
     }
-    if (rows.length > IMPORT_LIMITS.rowCount + MAX_HEADER_ROW_COUNT || rowNumber > MAX_LINE_COUNT) {
+    if (rows.length > MAX_SHEET_ROW_COUNT || rowNumber > MAX_LINE_COUNT) {
       throw createRowLimitError();
     }
   }
@@ -77,13 +75,13 @@ async function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
 
 export async function readDelimitedText(
   bytes: Buffer,
-  encoding: string | undefined,
+  chosenEncoding: ImportEncoding | undefined,
   scoreHeader: HeaderScorer,
 ): Promise<Sheet> {
-  const text = decodeText(bytes, encoding);
+  const {text, encoding, readings} = await decodeText(bytes, chosenEncoding);
   const delimiter = chooseDelimiter(text, scoreHeader);
   try {
-    return {rows: await parseRows(text, delimiter), delimiter};
+    return {rows: await parseRows(text, delimiter), delimiter, encoding, readings};
   } catch (error) {
     throw error instanceof CsvError ? createFieldError('file', error.message, 'malformed_csv') : error;
   }

@@ -1,6 +1,6 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import {IMPORT_LIMITS} from '../../../domain/imports.ts';
+import {IMPORT_LIMITS, type ImportEncoding} from '../../../domain/imports.ts';
 import {ApiError, createFieldError} from '../../../http/apiError.ts';
+import type {TextReading} from '../schemas.ts';
 
 /** Trimmed text, or a number that a workbook stored as one. An empty cell is `''`. */
 export type Cell = string | number;
@@ -17,10 +17,14 @@ export interface Sheet {
   rows: SheetRow[];
   /** Present for a text file. */
   delimiter?: string;
+  /** Present for a text file whose bytes do not identify their encoding. */
+  encoding?: ImportEncoding;
+  readings?: TextReading[];
 }
 
 /** The header is searched for in this many leading rows. */
 export const MAX_HEADER_ROW_COUNT = 50;
+export const MAX_SHEET_ROW_COUNT = MAX_HEADER_ROW_COUNT + IMPORT_LIMITS.rowCount;
 
 /** A value that a spreadsheet program protected from being run as a formula, or from losing its leading zeros. */
 const ESCAPED_FORMULA_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
@@ -41,12 +45,4 @@ export function createRowLimitError(): ApiError {
 
 export function createUnreadableFileError(reason: string): ApiError {
   return createFieldError('file', `Expected CSV, TSV or XLSX: ${reason}`, 'unreadable_file');
-}
-
-/** Yields to the event loop between chunks, so that other requests are served during a long read. */
-export async function* splitIntoChunks(bytes: Buffer, chunkLength: number): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < bytes.length; offset += chunkLength) {
-    yield bytes.subarray(offset, offset + chunkLength);
-    await yieldToEventLoop();
-  }
 }
