@@ -177,7 +177,7 @@ describe.each([
 describe('POS records', () => {
   async function createCounterSaleFixture() {
     const fixture = await createConnectionFixture('pos');
-    const lines = [{productId: fixture.product.id, qty: 20}];
+    const lines = [{productId: fixture.product.id, qty: 20, amount: 100, tax: 8}];
     return {...fixture, sale: {id: 'R-1', locationId: fixture.locationId, soldAt: '2027-02-20T15:00:00Z', lines}};
   }
 

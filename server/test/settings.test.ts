@@ -27,6 +27,12 @@ describe('business', () => {
     expect(quote.expiresAt).toBe('2027-02-28T04:59:59.999Z');
   });
 
+  test('stores the payment terms', async () => {
+    const {adminClient} = await createBusinessFixture();
+
+    expect((await adminClient.patch('/business', {paymentTermsDays: 30})).body.paymentTermsDays).toBe(30);
+  });
+
   test('keeps a color that is readable under white text', async () => {
     const {adminClient} = await createBusinessFixture();
 

@@ -2294,6 +2294,8 @@ export type Business = {
   paymentInstructions: string;
   quoteExpiryDays: number;
   depositPercent: number;
+  /** Days from an invoice’s date to its due date */
+  paymentTermsDays: number;
   wastePresets: {
     name: string;
     percent: number;
@@ -2309,6 +2311,7 @@ export type UpdateBusinessInput = {
   paymentInstructions?: string;
   quoteExpiryDays?: number;
   depositPercent?: number;
+  paymentTermsDays?: number;
   wastePresets?: {
     name: string;
     percent: number;
@@ -2976,7 +2979,7 @@ export type ImportMapping = {
   headerRowNumber?: number;
   /** By column index */
   columnFields?: ImportField[];
-  encoding?: "utf-8" | "windows-1252" | "cp437" | "cp850" | "macintosh";
+  encoding?: "windows-1252" | "cp437" | "cp850" | "macintosh" | "utf-8";
   decimalSeparator?: "." | ",";
   repeatEmptyCells?: boolean;
   /** Takes the file’s price as the cost, unless the row has a cost, and marks it up */
@@ -2985,6 +2988,10 @@ export type ImportMapping = {
   defaultCategory?: string;
   /** Receives the opening stock. Defaults to the first location */
   locationId?: string;
+};
+export type ImportTextReading = {
+  encoding: "windows-1252" | "cp437" | "cp850" | "macintosh" | "utf-8";
+  words: string[];
 };
 export type ImportRowIssue = {
   rowNumber: number;
@@ -2998,6 +3005,8 @@ export type ImportRowIssue = {
     | "invalid_email"
     | "invalid_phone"
     | "scientific_notation"
+    | "unreadable_character"
+    | "formula_error"
     | "duplicate"
     | "extra_cells"
     | "unit_mismatch"
@@ -3037,6 +3046,8 @@ export type ImportResult = {
   mapping: ImportMapping;
   /** Empty for a text file */
   sheetNames: string[];
+  /** The accented words under each possible encoding, the used one first. Empty when the file is Unicode */
+  readings: ImportTextReading[];
   columns: {
     title: string;
     samples: string[];

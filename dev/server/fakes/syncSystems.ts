@@ -10,6 +10,7 @@ import {FakeSyncSystem, FAULTS} from './syncSystem.ts';
 import {renderSyncSystemPage} from './syncSystemPage.ts';
 
 export const DEMO_API_KEY = 'demo-api-key';
+const TAX_RATE = 0.0825;
 
 /** The fake starts empty and its port may have changed, so businesses that use it connect anew. */
 function reconnectBusinesses(runtime: Runtime, {kind}: FakeSyncSystem, url: string): void {
@@ -42,7 +43,10 @@ function createSystemRouter(runtime: Runtime, kind: FakeSyncSystem['kind']): Rou
     })
     .post(`${path}/controls/sale`, parseForm, (request, response) => {
       const [productId, locationId] = String(request.body.stockId).split(':');
-      const lines = [{productId, qty: Number(request.body.qty)}];
+      const qty = Number(request.body.qty);
+      const price = system.listItems('products').find(product => product.id === productId)?.price;
+      const amount = Number((qty * Number(price)).toFixed(2));
+      const lines = [{productId, qty, amount, tax: Number((amount * TAX_RATE).toFixed(2))}];
       system.sales.push({id: `R-${randomUUID().slice(0, 8)}`, locationId, soldAt: new Date().toISOString(), lines});
       response.redirect(303, path);
     })

@@ -1,5 +1,5 @@
 /** Limits of the business settings, shared by the server's request schemas and the app's forms. */
-export const SETTINGS_LIMITS = {maxQuoteExpiryDays: 365, maxWastePresetCount: 8} as const;
+export const SETTINGS_LIMITS = {maxQuoteExpiryDays: 365, maxPaymentTermsDays: 365, maxWastePresetCount: 8} as const;
 
 export const INVITE_LIFETIME_DAYS = 7;
 export const PASSWORD_RESET_LIFETIME_MINUTES = 60;

@@ -28,6 +28,11 @@ export const brandingSchema = yup.object({
 export const quoteDefaultsSchema = yup.object({
   quoteExpiryDays: createDecimalSchema({max: SETTINGS_LIMITS.maxQuoteExpiryDays, decimalCount: 0}),
   depositPercent: createDecimalSchema({max: 100, isZeroAllowed: true}),
+  paymentTermsDays: createDecimalSchema({
+    max: SETTINGS_LIMITS.maxPaymentTermsDays,
+    decimalCount: 0,
+    isZeroAllowed: true,
+  }),
   terms: createTextSchema(LIMITS.textLength),
   paymentInstructions: createTextSchema(LIMITS.textLength),
 });

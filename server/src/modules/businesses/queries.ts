@@ -11,7 +11,8 @@ export function getBusiness(context: BusinessContext): Business {
   const row = context.database.getRow<StoredRow<Business, 'isSetupDismissed', 'wastePresets'>>(
     `SELECT id, name, currency, owner_id AS ownerId, color, logo_url AS logoUrl, terms,
        payment_instructions AS paymentInstructions, quote_expiry_days AS quoteExpiryDays,
-       deposit_percent / 1e4 AS depositPercent, waste_presets AS wastePresets, is_setup_dismissed AS isSetupDismissed
+       deposit_percent / 1e4 AS depositPercent, payment_terms_days AS paymentTermsDays,
+       waste_presets AS wastePresets, is_setup_dismissed AS isSetupDismissed
      FROM businesses WHERE id = ?`,
     [context.businessId],
   );
@@ -21,9 +22,9 @@ export function getBusiness(context: BusinessContext): Business {
 export function insertBusiness(context: BusinessContext, business: Business): void {
   context.database.run(
     `INSERT INTO businesses (id, name, currency, owner_id, color, logo_url, terms, payment_instructions,
-       quote_expiry_days, deposit_percent, waste_presets, created_at)
+       quote_expiry_days, deposit_percent, payment_terms_days, waste_presets, created_at)
      VALUES (@id, @name, @currency, @ownerId, @color, @logoUrl, @terms, @paymentInstructions,
-       @quoteExpiryDays, round(@depositPercent * 1e4), @wastePresets, @now)`,
+       @quoteExpiryDays, round(@depositPercent * 1e4), @paymentTermsDays, @wastePresets, @now)`,
     {...business, wastePresets: JSON.stringify(business.wastePresets), now: context.now},
   );
   recordChange(context, 'businesses', business.id);
@@ -33,7 +34,8 @@ export function saveBusiness(context: BusinessContext, business: Business): void
   context.database.run(
     `UPDATE businesses SET name = @name, currency = @currency, color = @color, logo_url = @logoUrl, terms = @terms,
        payment_instructions = @paymentInstructions, quote_expiry_days = @quoteExpiryDays,
-       deposit_percent = round(@depositPercent * 1e4), waste_presets = @wastePresets, is_setup_dismissed = @isSetupDismissed
+       deposit_percent = round(@depositPercent * 1e4), payment_terms_days = @paymentTermsDays,
+       waste_presets = @wastePresets, is_setup_dismissed = @isSetupDismissed
      WHERE id = @id`,
     {
       ...business,

@@ -26,6 +26,7 @@ export const businessSchema = recordSchema
     paymentInstructions: z.string(),
     quoteExpiryDays: z.number(),
     depositPercent: z.number(),
+    paymentTermsDays: z.number().describe('Days from an invoice’s date to its due date'),
     wastePresets: z.array(z.object({name: z.string(), percent: z.number()})),
     isSetupDismissed: z.boolean(),
   })
@@ -65,6 +66,7 @@ export const updateBusinessSchema = z
     paymentInstructions: textSchema,
     quoteExpiryDays: z.number().int().min(1).max(SETTINGS_LIMITS.maxQuoteExpiryDays),
     depositPercent: percentSchema,
+    paymentTermsDays: z.number().int().min(0).max(SETTINGS_LIMITS.maxPaymentTermsDays),
     wastePresets: z
       .array(z.object({name: nameSchema, percent: percentSchema}))
       .max(SETTINGS_LIMITS.maxWastePresetCount),

@@ -20,6 +20,7 @@ const DEFAULT_SETTINGS = {
   paymentInstructions: 'Please call or visit the store to pay by card, check or cash.',
   quoteExpiryDays: 30,
   depositPercent: 50,
+  paymentTermsDays: 0,
   wastePresets: [
     {name: 'Straight', percent: 8},
     {name: 'Diagonal', percent: 15},

@@ -5,10 +5,11 @@ import {LIMITS} from '../../domain/limits.ts';
 import {clampOccurredAt} from '../../domain/time.ts';
 import {ApiError, requireRecord} from '../../http/apiError.ts';
 import {parseInput} from '../../http/router.ts';
-import {idSchema, nameSchema, qtySchema, timeSchema} from '../../http/schemas.ts';
+import {idSchema, moneySchema, nameSchema, qtySchema, timeSchema} from '../../http/schemas.ts';
 import {runTransaction} from '../../transaction.ts';
 import {findLocation} from '../locations/queries.ts';
 import {getProduct} from '../products/service.ts';
+import {insertCounterSale} from '../reports/counterSales.ts';
 import {postMovement} from '../stock/ledger.ts';
 import {callConnection} from './connections.ts';
 import {
@@ -34,7 +35,7 @@ const counterSaleSchema = z.object({
   locationId: idSchema,
   soldAt: timeSchema,
   lines: z
-    .array(z.object({productId: idSchema, qty: qtySchema}))
+    .array(z.object({productId: idSchema, qty: qtySchema, amount: moneySchema, tax: moneySchema}))
     .min(1)
     .max(LIMITS.linesPerDocument),
 });
@@ -48,6 +49,7 @@ function postCounterSale(context: BusinessContext, record: PendingRecord): void 
       postMovement(context, {productId, locationId, delta: -qty, reason: 'sale', note: `Counter sale ${id}`, at});
     }
   }
+  insertCounterSale(context, {externalId: id, locationId, soldAt: at, lines});
   finishSyncRecord(context, record.id, null);
 }
 
@@ -67,7 +69,7 @@ function postPendingSales(context: BusinessContext): boolean {
   return records.length > PAGE_SIZE;
 }
 
-/** Posts one page of the POS's sales as stock movements. Returns whether more remain. */
+/** Posts one page of the POS's sales to the stock ledger and the reports. Returns whether more remain. */
 export async function pullCounterSales(context: BusinessContext): Promise<boolean> {
   const cursor = findSyncState(context, 'pos')?.salesCursor ?? null;
   const page = await callConnection(context, 'pos', {

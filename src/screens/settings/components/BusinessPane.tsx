@@ -32,12 +32,20 @@ export function BusinessPane({business}: {business: Business}) {
       <SectionCard
         title={t('settings.quotes.title')}
         action={<Button variant="link" label={t('settings.quotes.edit')} onPress={() => setOpenSheet('quotes')} />}>
-        <View className="flex-row gap-3 px-4 pb-4">
+        <View className="flex-row flex-wrap gap-3 px-4 pb-4">
           <FigureTile
             label={t('settings.quotes.expiry')}
             value={t('settings.quotes.dayCount', {count: business.quoteExpiryDays})}
           />
           <FigureTile label={t('settings.quotes.deposit')} value={`${formatNumber(business.depositPercent)}%`} />
+          <FigureTile
+            label={t('settings.quotes.paymentDue')}
+            value={
+              business.paymentTermsDays === 0
+                ? t('settings.quotes.onReceipt')
+                : t('settings.quotes.dayCount', {count: business.paymentTermsDays})
+            }
+          />
         </View>
         <ListRow title={t('settings.quotes.terms')} subtitle={business.terms || t('settings.notSet')} />
         <ListRow

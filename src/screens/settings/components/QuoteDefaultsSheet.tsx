@@ -18,6 +18,7 @@ export function QuoteDefaultsSheet({business, onClose}: {business: Business; onC
     defaultValues: {
       quoteExpiryDays: String(business.quoteExpiryDays),
       depositPercent: String(business.depositPercent),
+      paymentTermsDays: String(business.paymentTermsDays),
       terms: business.terms,
       paymentInstructions: business.paymentInstructions,
     },
@@ -27,6 +28,7 @@ export function QuoteDefaultsSheet({business, onClose}: {business: Business; onC
       ...values,
       quoteExpiryDays: parseDecimal(values.quoteExpiryDays),
       depositPercent: parseDecimal(values.depositPercent),
+      paymentTermsDays: parseDecimal(values.paymentTermsDays),
     }),
   );
   return (
@@ -53,6 +55,14 @@ export function QuoteDefaultsSheet({business, onClose}: {business: Business; onC
           className="flex-1"
         />
       </View>
+      <FormTextField
+        control={control}
+        name="paymentTermsDays"
+        label={t('settings.quotes.paymentTerms')}
+        hint={t('settings.quotes.paymentTermsHint')}
+        suffix={t('settings.quotes.days')}
+        inputMode="numeric"
+      />
       <FormTextField
         control={control}
         name="terms"
