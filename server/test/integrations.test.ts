@@ -245,7 +245,7 @@ describe('POS records', () => {
 
   test('posts counter sales from several pages', async () => {
     const {connect, system, sale, getStock, product} = await createCounterSaleFixture();
-    const lines = [{productId: product.id, qty: 1}];
+    const lines = [{productId: product.id, qty: 1, amount: 5, tax: 0.4}];
     system.sales.push(...Array.from({length: 150}, (_, index) => ({...sale, id: `R-${index}`, lines})));
 
     await connect();
