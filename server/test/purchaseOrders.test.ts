@@ -118,6 +118,57 @@ describe('receiving', () => {
   });
 });
 
+describe('receiving another dye lot for an order', () => {
+  /** An order of 50 that has 30 of lot A reserved from a first receipt. */
+  async function createPartlyReceivedFixture() {
+    const fixture = await createSupplyFixture({orderedQty: 50});
+    const orderPath = `/orders/${fixture.order.id}`;
+    const purchaseOrder = await fixture.sendPurchaseOrder(50, {orderId: fixture.order.id});
+    await fixture.receiveFirstLine(purchaseOrder, {qty: 30, lot: 'A'});
+    return {
+      ...fixture,
+      orderPath,
+      receiveRemainder: (lot, fields = {}) => fixture.receiveFirstLine(purchaseOrder, {qty: 20, lot}, fields),
+    };
+  }
+
+  test.each([
+    ['reserves the same lot', 'A', {}, 50],
+    ['stocks another lot unreserved', 'B', {}, 30],
+    ['reserves another lot once confirmed', 'B', {allowMixedLots: true}, 50],
+  ])('%s', async (_description, lot, fields, expectedReservedQty) => {
+    const {receiveRemainder, getShowroomStock} = await createPartlyReceivedFixture();
+
+    await receiveRemainder(lot, fields);
+
+    expect(await getShowroomStock()).toMatchObject({onHand: 50, reserved: expectedReservedQty});
+  });
+
+  test('asks before Reserve adds that lot to a line whose first lot is delivered', async () => {
+    const {salesClient, order, orderPath, receiveRemainder} = await createPartlyReceivedFixture();
+    await salesClient.create(`${orderPath}/deliver`, {lines: [{lineId: order.lines[0].id, qty: 30}]});
+    await receiveRemainder('B');
+
+    const response = await salesClient.post(`${orderPath}/reserve`);
+
+    expect(response.body.code).toBe('mixed_lots');
+  });
+
+  test('reserves only the largest lot of a receipt with two lots', async () => {
+    const {salesClient, inventoryClient, order, sendPurchaseOrder} = await createSupplyFixture({orderedQty: 50});
+    const {id, lines} = await sendPurchaseOrder(50, {orderId: order.id});
+
+    await inventoryClient.create(`/purchase-orders/${id}/receive`, {
+      lines: [
+        {lineId: lines[0].id, qty: 20, lot: 'A'},
+        {lineId: lines[0].id, qty: 30, lot: 'B'},
+      ],
+    });
+
+    expect((await salesClient.get(`/orders/${order.id}`)).body.lines[0].reservations).toEqual([{lot: 'B', qty: 30}]);
+  });
+});
+
 describe('ending early', () => {
   test('removes the remainder from incoming when closed short', async () => {
     const {inventoryClient, sendPurchaseOrder, receiveFirstLine, getShowroomStock} = await createSupplyFixture();

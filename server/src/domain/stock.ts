@@ -11,7 +11,7 @@ export function isLowStock(level: {available: number; reorderPoint: number | nul
   return level !== undefined && level.reorderPoint !== null && level.available <= level.reorderPoint;
 }
 
-interface ReservableLine extends Pick<DraftLine, 'productId' | 'kind'> {
+export interface ReservableLine extends Pick<DraftLine, 'productId' | 'kind'> {
   qty: number;
   reservedQty: number;
   deliveredQty: number;

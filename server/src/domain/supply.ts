@@ -1,4 +1,6 @@
 import {multiplyDecimals, roundToCents, subtractDecimals, sumDecimals} from './decimal.ts';
+import {takeFromLots, type LotQty} from './lots.ts';
+import type {ReceivedGoods} from './reservations.ts';
 
 export const TRANSFER_STATUSES = ['draft', 'sent', 'received', 'cancelled'] as const;
 export const PURCHASE_ORDER_STATUSES = ['draft', 'sent', 'partial', 'received', 'cancelled'] as const;
@@ -46,6 +48,15 @@ export function applyReceipt<Document extends {status: SupplyStatus; lines: (Rec
   });
   const staysOpen = isAwaitingReceipt(purchaseOrder) && lines.some(line => getUnreceivedQty(line) > 0);
   return {...purchaseOrder, lines, status: staysOpen ? 'partial' : 'received'};
+}
+
+/** A short line is filled from its `sentLots` in their order. */
+export function listReceivedTransferGoods(
+  lines: readonly {productId: string; sentLots: readonly LotQty[]; qtyReceived: number}[],
+): ReceivedGoods[] {
+  return lines.flatMap(({productId, sentLots, qtyReceived}) =>
+    takeFromLots(sentLots, qtyReceived).map(lotQty => ({...lotQty, productId})),
+  );
 }
 
 export function calculateLineCost({qtyOrdered, unitCost}: CostedLine): number {

@@ -114,7 +114,11 @@ const SUPPLY_OPERATIONS = {
     const transfer = selectRecord(model.transfers, selector);
     if (transfer) {
       const receivedCount = Math.min(boxCount, transfer.remaining);
-      const body = {lines: [{lineId: transfer.lineId, qty: convertToQty(receivedCount)}], shortReason: 'Damaged'};
+      const body = {
+        lines: [{lineId: transfer.lineId, qty: convertToQty(receivedCount)}],
+        shortReason: 'Damaged',
+        allowMixedLots: true,
+      };
       await expectOutcome(client.post(`/transfers/${transfer.id}/receive`, body), transfer.isOpen);
       model.receive(transfer, transfer.isOpen ? receivedCount : 0);
       transfer.isOpen = false;
@@ -144,7 +148,7 @@ const SUPPLY_OPERATIONS = {
     const purchaseOrder = selectRecord(model.purchaseOrders, selector);
     if (purchaseOrder) {
       const lines = [{lineId: purchaseOrder.lineId, qty: convertToQty(boxCount), lot}];
-      const body = {lines, allowOverReceipt: isConfirmed, allowChanged: isConfirmed};
+      const body = {lines, allowOverReceipt: isConfirmed, allowChanged: isConfirmed, allowMixedLots: true};
       const isAccepted = isConfirmed || (purchaseOrder.isOpen && boxCount <= purchaseOrder.remaining);
       await expectOutcome(client.post(`/purchase-orders/${purchaseOrder.id}/receive`, body), isAccepted);
       if (isAccepted) {

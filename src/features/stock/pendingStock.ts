@@ -9,11 +9,10 @@ const selectPendingDeltas = createSelector([(state: RootState) => state.outbox],
     .flatMap(({type, payload}) => COMMAND_DEFINITIONS.get(type)?.getStockDeltas?.(payload) ?? []),
 );
 
-/** What the queued commands will add to on hand at `locationId`, or at every location when it is `null`. */
-export function selectPendingStockDelta(state: RootState, productId: string, locationId: string | null): number {
-  return sumDecimals(
-    selectPendingDeltas(state)
-      .filter(pending => pending.productId === productId && (locationId === null || pending.locationId === locationId))
-      .map(pending => pending.delta),
-  );
+/** What the queued commands will add to on hand at `locationIds`. */
+export function selectPendingStockDelta(state: RootState, productId: string, locationIds: readonly string[]): number {
+  const deltas = selectPendingDeltas(state)
+    .filter(pending => pending.productId === productId && locationIds.includes(pending.locationId))
+    .map(pending => pending.delta);
+  return deltas.length > 0 ? sumDecimals(deltas) : 0;
 }

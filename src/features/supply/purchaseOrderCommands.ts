@@ -47,6 +47,7 @@ export interface PurchaseOrderReceipt {
   lines: {lineId: string; productId: string; qty: number; lot: string | null; baseQtyReceived: number}[];
   allowOverReceipt: boolean;
   allowChanged?: boolean;
+  allowMixedLots?: boolean;
 }
 
 function isBaseCurrent(purchaseOrder: PurchaseOrder, receipt: PurchaseOrderReceipt): boolean {
@@ -57,10 +58,10 @@ function isBaseCurrent(purchaseOrder: PurchaseOrder, receipt: PurchaseOrderRecei
 
 export const receivePurchaseOrder = defineCommand<PurchaseOrderReceipt>({
   type: 'purchaseOrder.receive',
-  buildRequest: ({id, lines, allowOverReceipt, allowChanged}, {occurredAt}) => ({
+  buildRequest: ({id, lines, allowOverReceipt, allowChanged, allowMixedLots}, {occurredAt}) => ({
     method: 'POST',
     url: `/purchase-orders/${id}/receive`,
-    body: {lines, allowOverReceipt, allowChanged, occurredAt},
+    body: {lines, allowOverReceipt, allowChanged, allowMixedLots, occurredAt},
   }),
   getWrittenIds: ({id}) => [id],
   apply: (view, receipt, {occurredAt: at, userId: by}) =>

@@ -1,12 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getStockId, isLowStock, sumProductQty, type ProductQty} from '../../../server/src/domain/stock';
+import {sumProductQty, type ProductQty} from '../../../server/src/domain/stock';
 import {getUnreceivedQty, isAwaitingReceipt, isOpenSupply} from '../../../server/src/domain/supply';
 import {calculateReorderQty} from '../../../server/src/domain/supplyPlanning';
 import type {Product, PurchaseOrder, Transfer} from '../../services/api.generated';
 import type {RootState} from '../../store';
+import type {RecordsById} from '../../sync/records';
 import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId} from '../session/selectors';
-import {selectLocationStock} from '../stock/selectors';
+import {selectLowStockLevels} from '../stock/stockList';
 
 export type SupplyDocument = Transfer | PurchaseOrder;
 
@@ -74,21 +75,21 @@ export const selectVendors = createSelector([(state: RootState) => selectRecords
 /** The low stock at the current location that neither incoming goods nor a draft purchase order resolves. */
 export const selectReorderItems = createSelector(
   [
-    (state: RootState) => selectRecords(state, 'products'),
-    (state: RootState) => selectLocationStock(state, selectCurrentLocationId(state)),
+    // A product that exists only in the outbox has no stock level.
+    (state: RootState) => state.cache.products?.records as RecordsById<Product> | undefined,
+    (state: RootState) => selectLowStockLevels(state, selectCurrentLocationId(state)),
     selectLocationPurchaseOrders,
-    selectCurrentLocationId,
   ],
-  (products, levels, purchaseOrders, locationId): PurchaseItem[] => {
+  (productsById, lowLevels, purchaseOrders): PurchaseItem[] => {
     const draftedQtys = purchaseOrders
       .filter(({status, orderId}) => status === 'draft' && orderId === null)
       .flatMap(listOutstandingQtys);
-    return products.flatMap(product => {
-      const level = levels[getStockId(product.id, locationId)];
-      const qty =
-        level && isLowStock(level) && !product.archived
-          ? calculateReorderQty(level, sumProductQty(draftedQtys, product.id), product.coveragePerBox)
-          : 0;
+    return lowLevels.flatMap(level => {
+      const product = productsById?.[level.productId];
+      if (!product || product.archived) {
+        return [];
+      }
+      const qty = calculateReorderQty(level, sumProductQty(draftedQtys, product.id), product.coveragePerBox);
       return qty > 0 ? [{product, qty}] : [];
     });
   },

@@ -55,14 +55,15 @@ interface TransferReceipt {
   lines: {lineId: string; productId: string; qty: number}[];
   shortReason: string;
   allowChanged?: boolean;
+  allowMixedLots?: boolean;
 }
 
 export const receiveTransfer = defineCommand<TransferReceipt>({
   type: 'transfer.receive',
-  buildRequest: ({id, lines, shortReason, allowChanged}, {occurredAt}) => ({
+  buildRequest: ({id, lines, shortReason, allowChanged, allowMixedLots}, {occurredAt}) => ({
     method: 'POST',
     url: `/transfers/${id}/receive`,
-    body: {lines, shortReason, allowChanged, occurredAt},
+    body: {lines, shortReason, allowChanged, allowMixedLots, occurredAt},
   }),
   getWrittenIds: ({id}) => [id],
   apply(view, {id, lines, shortReason}, {occurredAt, userId}) {

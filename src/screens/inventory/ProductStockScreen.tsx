@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {getPartitionName} from '../../../server/src/domain/protocol';
 import {EmptyState} from '../../components/EmptyState';
 import {useRecord} from '../../features/records/hooks';
 import {selectCurrentLocationId} from '../../features/session/selectors';
@@ -7,6 +8,7 @@ import {useStockLevel} from '../../features/stock/hooks';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/screenDefinition';
+import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
 import {MovementHistoryCard} from './components/MovementHistoryCard';
 import {StockByLocationCard} from './components/StockByLocationCard';
@@ -22,27 +24,31 @@ export function ProductStockScreen({route}: ScreenProps<'ProductStock'>) {
   if (product?.kind !== 'goods') {
     return (
       <Screen title={t('stock.title')}>
-        <EmptyState
-          icon="warehouse"
-          tone="neutral"
-          title={t('stock.detail.missing.title')}
-          hint={t('stock.detail.missing.hint')}
-        />
+        <LoadedContent partitionName="products">
+          <EmptyState
+            icon="warehouse"
+            tone="neutral"
+            title={t('stock.detail.missing.title')}
+            hint={t('stock.detail.missing.hint')}
+          />
+        </LoadedContent>
       </Screen>
     );
   }
   return (
     <Screen title={product.name}>
-      <ScrollView contentContainerClassName={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
-        <View className={`gap-4 ${hasTwoPanes ? 'flex-[5]' : ''}`}>
-          <StockSummaryCard product={product} locationId={locationId} />
-          {level && <StockLevelCards product={product} level={level} />}
-          <StockByLocationCard product={product} />
-        </View>
-        <View className={hasTwoPanes ? 'flex-[4]' : ''}>
-          <MovementHistoryCard key={locationId} product={product} locationId={locationId} />
-        </View>
-      </ScrollView>
+      <LoadedContent partitionName={getPartitionName('stock', locationId)}>
+        <ScrollView contentContainerClassName={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
+          <View className={`gap-4 ${hasTwoPanes ? 'flex-[5]' : ''}`}>
+            <StockSummaryCard product={product} locationId={locationId} />
+            {level && <StockLevelCards product={product} level={level} />}
+            <StockByLocationCard product={product} />
+          </View>
+          <View className={hasTwoPanes ? 'flex-[4]' : ''}>
+            <MovementHistoryCard key={locationId} product={product} locationId={locationId} />
+          </View>
+        </ScrollView>
+      </LoadedContent>
     </Screen>
   );
 }

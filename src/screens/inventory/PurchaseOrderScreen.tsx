@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../features/records/hooks';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {useGetPurchaseOrderQuery} from '../../services/api.generated';
+import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
 import {MissingDocument} from './components/MissingDocument';
 import {PurchaseOrderDetail} from './components/PurchaseOrderDetail';
@@ -15,7 +16,9 @@ export function PurchaseOrderScreen({route}: ScreenProps<'PurchaseOrder'>) {
   return (
     <Screen title={t('supply.purchaseOrder.title')}>
       {purchaseOrder ? (
-        <PurchaseOrderDetail key={id} purchaseOrder={purchaseOrder} />
+        <LoadedContent partitionName="products">
+          <PurchaseOrderDetail key={id} purchaseOrder={purchaseOrder} />
+        </LoadedContent>
       ) : (
         <MissingDocument isError={isError} onRetry={refetch} />
       )}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecord} from '../../features/records/hooks';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {useGetTransferQuery} from '../../services/api.generated';
+import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
 import {MissingDocument} from './components/MissingDocument';
 import {TransferDetail} from './components/TransferDetail';
@@ -15,7 +16,9 @@ export function TransferScreen({route}: ScreenProps<'Transfer'>) {
   return (
     <Screen title={t('supply.transfer.title')}>
       {transfer ? (
-        <TransferDetail key={id} transfer={transfer} />
+        <LoadedContent partitionName="products">
+          <TransferDetail key={id} transfer={transfer} />
+        </LoadedContent>
       ) : (
         <MissingDocument isError={isError} onRetry={refetch} />
       )}

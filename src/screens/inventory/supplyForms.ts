@@ -1,7 +1,6 @@
 import i18next from 'i18next';
 import * as yup from 'yup';
 import {LIMITS} from '../../../server/src/domain/limits';
-import {getEndOfDay, getLocalDate} from '../../../server/src/domain/time';
 import type {Product} from '../../services/api.generated';
 import {
   createDecimalSchema,
@@ -10,6 +9,12 @@ import {
   createTextSchema,
 } from '../../utils/validation';
 import {createQuantitySchema} from './quantityEntry';
+
+export interface SupplyTermsValues {
+  /** `yyyy-MM-dd`, or an empty string. */
+  expectedDate: string;
+  notes: string;
+}
 
 const lineShape = {lineId: yup.string().defined(), product: yup.mixed<Product>().defined()};
 const termsShape = {expectedDate: yup.string().defined(), notes: createTextSchema(LIMITS.textLength)};
@@ -74,24 +79,3 @@ export const vendorSchema = yup.object({
   phone: createTextSchema(),
   manufacturers: yup.array(yup.string().defined()).defined(),
 });
-
-/** The form's date for `expectedAt`, or an empty string. */
-export function formatExpectedDate(expectedAt: string | null | undefined, timeZone: string): string {
-  return expectedAt ? getLocalDate(expectedAt, timeZone) : '';
-}
-
-/** Goods are on time through the end of `expectedDate`. */
-export function parseExpectedDate(expectedDate: string, timeZone: string): string | null {
-  return expectedDate === '' ? null : getEndOfDay(expectedDate, timeZone);
-}
-
-/** Pairs each line with its product. A line whose product has not synced yet is omitted. */
-export function attachProducts<Line extends {productId: string}>(
-  lines: readonly Line[],
-  products: readonly Product[],
-): (Line & {product: Product})[] {
-  return lines.flatMap(line => {
-    const product = products.find(({id}) => id === line.productId);
-    return product ? [{...line, product}] : [];
-  });
-}

@@ -4,15 +4,18 @@ import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor} from '../../http/schemas.ts';
 import {allocateDocumentNumber} from '../documents/queries.ts';
-import {refreshStockInTransit} from '../stock/queries.ts';
-import {SUPPLY_DOCUMENT_COLUMNS} from '../supply/queries.ts';
+import {
+  publishSupplyDocument,
+  SUPPLY_DOCUMENT_ASSIGNMENTS,
+  SUPPLY_DOCUMENT_COLUMNS,
+  SUPPLY_DRAFT_COLUMNS,
+  SUPPLY_DRAFT_VALUES,
+  type SupplyDraft,
+} from '../supply/queries.ts';
 import type {SupplyQuery} from '../supply/schemas.ts';
 import type {GoodsReceipt, PurchaseOrder, PurchaseOrderLine} from './schemas.ts';
 
-type NewPurchaseOrder = Pick<
-  PurchaseOrder,
-  'id' | 'vendorId' | 'locationId' | 'orderId' | 'expectedAt' | 'notes' | 'createdAt' | 'createdBy' | 'lines'
->;
+type NewPurchaseOrder = SupplyDraft & Pick<PurchaseOrder, 'vendorId' | 'locationId' | 'lines'>;
 
 export function findPurchaseOrder({database, businessId}: BusinessContext, id: string): PurchaseOrder | undefined {
   const row = database.findRow<StoredRow<Omit<PurchaseOrder, 'lines' | 'receipts'>, 'isOrderCancelled'>>(
@@ -59,8 +62,8 @@ function replaceLines({database}: BusinessContext, purchaseOrderId: string, line
 
 export function insertPurchaseOrder(context: BusinessContext, purchaseOrder: NewPurchaseOrder): void {
   context.database.run(
-    `INSERT INTO purchase_orders (id, business_id, number, vendor_id, location_id, order_id, status, expected_at, notes, created_at, created_by)
-     VALUES (@id, @businessId, @number, @vendorId, @locationId, @orderId, 'draft', @expectedAt, @notes, @createdAt, @createdBy)`,
+    `INSERT INTO purchase_orders (${SUPPLY_DRAFT_COLUMNS}, vendor_id, location_id)
+     VALUES (${SUPPLY_DRAFT_VALUES}, @vendorId, @locationId)`,
     {...purchaseOrder, businessId: context.businessId, number: allocateDocumentNumber(context, 'PO')},
   );
   replaceLines(context, purchaseOrder.id, purchaseOrder.lines);
@@ -70,16 +73,10 @@ export function insertPurchaseOrder(context: BusinessContext, purchaseOrder: New
 /** Saves the purchase order and refreshes the incoming stock of its products. */
 export function savePurchaseOrder(context: BusinessContext, purchaseOrder: PurchaseOrder): void {
   context.database.run(
-    `UPDATE purchase_orders SET vendor_id = @vendorId, status = @status, expected_at = @expectedAt, notes = @notes,
-       sent_at = @sentAt, sent_by = @sentBy, emailed_to = @emailedTo
+    `UPDATE purchase_orders SET ${SUPPLY_DOCUMENT_ASSIGNMENTS}, vendor_id = @vendorId, emailed_to = @emailedTo
      WHERE id = @id AND business_id = @businessId`,
     {...purchaseOrder, businessId: context.businessId},
   );
   replaceLines(context, purchaseOrder.id, purchaseOrder.lines);
-  recordChange(context, 'purchaseOrders', purchaseOrder.id);
-  if (purchaseOrder.sentAt !== null) {
-    for (const {productId} of purchaseOrder.lines) {
-      refreshStockInTransit(context, {productId, locationId: purchaseOrder.locationId});
-    }
-  }
+  publishSupplyDocument(context, 'purchaseOrders', purchaseOrder, [purchaseOrder.locationId]);
 }

@@ -1,17 +1,14 @@
 import {z} from 'zod';
 import {LIMITS} from '../../domain/limits.ts';
 import {PURCHASE_ORDER_STATUSES} from '../../domain/supply.ts';
-import {
-  actionSchema,
-  baseValuesSchema,
-  idSchema,
-  nameSchema,
-  priceSchema,
-  qtySchema,
-  type Unversioned,
-} from '../../http/schemas.ts';
+import {baseValuesSchema, idSchema, nameSchema, priceSchema, qtySchema, type Unversioned} from '../../http/schemas.ts';
 import {nonNegativeQtySchema} from '../stock/schemas.ts';
-import {editableSupplyFieldsSchema, newSupplyDocumentSchema, supplyDocumentSchema} from '../supply/schemas.ts';
+import {
+  editableSupplyFieldsSchema,
+  newSupplyDocumentSchema,
+  receiptActionSchema,
+  supplyDocumentSchema,
+} from '../supply/schemas.ts';
 
 const lineWithoutCostSchema = z.object({
   id: z.string(),
@@ -76,7 +73,7 @@ const receiptLineSchema = z.object({
   baseQtyReceived: nonNegativeQtySchema.optional(),
 });
 
-export const receivePurchaseOrderSchema = actionSchema
+export const receivePurchaseOrderSchema = receiptActionSchema
   .extend({
     /** A line that arrived in several lots is listed once for each. */
     lines: z.array(receiptLineSchema).min(1).max(LIMITS.linesPerDocument),

@@ -117,21 +117,20 @@ export function receivePurchaseOrder(context: RequestContext, id: string, input:
     assertUnchanged(purchaseOrder, input.lines);
   }
   const receivedOrder = applyReceipt(purchaseOrder, input.lines);
-  const at = clampOccurredAt(input.occurredAt, context.now);
-  for (const {lineId, qty, lot = null} of input.lines) {
+  const goods = input.lines.map(({lineId, qty, lot = null}) => {
     const line = getLine(receivedOrder, lineId);
     if (!input.allowOverReceipt) {
       assertWithinOrderedQty(line);
     }
-    receiveGoods(context, purchaseOrder, {
-      productId: line.productId,
-      locationId: purchaseOrder.locationId,
-      lot,
-      qty,
-      at,
-      reason: 'receipt',
-    });
-  }
+    return {productId: line.productId, lot, qty};
+  });
+  receiveGoods(context, purchaseOrder, {
+    locationId: purchaseOrder.locationId,
+    reason: 'receipt',
+    at: clampOccurredAt(input.occurredAt, context.now),
+    goods,
+    allowMixedLots: input.allowMixedLots,
+  });
   savePurchaseOrder(context, receivedOrder);
   return id;
 }

@@ -1,5 +1,12 @@
 import {z} from 'zod';
-import {idSchema, newestFirstQuerySchema, recordSchema, textSchema, timeSchema} from '../../http/schemas.ts';
+import {
+  actionSchema,
+  idSchema,
+  newestFirstQuerySchema,
+  recordSchema,
+  textSchema,
+  timeSchema,
+} from '../../http/schemas.ts';
 
 /** The fields that transfers and purchase orders share. */
 export const supplyDocumentSchema = recordSchema.extend({
@@ -24,6 +31,13 @@ export const newSupplyDocumentSchema = editableSupplyFieldsSchema.extend({
   occurredAt: timeSchema.optional(),
 });
 export type NewSupplyDocument = z.infer<typeof newSupplyDocumentSchema>;
+
+export const receiptActionSchema = actionSchema.extend({
+  allowMixedLots: z
+    .boolean()
+    .optional()
+    .describe('Also reserves goods that add a dye lot to a line of the order. Without it they are stocked unreserved'),
+});
 
 export const supplyQuerySchema = newestFirstQuerySchema.extend({locationId: idSchema.optional()});
 export type SupplyQuery = z.infer<typeof supplyQuerySchema>;

@@ -1,6 +1,6 @@
 import {v7 as createId} from 'uuid';
 import type {RequestContext} from '../../context.ts';
-import type {LotQty} from '../../domain/lots.ts';
+import type {ReceivedGoods} from '../../domain/reservations.ts';
 import type {SupplyStatus} from '../../domain/supply.ts';
 import {clampOccurredAt} from '../../domain/time.ts';
 import {assertPermission} from '../../http/access.ts';
@@ -8,7 +8,7 @@ import {ApiError, createFieldError} from '../../http/apiError.ts';
 import {getAssignedOrder} from '../orders/service.ts';
 import {reserveReceivedGoods} from '../reservations/service.ts';
 import {postMovement} from '../stock/ledger.ts';
-import type {StockKey} from '../stock/queries.ts';
+import type {SupplyDraft} from './queries.ts';
 import type {NewSupplyDocument} from './schemas.ts';
 
 export function assertStatus(document: {number: string; status: SupplyStatus}, statuses: SupplyStatus[]): void {
@@ -31,7 +31,7 @@ export function getLine<Line extends {id: string}>(document: {number: string; li
 }
 
 /** Returns the shared fields of a draft that delivers to `locationId`. A Sales user may draft only for an order. */
-export function buildSupplyDraft(context: RequestContext, input: NewSupplyDocument, locationId: string) {
+export function buildSupplyDraft(context: RequestContext, input: NewSupplyDocument, locationId: string): SupplyDraft {
   const {id = createId(), orderId = null, expectedAt = null, notes = ''} = input;
   if (orderId === null) {
     assertPermission(context.user, 'stock.manage');
@@ -42,14 +42,24 @@ export function buildSupplyDraft(context: RequestContext, input: NewSupplyDocume
   return {id, orderId, expectedAt, notes, createdAt, createdBy: context.user.id};
 }
 
+interface Receipt {
+  locationId: string;
+  reason: 'transfer' | 'receipt';
+  at: string;
+  goods: ReceivedGoods[];
+  allowMixedLots?: boolean;
+}
+
 /** Adds received goods to stock and reserves them for the document's order. */
 export function receiveGoods(
   context: RequestContext,
-  document: {id: string; orderId: string | null},
-  goods: StockKey & LotQty & {reason: 'transfer' | 'receipt'; at: string},
+  {id: refId, orderId}: {id: string; orderId: string | null},
+  {locationId, reason, at, goods, allowMixedLots = false}: Receipt,
 ): void {
-  postMovement(context, {...goods, delta: goods.qty, refId: document.id, isForOrder: document.orderId !== null});
-  if (document.orderId !== null) {
-    reserveReceivedGoods(context, document.orderId, goods);
+  for (const {productId, lot, qty} of goods) {
+    postMovement(context, {productId, locationId, lot, delta: qty, reason, at, refId, isForOrder: orderId !== null});
+  }
+  if (orderId !== null) {
+    reserveReceivedGoods(context, orderId, goods, allowMixedLots);
   }
 }

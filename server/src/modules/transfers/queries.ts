@@ -5,15 +5,18 @@ import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor} from '../../http/schemas.ts';
 import {allocateDocumentNumber} from '../documents/queries.ts';
-import {refreshStockInTransit} from '../stock/queries.ts';
-import {SUPPLY_DOCUMENT_COLUMNS} from '../supply/queries.ts';
+import {
+  publishSupplyDocument,
+  SUPPLY_DOCUMENT_ASSIGNMENTS,
+  SUPPLY_DOCUMENT_COLUMNS,
+  SUPPLY_DRAFT_COLUMNS,
+  SUPPLY_DRAFT_VALUES,
+  type SupplyDraft,
+} from '../supply/queries.ts';
 import type {SupplyQuery} from '../supply/schemas.ts';
 import type {Transfer, TransferLine} from './schemas.ts';
 
-type NewTransfer = Pick<
-  Transfer,
-  'id' | 'fromLocationId' | 'toLocationId' | 'orderId' | 'expectedAt' | 'notes' | 'createdAt' | 'createdBy' | 'lines'
->;
+type NewTransfer = SupplyDraft & Pick<Transfer, 'fromLocationId' | 'toLocationId' | 'lines'>;
 
 function listLines({database}: BusinessContext, transferId: string): TransferLine[] {
   const lines = database.listRows<Omit<TransferLine, 'sentLots'>>(
@@ -72,8 +75,8 @@ function replaceLines({database}: BusinessContext, transferId: string, lines: Tr
 
 export function insertTransfer(context: BusinessContext, transfer: NewTransfer): void {
   context.database.run(
-    `INSERT INTO transfers (id, business_id, number, from_location_id, to_location_id, order_id, status, expected_at, notes, created_at, created_by)
-     VALUES (@id, @businessId, @number, @fromLocationId, @toLocationId, @orderId, 'draft', @expectedAt, @notes, @createdAt, @createdBy)`,
+    `INSERT INTO transfers (${SUPPLY_DRAFT_COLUMNS}, from_location_id, to_location_id)
+     VALUES (${SUPPLY_DRAFT_VALUES}, @fromLocationId, @toLocationId)`,
     {...transfer, businessId: context.businessId, number: allocateDocumentNumber(context, 'T')},
   );
   replaceLines(context, transfer.id, transfer.lines);
@@ -83,17 +86,11 @@ export function insertTransfer(context: BusinessContext, transfer: NewTransfer):
 /** Saves the transfer and refreshes the stock in transit at both ends. */
 export function saveTransfer(context: BusinessContext, transfer: Transfer): void {
   context.database.run(
-    `UPDATE transfers SET status = @status, expected_at = @expectedAt, notes = @notes, short_reason = @shortReason,
-       sent_at = @sentAt, sent_by = @sentBy, received_at = @receivedAt, received_by = @receivedBy
+    `UPDATE transfers SET ${SUPPLY_DOCUMENT_ASSIGNMENTS},
+       short_reason = @shortReason, received_at = @receivedAt, received_by = @receivedBy
      WHERE id = @id AND business_id = @businessId`,
     {...transfer, businessId: context.businessId},
   );
   replaceLines(context, transfer.id, transfer.lines);
-  recordChange(context, 'transfers', transfer.id);
-  if (transfer.sentAt !== null) {
-    for (const {productId} of transfer.lines) {
-      refreshStockInTransit(context, {productId, locationId: transfer.fromLocationId});
-      refreshStockInTransit(context, {productId, locationId: transfer.toLocationId});
-    }
-  }
+  publishSupplyDocument(context, 'transfers', transfer, [transfer.fromLocationId, transfer.toLocationId]);
 }

@@ -1,17 +1,14 @@
 import {z} from 'zod';
 import {LIMITS} from '../../domain/limits.ts';
 import {TRANSFER_STATUSES} from '../../domain/supply.ts';
-import {
-  actionSchema,
-  baseValuesSchema,
-  idSchema,
-  nameSchema,
-  qtySchema,
-  textSchema,
-  type Unversioned,
-} from '../../http/schemas.ts';
+import {baseValuesSchema, idSchema, nameSchema, qtySchema, textSchema, type Unversioned} from '../../http/schemas.ts';
 import {lotQtySchema, nonNegativeQtySchema} from '../stock/schemas.ts';
-import {editableSupplyFieldsSchema, newSupplyDocumentSchema, supplyDocumentSchema} from '../supply/schemas.ts';
+import {
+  editableSupplyFieldsSchema,
+  newSupplyDocumentSchema,
+  receiptActionSchema,
+  supplyDocumentSchema,
+} from '../supply/schemas.ts';
 
 const transferLineSchema = z
   .object({
@@ -60,7 +57,7 @@ export type UpdateTransferInput = z.infer<typeof updateTransferSchema>;
 export const sendTransferSchema = z.object({allowNegative: z.boolean().optional()}).meta({id: 'SendTransferInput'});
 export type SendTransferInput = z.infer<typeof sendTransferSchema>;
 
-export const receiveTransferSchema = actionSchema
+export const receiveTransferSchema = receiptActionSchema
   .extend({
     /** A line that is not listed arrived in full. */
     lines: z

@@ -1,7 +1,8 @@
 import {v7 as createId} from 'uuid';
 import type {AuthenticatedUser, RequestContext} from '../../context.ts';
-import {allocateDecrease, takeFromLots, type LotQty} from '../../domain/lots.ts';
+import {allocateDecrease, type LotQty} from '../../domain/lots.ts';
 import {listShortages, type Shortage} from '../../domain/stock.ts';
+import {listReceivedTransferGoods} from '../../domain/supply.ts';
 import {clampOccurredAt} from '../../domain/time.ts';
 import {mergeFieldEdits} from '../../feed/fieldEdits.ts';
 import {assertLocationAccess, assertPermission} from '../../http/access.ts';
@@ -165,17 +166,13 @@ export function receiveTransfer(context: RequestContext, id: string, input: Rece
     throw createFieldError('shortReason', 'Expected a reason, because less arrived than was sent');
   }
   const at = clampOccurredAt(input.occurredAt, context.now);
-  for (const {productId, sentLots, qtyReceived} of lines) {
-    for (const lotQty of takeFromLots(sentLots, qtyReceived)) {
-      receiveGoods(context, transfer, {
-        ...lotQty,
-        productId,
-        locationId: transfer.toLocationId,
-        reason: 'transfer',
-        at,
-      });
-    }
-  }
+  receiveGoods(context, transfer, {
+    locationId: transfer.toLocationId,
+    reason: 'transfer',
+    at,
+    goods: listReceivedTransferGoods(lines),
+    allowMixedLots: input.allowMixedLots,
+  });
   const shortReason = isShort ? (input.shortReason ?? null) : null;
   saveTransfer(context, {
     ...transfer,

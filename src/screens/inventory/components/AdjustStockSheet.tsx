@@ -52,7 +52,7 @@ export function AdjustStockSheet({product, onClose}: {product: Product; onClose(
   const locationId = useAppSelector(selectCurrentLocationId);
   const locationName = useAppSelector(selectCurrentLocation)?.name;
   const level = useStockLevel(product.id);
-  const pendingDelta = useAppSelector(state => selectPendingStockDelta(state, product.id, locationId));
+  const pendingDelta = useAppSelector(state => selectPendingStockDelta(state, product.id, [locationId]));
   const {control, handleSubmit, setValue, formState} = useForm<AdjustmentValues>({
     resolver: yupResolver(adjustmentSchema),
     defaultValues: {mode: 'add', quantity: createQuantityEntry(product.coveragePerBox), lot: '', note: ''},

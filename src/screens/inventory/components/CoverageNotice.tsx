@@ -8,7 +8,7 @@ import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {useRecord} from '../../../features/records/hooks';
 import {selectCurrentLocationId, selectLocations} from '../../../features/session/selectors';
-import {useStockLevel} from '../../../features/stock/hooks';
+import {useIsStockLoaded, useStockLevel} from '../../../features/stock/hooks';
 import {selectStockLevel} from '../../../features/stock/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {StockLevel} from '../../../services/api.generated';
@@ -76,7 +76,8 @@ export function CoverageNotice({line, isCompact = false}: CoverageNoticeProps) {
   const {t} = useTranslation();
   const {formatDue} = useStockFormatters();
   const level = useStockLevel(line.productId);
-  if (!isStockLine(line) || line.qty <= 0) {
+  const isLoaded = useIsStockLoaded();
+  if (!isLoaded || !isStockLine(line) || line.qty <= 0) {
     return null;
   }
   const coverage = assessCoverage(level, line.qty);

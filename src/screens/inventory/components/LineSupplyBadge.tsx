@@ -4,7 +4,7 @@ import {subtractDecimals, sumDecimals} from '../../../../server/src/domain/decim
 import {getUnreservedQty, roundDownToBoxes, sumProductQty} from '../../../../server/src/domain/stock';
 import {Badge} from '../../../components/Badge';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
-import {useStockLevel} from '../../../features/stock/hooks';
+import {useIsStockLoaded, useStockLevel} from '../../../features/stock/hooks';
 import {isTransfer, listOutstandingQtys, selectOpenOrderSupply} from '../../../features/supply/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Order, OrderLine} from '../../../services/api.generated';
@@ -17,6 +17,7 @@ export function LineSupplyBadge({order, line}: {order: Order; line: OrderLine}) 
   const {formatStock, formatDue} = useStockFormatters();
   const documents = useAppSelector(state => selectOpenOrderSupply(state, order.id));
   const level = useStockLevel(line.productId, order.locationId);
+  const isLoaded = useIsStockLoaded(order.locationId);
   const {productId} = line;
   const unreservedQty = getUnreservedQty(line);
   if (productId === null || order.fulfillment === 'cancelled') {
@@ -30,7 +31,8 @@ export function LineSupplyBadge({order, line}: {order: Order; line: OrderLine}) 
     .map(document => ({document, qty: sumProductQty(listOutstandingQtys(document), productId)}))
     .filter(({qty}) => qty > 0);
   const reservableQty = roundDownToBoxes(Math.max(0, level?.available ?? 0), line.coveragePerBox);
-  const shortQty = subtractDecimals(unreservedQty, sumDecimals([reservableQty, ...supplies.map(({qty}) => qty)]));
+  const coveredQty = sumDecimals([reservableQty, ...supplies.map(({qty}) => qty)]);
+  const shortQty = isLoaded ? subtractDecimals(unreservedQty, coveredQty) : 0;
   return (
     <View className="shrink flex-row flex-wrap gap-1.5">
       {supplies.map(({document, qty}) => {

@@ -5,6 +5,18 @@ import {ConfirmSheet} from '../../../components/Sheet';
 import {useStockFormatters} from '../useStockFormatters';
 import {ProductRow} from './ProductRow';
 
+export function MixedLineRows({mixedLines, isFirst}: {mixedLines: MixedLine[]; isFirst?: boolean}) {
+  const {formatLotQtys} = useStockFormatters();
+  return mixedLines.map(({lineId, productId, lots}, index) => (
+    <ProductRow
+      key={lineId}
+      isFirst={isFirst && index === 0}
+      productId={productId}
+      getSubtitle={product => formatLotQtys(lots, product)}
+    />
+  ));
+}
+
 interface MixedLotsSheetProps {
   mixedLines: MixedLine[];
   onConfirm(): unknown;
@@ -13,7 +25,6 @@ interface MixedLotsSheetProps {
 
 export function MixedLotsSheet({mixedLines, onConfirm, onClose}: MixedLotsSheetProps) {
   const {t} = useTranslation();
-  const {formatLotQtys} = useStockFormatters();
   return (
     <ConfirmSheet
       title={t('stock.mixedLots.title')}
@@ -22,14 +33,7 @@ export function MixedLotsSheet({mixedLines, onConfirm, onClose}: MixedLotsSheetP
       onConfirm={onConfirm}
       onClose={onClose}>
       <Card>
-        {mixedLines.map(({lineId, productId, lots}, index) => (
-          <ProductRow
-            key={lineId}
-            isFirst={index === 0}
-            productId={productId}
-            getSubtitle={product => formatLotQtys(lots, product)}
-          />
-        ))}
+        <MixedLineRows isFirst mixedLines={mixedLines} />
       </Card>
     </ConfirmSheet>
   );

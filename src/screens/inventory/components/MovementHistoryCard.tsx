@@ -64,7 +64,7 @@ export function MovementHistoryCard({product, locationId}: {product: Product; lo
 
   const retryButton = <Button variant="link" label={t('common.retry')} onPress={refetch} />;
   const notice = isOffline ? (
-    !data && <Notice icon="cloud-off-outline" message={t('stock.history.offline')} />
+    <Notice icon="cloud-off-outline" message={t(data ? 'stock.history.outdated' : 'stock.history.offline')} />
   ) : error ? (
     <Notice tone="danger" message={describeError(error, t)} action={retryButton} />
   ) : (

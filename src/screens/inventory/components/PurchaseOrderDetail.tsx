@@ -95,7 +95,7 @@ export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrd
         )}
       </SupplyHeaderCard>
       <PurchaseOrderCards purchaseOrder={purchaseOrder} />
-      {openSheet === 'edit' && <PurchaseOrderFormSheet purchaseOrder={purchaseOrder} onClose={closeSheet} />}
+      {openSheet === 'edit' && <PurchaseOrderFormSheet document={purchaseOrder} onClose={closeSheet} />}
       {openSheet === 'receive' && <ReceivePurchaseOrderSheet purchaseOrder={purchaseOrder} onClose={closeSheet} />}
       {openSheet === 'pdf' && <PurchaseOrderPdfSheet purchaseOrder={purchaseOrder} onClose={closeSheet} />}
       {(openSheet === 'cancel' || openSheet === 'close') && (

@@ -1,6 +1,6 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useState} from 'react';
-import {useFieldArray, useForm} from 'react-hook-form';
+import {useFieldArray, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {subtractDecimals} from '../../../../server/src/domain/decimal';
@@ -10,15 +10,17 @@ import {Card} from '../../../components/Card';
 import {FormTextField} from '../../../components/FormFields';
 import {Notice} from '../../../components/Notice';
 import {ConfirmSheet, Sheet} from '../../../components/Sheet';
-import {useRecords} from '../../../features/records/hooks';
 import {receivePurchaseOrder, type PurchaseOrderReceipt} from '../../../features/supply/purchaseOrderCommands';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Product, PurchaseOrder, PurchaseOrderLine} from '../../../services/api.generated';
 import {createQuantityEntry, parseQuantityEntry} from '../quantityEntry';
-import {attachProducts, purchaseOrderReceiptSchema, type PurchaseOrderReceiptValues} from '../supplyForms';
+import {purchaseOrderReceiptSchema, type PurchaseOrderReceiptValues} from '../supplyForms';
+import {useReceiptLots} from '../useReceiptLots';
+import {useLinesWithProducts} from '../useSupplyForm';
 import {FormQuantityField} from './FormQuantityField';
 import {LineFieldset} from './LineFieldset';
+import {MixedLotsField} from './MixedLotsField';
 import {ProductRow} from './ProductRow';
 
 /** A receipt that waits for the user's confirmation, and the reasons for asking. */
@@ -34,14 +36,14 @@ function buildLineValues(lineId: string, product: Product, qty?: number): Purcha
 
 function parseReceiptLines(
   purchaseOrder: PurchaseOrder,
-  values: PurchaseOrderReceiptValues,
+  lineValues: PurchaseOrderReceiptValues['lines'],
 ): PurchaseOrderReceipt['lines'] {
-  return values.lines
+  return lineValues
     .map(({lineId, product, quantity, lot}) => ({
       lineId,
       productId: product.id,
       qty: parseQuantityEntry(quantity) ?? 0,
-      lot: lot || null,
+      lot: lot.trim() || null,
       baseQtyReceived: purchaseOrder.lines.find(({id}) => id === lineId)?.qtyReceived ?? 0,
     }))
     .filter(line => line.qty > 0);
@@ -86,21 +88,22 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
   const submitCommand = useSubmitCommand();
   const [original] = useState(purchaseOrder);
   const [unconfirmed, setUnconfirmed] = useState<UnconfirmedReceipt>();
-  const orderedLines = attachProducts(original.lines, useRecords('products'));
+  const orderedLines = useLinesWithProducts(original.lines);
   const {control, handleSubmit, setError, formState} = useForm<PurchaseOrderReceiptValues>({
     resolver: yupResolver(purchaseOrderReceiptSchema),
     defaultValues: {lines: orderedLines.map(line => buildLineValues(line.id, line.product, getUnreceivedQty(line)))},
   });
   const lineArray = useFieldArray({control, name: 'lines'});
+  const receiptLots = useReceiptLots(original, parseReceiptLines(purchaseOrder, useWatch({control, name: 'lines'})));
 
   async function submitReceipt(receipt: PurchaseOrderReceipt): Promise<void> {
-    if (await submitCommand(receivePurchaseOrder(receipt), t('supply.receive.done'))) {
+    if (await submitCommand(receivePurchaseOrder(receipt), receiptLots.successMessage)) {
       onClose();
     }
   }
 
   const save = handleSubmit(async values => {
-    const lines = parseReceiptLines(purchaseOrder, values);
+    const lines = parseReceiptLines(purchaseOrder, values.lines);
     const overReceivedLines = applyReceipt(purchaseOrder, lines).lines.filter(
       line => line.qtyReceived > line.qtyOrdered && lines.some(({lineId}) => lineId === line.id),
     );
@@ -112,6 +115,7 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
       lines,
       allowOverReceipt: overReceivedLines.length > 0,
       allowChanged: hasEnded,
+      allowMixedLots: receiptLots.allowMixedLots,
     };
     if (lines.length === 0) {
       setError('root', {message: t('supply.receive.nothing')});
@@ -169,6 +173,7 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
           )}
         </LineFieldset>
       ))}
+      <MixedLotsField {...receiptLots.fieldProps} />
       {formState.errors.root?.message ? (
         <Notice tone="danger" icon="alert-circle-outline" message={formState.errors.root.message} />
       ) : null}

@@ -1,20 +1,23 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {listReceivedTransferGoods} from '../../../../server/src/domain/supply';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormFields';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
-import {useRecords} from '../../../features/records/hooks';
 import {receiveTransfer} from '../../../features/supply/transferCommands';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import type {Transfer} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {createQuantityEntry, parseQuantityEntry} from '../quantityEntry';
-import {attachProducts, transferReceiptSchema, type TransferReceiptValues} from '../supplyForms';
+import {transferReceiptSchema, type TransferReceiptValues} from '../supplyForms';
+import {useReceiptLots} from '../useReceiptLots';
 import {useStockFormatters} from '../useStockFormatters';
+import {useLinesWithProducts} from '../useSupplyForm';
 import {FormQuantityField} from './FormQuantityField';
 import {LineFieldset} from './LineFieldset';
+import {MixedLotsField} from './MixedLotsField';
 
 type ReceiptLine = TransferReceiptValues['lines'][number];
 
@@ -26,7 +29,7 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
   const {t} = useTranslation();
   const {formatStock, formatLot} = useStockFormatters();
   const submitCommand = useSubmitCommand();
-  const sentLines = attachProducts(transfer.lines, useRecords('products'));
+  const sentLines = useLinesWithProducts(transfer.lines);
   const {control, handleSubmit, setError, formState} = useForm<TransferReceiptValues>({
     resolver: yupResolver(transferReceiptSchema),
     defaultValues: {
@@ -39,7 +42,10 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
       shortReason: '',
     },
   });
-  const isShort = useWatch({control, name: 'lines'}).some(line => getArrivedQty(line) < line.sentQty);
+  const arrivedQtys = useWatch({control, name: 'lines'}).map(getArrivedQty);
+  const receivedLines = sentLines.map((line, index) => ({...line, qtyReceived: arrivedQtys[index] ?? 0}));
+  const isShort = receivedLines.some(line => line.qtyReceived < line.qty);
+  const receiptLots = useReceiptLots(transfer, listReceivedTransferGoods(receivedLines));
   const isAlreadyReceived = transfer.status === 'received' && !formState.isSubmitting;
 
   const save = handleSubmit(async ({lines, shortReason}) => {
@@ -57,8 +63,9 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
       locationId: transfer.toLocationId,
       lines: lines.map(line => ({lineId: line.lineId, productId: line.product.id, qty: getArrivedQty(line)})),
       shortReason: isShort ? shortReason : '',
+      allowMixedLots: receiptLots.allowMixedLots,
     });
-    if (await submitCommand(command, t('supply.receive.done'))) {
+    if (await submitCommand(command, receiptLots.successMessage)) {
       onClose();
     }
   });
@@ -99,6 +106,7 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
       {isShort && (
         <FormTextField control={control} name="shortReason" label={t('supply.receive.shortReason')} onSubmit={save} />
       )}
+      <MixedLotsField {...receiptLots.fieldProps} />
     </Sheet>
   );
 }

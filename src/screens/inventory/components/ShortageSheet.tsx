@@ -10,11 +10,12 @@ import {Notice} from '../../../components/Notice';
 import {ConfirmSheet, Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useRecord, useRecords} from '../../../features/records/hooks';
+import {selectIsOffline} from '../../../features/records/selectors';
 import {usePermission} from '../../../features/session/hooks';
 import {buildPurchaseOrderDrafts, buildTransferDraft} from '../../../features/supply/drafts';
 import {planShortage, type ShortItem} from '../../../features/supply/shortage';
 import {useDisclosure} from '../../../hooks/useDisclosure';
-import {useAppStore} from '../../../hooks/useStore';
+import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {ProductThumbnail} from '../../shared/Thumbnail';
@@ -59,12 +60,14 @@ export function ShortageSheet({order, shortages, onSubmit, onClose}: ShortageShe
   const vendors = useRecords('vendors');
   const sourceName = useRecord('locations', transfer?.fromLocationId)?.name;
   const canOversell = usePermission('stock.oversell');
+  const isOffline = useAppSelector(selectIsOffline);
   const oversellPrompt = useDisclosure();
 
   const hasReservableStock = order.lines.some(
     line => getUnreservedQty(line) > 0 && items.find(item => item.productId === line.productId)?.reservableQty !== 0,
   );
-  const options = hasReservableStock ? {allowPartial: true} : null;
+  const canReserve = hasReservableStock && !isOffline;
+  const options = canReserve ? {allowPartial: true} : null;
   const destination = {locationId: order.locationId, orderId: order.id};
   const choices = [
     transfer && {
@@ -82,18 +85,19 @@ export function ShortageSheet({order, shortages, onSubmit, onClose}: ShortageShe
       subtitle: t('stock.shortage.purchaseHint'),
       onPress: () => onSubmit({options, drafts: buildPurchaseOrderDrafts(needs, vendors, destination)}),
     },
-    hasReservableStock && {
+    canReserve && {
       leading: <IconBox name="package-variant-closed-check" />,
       title: t('stock.shortage.partial'),
       subtitle: t('stock.shortage.partialHint'),
       onPress: () => onSubmit({options}),
     },
-    canOversell && {
-      leading: <IconBox name="alert-outline" tone="danger" />,
-      title: t('stock.shortage.oversell'),
-      subtitle: t('stock.shortage.oversellHint'),
-      onPress: oversellPrompt.open,
-    },
+    canOversell &&
+      !isOffline && {
+        leading: <IconBox name="alert-outline" tone="danger" />,
+        title: t('stock.shortage.oversell'),
+        subtitle: t('stock.shortage.oversellHint'),
+        onPress: oversellPrompt.open,
+      },
   ].filter(choice => !!choice);
 
   return (
@@ -111,8 +115,9 @@ export function ShortageSheet({order, shortages, onSubmit, onClose}: ShortageShe
       {needs.length === 0 ? (
         <Notice tone="info" icon="truck-outline" message={t('stock.shortage.allRequested')} />
       ) : (
-        hasReservableStock && <Text color="secondary">{t('stock.shortage.requestHint')}</Text>
+        canReserve && <Text color="secondary">{t('stock.shortage.requestHint')}</Text>
       )}
+      {isOffline && <Notice icon="cloud-off-outline" message={t('stock.shortage.offline')} />}
       {choices.length > 0 && (
         <Card>
           {choices.map((choice, index) => (

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {isLowStock} from '../../../../server/src/domain/stock';
 import {listUnclaimedArrivals} from '../../../../server/src/domain/supplyPlanning';
 import {Badge} from '../../../components/Badge';
-import {useStockLevel} from '../../../features/stock/hooks';
+import {useIsStockLoaded, useStockLevel} from '../../../features/stock/hooks';
 import type {Product} from '../../../services/api.generated';
 import {useStockFormatters} from '../useStockFormatters';
 
@@ -11,7 +11,8 @@ export function StockBadge({product}: {product: Product}) {
   const {t} = useTranslation();
   const {formatStock, formatDue} = useStockFormatters();
   const level = useStockLevel(product.id);
-  if (product.kind === 'service') {
+  const isLoaded = useIsStockLoaded();
+  if (product.kind === 'service' || !(level || isLoaded)) {
     return null;
   }
   if (level && level.available > 0) {

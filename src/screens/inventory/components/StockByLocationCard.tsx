@@ -5,7 +5,7 @@ import {listUnclaimedArrivals} from '../../../../server/src/domain/supplyPlannin
 import {SectionCard} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {selectLocations} from '../../../features/session/selectors';
-import {useStockLevel} from '../../../features/stock/hooks';
+import {useIsStockLoaded, useStockLevel} from '../../../features/stock/hooks';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Location, Product} from '../../../services/api.generated';
@@ -24,6 +24,7 @@ function LocationRow({product, location}: {product: Product; location: Location}
   const {isPhone} = useLayout();
   const {formatLot, formatDue} = useStockFormatters();
   const level = useStockLevel(product.id, location.id);
+  const isLoaded = useIsStockLoaded(location.id);
   const figures = SECONDARY_FIGURES.map(name => ({name, qty: level?.[name] ?? 0}));
   const [nextArrival] = listUnclaimedArrivals(level);
   const lots = level?.lots.filter(({lot, available}) => lot !== null && available > 0) ?? [];
@@ -33,6 +34,7 @@ function LocationRow({product, location}: {product: Product; location: Location}
     ),
     ...lots.map(({lot, available}) => `${formatLot(lot)}: ${formatFigure(available, product)}`),
     nextArrival && formatDue(nextArrival.expectedAt),
+    !isLoaded && t('common.unavailable.title'),
   );
   return (
     <View className="min-h-[52px] flex-row items-center gap-1 border-t border-border px-4 py-2">

@@ -4,6 +4,7 @@ import {Badge} from '../../../components/Badge';
 import {Text, type TextProps} from '../../../components/Text';
 import {selectPendingStockDelta} from '../../../features/stock/pendingStock';
 import type {StockFigure, StockRow} from '../../../features/stock/stockRows';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useStockFormatters} from '../useStockFormatters';
 
@@ -16,7 +17,7 @@ interface StockFigureCellProps {
 
 /** One figure in boxes, with the product's unit under it. */
 export function StockFigureCell({row, figure, variant, className}: StockFigureCellProps) {
-  const {formatStock, formatQuantity} = useStockFormatters();
+  const {formatStock, formatQuantity} = useFormatters();
   const {product, [figure]: qty} = row;
   return (
     <View className={className}>
@@ -30,11 +31,11 @@ export function StockFigureCell({row, figure, variant, className}: StockFigureCe
   );
 }
 
-/** Low stock, goods sent out, and queued changes at `locationId` (`null` for all locations). */
-export function StockFlags({row, locationId}: {row: StockRow; locationId: string | null}) {
+/** Low stock, goods sent out, and queued changes at `locationIds`. */
+export function StockFlags({row, locationIds}: {row: StockRow; locationIds: readonly string[]}) {
   const {t} = useTranslation();
   const {formatStock, formatStockDelta} = useStockFormatters();
-  const pendingDelta = useAppSelector(state => selectPendingStockDelta(state, row.id, locationId));
+  const pendingDelta = useAppSelector(state => selectPendingStockDelta(state, row.id, locationIds));
   return (
     <>
       {row.isLow && <Badge tone="warning" icon="alert-outline" label={t('stock.low')} />}

@@ -1,12 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {getPartitionName} from '../../../../server/src/domain/protocol';
 import {Button, IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {SearchField} from '../../../components/SearchField';
-import {selectCurrentLocationId} from '../../../features/session/selectors';
+import {selectCurrentLocationId, selectLocations} from '../../../features/session/selectors';
+import {createStockListSelector, selectIsStockLoaded} from '../../../features/stock/stockList';
 import {STOCK_SORT_ORDERS, type StockSortOrder} from '../../../features/stock/stockRows';
 import {selectReorderItems} from '../../../features/supply/selectors';
 import {useDisclosure} from '../../../hooks/useDisclosure';
@@ -17,10 +20,11 @@ import type {Product} from '../../../services/api.generated';
 import {RecordList} from '../../shared/RecordList';
 import {ScanButton} from '../../shared/ScanButton';
 import {StockAgeNotice} from '../../shared/StockAgeNotice';
-import {useStockRows} from '../useStockRows';
 import {AdjustStockSheet} from './AdjustStockSheet';
 import {ReorderSheet} from './ReorderSheet';
 import {StockTableHeader, StockTableRow} from './StockTable';
+
+const NO_PRODUCTS: readonly Product[] = [];
 
 interface StockPaneProps {
   isLowOnly: boolean;
@@ -33,16 +37,34 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const {isPhone, hasTwoPanes} = useLayout();
-  const currentLocationId = useAppSelector(selectCurrentLocationId);
-  const reorderCount = useAppSelector(selectReorderItems).length;
+  const reorderCount = useAppSelector(state => selectReorderItems(state).length);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<StockSortOrder>('name');
   const [isAllLocations, setIsAllLocations] = useState(false);
   const [adjustedProduct, setAdjustedProduct] = useState<Product>();
   const sortMenu = useDisclosure();
   const reorderSheet = useDisclosure();
-  const locationId = isAllLocations ? null : currentLocationId;
-  const rows = useStockRows({query, isLowOnly, sortOrder, locationId});
+  const locationIds = useAppSelector(
+    state => (isAllLocations ? selectLocations(state).map(({id}) => id) : [selectCurrentLocationId(state)]),
+    shallowEqual,
+  );
+  const unloadedLocationId = useAppSelector(state => locationIds.find(id => !selectIsStockLoaded(state, id)));
+  const selectProducts = useMemo(
+    () => createStockListSelector({query, isLowOnly, sortOrder, locationIds}),
+    [query, isLowOnly, sortOrder, locationIds],
+  );
+  const products = useAppSelector(state => (unloadedLocationId ? NO_PRODUCTS : selectProducts(state)));
+  const renderRow = useCallback(
+    ({item, index}: {item: Product; index: number}) => (
+      <StockTableRow
+        product={item}
+        locationIds={locationIds}
+        isFirst={isPhone && index === 0}
+        onAdjust={setAdjustedProduct}
+      />
+    ),
+    [locationIds, isPhone],
+  );
 
   function clearFilters(): void {
     setQuery('');
@@ -96,12 +118,12 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
       )}
       <StockAgeNotice />
       <Card className="flex-1">
-        {!isPhone && rows.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
+        {!isPhone && products.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
         <RecordList
           // A new order or filter starts at the top of the list.
           key={`${sortOrder} ${isLowOnly}`}
-          data={rows}
-          partitionName="products"
+          data={products}
+          partitionName={unloadedLocationId ? getPartitionName('stock', unloadedLocationId) : 'products'}
           onClearFilters={query || isLowOnly ? clearFilters : undefined}
           emptyState={{
             icon: 'warehouse',
@@ -109,14 +131,7 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
             hint: t('stock.list.empty.hint'),
             action: {label: t('stock.list.empty.action'), onPress: () => openTab('Catalog')},
           }}
-          renderItem={({item, index}) => (
-            <StockTableRow
-              row={item}
-              locationId={locationId}
-              isFirst={isPhone && index === 0}
-              onAdjust={() => setAdjustedProduct(item.product)}
-            />
-          )}
+          renderItem={renderRow}
         />
       </Card>
       {isPhone && reorderButton}

@@ -41,7 +41,7 @@ export function StockSummaryCard({product, locationId}: {product: Product; locat
             <Text variant="label">{joinDetails(!isPhone && product.manufacturer, product.sku)}</Text>
             <Text variant="heading">{location?.name}</Text>
             <View className="flex-row flex-wrap gap-1.5">
-              <StockFlags row={row} locationId={locationId} />
+              <StockFlags row={row} locationIds={[locationId]} />
             </View>
           </View>
           <Button label={t('stock.adjust.action')} onPress={adjustSheet.open} />

@@ -1,11 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Button, IconButton} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {STOCK_FIGURES, type StockRow, type StockSortOrder} from '../../../features/stock/stockRows';
+import {selectStockLevel} from '../../../features/stock/selectors';
+import {buildStockRow, STOCK_FIGURES, type StockSortOrder} from '../../../features/stock/stockRows';
 import {useLayout} from '../../../hooks/useLayout';
+import {useAppSelector} from '../../../hooks/useStore';
+import type {Product} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {ProductThumbnail} from '../../shared/Thumbnail';
 import {useStockFormatters} from '../useStockFormatters';
@@ -14,8 +19,8 @@ import {StockFigureCell, StockFlags} from './StockFigureCell';
 const FLAG_COLUMN_CLASS_NAME = 'w-[168px]';
 const ACTION_COLUMN_CLASS_NAME = 'min-w-[104px]';
 
-function useFigureColumnClassName(): string {
-  return useLayout().hasTwoPanes ? 'w-[116px]' : 'w-[92px]';
+function getFigureClassName(hasTwoPanes: boolean): string {
+  return hasTwoPanes ? 'w-[116px]' : 'w-[92px]';
 }
 
 export function StockTableHeader({
@@ -27,7 +32,7 @@ export function StockTableHeader({
 }) {
   const {t} = useTranslation();
   const {hasTwoPanes} = useLayout();
-  const figureClassName = useFigureColumnClassName();
+  const figureClassName = getFigureClassName(hasTwoPanes);
   const columns = [
     {name: 'name' as const, label: t('stock.product'), className: 'flex-1'},
     ...STOCK_FIGURES.map(name => ({
@@ -60,24 +65,34 @@ export function StockTableHeader({
 }
 
 interface StockTableRowProps {
-  row: StockRow;
-  /** `null` when the row sums all locations. */
-  locationId: string | null;
+  product: Product;
+  /** The locations whose figures are summed. */
+  locationIds: readonly string[];
   isFirst: boolean;
-  onAdjust(): void;
+  onAdjust(product: Product): void;
 }
 
-/** A table row on tablets. On phones the figures become lines under the name. */
-export function StockTableRow({row, locationId, isFirst, onAdjust}: StockTableRowProps) {
+/** A table row on tablets, and lines under the name on phones. It reads its own levels, so a stock change renders one row. */
+export const StockTableRow = memo(function StockTableRow({
+  product,
+  locationIds,
+  isFirst,
+  onAdjust,
+}: StockTableRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isPhone, hasTwoPanes} = useLayout();
   const {formatStock, formatFullStock} = useStockFormatters();
-  const figureClassName = useFigureColumnClassName();
-  const {product} = row;
-  const otherFigures = STOCK_FIGURES.filter(figure => figure !== 'available' && row[figure] !== 0).map(
-    figure => `${t(`stock.figures.${figure}`)} ${formatStock(row[figure], product)}`,
+  const figureClassName = getFigureClassName(hasTwoPanes);
+  const levels = useAppSelector(
+    state => locationIds.flatMap(locationId => selectStockLevel(state, product.id, locationId) ?? []),
+    shallowEqual,
   );
+  const row = buildStockRow(product, levels);
+  const formatOtherFigures = () =>
+    STOCK_FIGURES.filter(figure => figure !== 'available' && row[figure] !== 0).map(
+      figure => `${t(`stock.figures.${figure}`)} ${formatStock(row[figure], product)}`,
+    );
 
   return (
     <View
@@ -99,12 +114,12 @@ export function StockTableRow({row, locationId, isFirst, onAdjust}: StockTableRo
           )}
           <Text variant="caption">
             {isPhone
-              ? joinDetails(product.sku, ...otherFigures)
+              ? joinDetails(product.sku, ...formatOtherFigures())
               : joinDetails(hasTwoPanes && product.manufacturer, product.sku)}
           </Text>
           {!hasTwoPanes && (
             <View className="flex-row flex-wrap gap-1 pt-0.5">
-              <StockFlags row={row} locationId={locationId} />
+              <StockFlags row={row} locationIds={locationIds} />
             </View>
           )}
         </View>
@@ -120,7 +135,7 @@ export function StockTableRow({row, locationId, isFirst, onAdjust}: StockTableRo
           ))}
         {hasTwoPanes && (
           <View className={`items-end gap-1 ${FLAG_COLUMN_CLASS_NAME}`}>
-            <StockFlags row={row} locationId={locationId} />
+            <StockFlags row={row} locationIds={locationIds} />
           </View>
         )}
       </Pressable>
@@ -128,14 +143,14 @@ export function StockTableRow({row, locationId, isFirst, onAdjust}: StockTableRo
         <IconButton
           icon="plus-minus-variant"
           label={t('stock.adjust.action')}
-          onPress={onAdjust}
+          onPress={() => onAdjust(product)}
           className="ml-2 mr-3"
         />
       ) : (
         <View className={`items-end pr-4 ${ACTION_COLUMN_CLASS_NAME}`}>
-          <Button variant="secondary" label={t('stock.adjust.action')} onPress={onAdjust} />
+          <Button variant="secondary" label={t('stock.adjust.action')} onPress={() => onAdjust(product)} />
         </View>
       )}
     </View>
   );
-}
+});

@@ -19,6 +19,7 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
+import {LoadedContent} from '../../shared/LoadedContent';
 import {RecordList} from '../../shared/RecordList';
 import {SplitView} from '../../shared/SplitView';
 import {useStockFormatters} from '../useStockFormatters';
@@ -154,7 +155,7 @@ export function SupplyPane({
 
   return (
     <>
-      <SplitView list={list} detail={detail} />
+      <SplitView list={list} detail={detail && <LoadedContent partitionName="products">{detail}</LoadedContent>} />
       {formSheet.isOpen && <FormSheet onCreated={id => openDocument(id, createsTransfer)} onClose={formSheet.close} />}
     </>
   );

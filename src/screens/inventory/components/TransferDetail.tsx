@@ -115,7 +115,7 @@ export function TransferDetail({transfer}: {transfer: Transfer}) {
           <TransferLineRow key={line.id} line={line} isReceived={transfer.status === 'received'} />
         ))}
       </SectionCard>
-      {openSheet === 'edit' && <TransferFormSheet transfer={transfer} onClose={closeSheet} />}
+      {openSheet === 'edit' && <TransferFormSheet document={transfer} onClose={closeSheet} />}
       {openSheet === 'receive' && <ReceiveTransferSheet transfer={transfer} onClose={closeSheet} />}
       {openSheet === 'cancel' && (
         <ConfirmSheet
