@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {hasPermission} from '../../../server/src/domain/permissions';
 import type {Appointment} from '../../services/api.generated';
 import type {RootState} from '../../store';
+import {compareText} from '../../utils/compareText';
 import {selectRecord, selectRecords, selectRecordSyncStatus} from '../records/selectors';
 import {selectCurrentLocationId, selectCurrentUser, selectTimeZone} from '../session/selectors';
 
@@ -9,13 +10,19 @@ import {selectCurrentLocationId, selectCurrentUser, selectTimeZone} from '../ses
 export const selectAppointments = createSelector(
   [(state: RootState) => selectRecords(state, 'appointments')],
   appointments =>
-    [...appointments].sort((left, right) => left.start.localeCompare(right.start) || left.id.localeCompare(right.id)),
+    [...appointments].sort((left, right) => compareText(left.start, right.start) || compareText(left.id, right.id)),
 );
 
 export const selectLocationAppointments = createSelector(
   [selectAppointments, selectCurrentLocationId],
   (appointments, locationId) =>
     appointments.filter(appointment => appointment.locationId === locationId && appointment.status !== 'cancelled'),
+);
+
+/** Latest first. */
+export const selectCustomerAppointments = createSelector(
+  [selectAppointments, (_state: RootState, customerId: string) => customerId],
+  (appointments, customerId) => appointments.filter(appointment => appointment.customerId === customerId).reverse(),
 );
 
 /** The current user's appointments at every location, so that the location switcher hides none of them. */

@@ -3,6 +3,7 @@ import {sumDecimals} from '../../../server/src/domain/decimal';
 import {LEAD_STAGES} from '../../../server/src/domain/leads';
 import type {Lead, LeadStage} from '../../services/api.generated';
 import type {RootState} from '../../store';
+import {compareText} from '../../utils/compareText';
 import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId} from '../session/selectors';
 
@@ -19,7 +20,7 @@ export const selectPipelineColumns = createSelector(
     LEAD_STAGES.map(stage => {
       const leads = allLeads
         .filter(lead => lead.locationId === locationId && lead.stage === stage)
-        .sort((left, right) => right.stageChangedAt.localeCompare(left.stageChangedAt));
+        .sort((left, right) => compareText(right.stageChangedAt, left.stageChangedAt));
       return {stage, leads, totalValue: sumDecimals(leads.map(lead => lead.value))};
     }),
 );

@@ -5,6 +5,7 @@ import {calculateReorderQty} from '../../../server/src/domain/supplyPlanning';
 import type {Product, PurchaseOrder, Transfer} from '../../services/api.generated';
 import type {RootState} from '../../store';
 import type {RecordsById} from '../../sync/records';
+import {compareText} from '../../utils/compareText';
 import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId} from '../session/selectors';
 import {selectLowStockLevels} from '../stock/stockList';
@@ -31,12 +32,12 @@ const selectTransfers = (state: RootState) => selectRecords(state, 'transfers');
 const selectPurchaseOrders = (state: RootState) => selectRecords(state, 'purchaseOrders');
 
 function compareOpenThenNewest(left: SupplyDocument, right: SupplyDocument): number {
-  return Number(isOpenSupply(right)) - Number(isOpenSupply(left)) || right.createdAt.localeCompare(left.createdAt);
+  return Number(isOpenSupply(right)) - Number(isOpenSupply(left)) || compareText(right.createdAt, left.createdAt);
 }
 
 /** Documents without a date come last. */
 function compareExpectedTimes({expectedAt: left}: SupplyDocument, {expectedAt: right}: SupplyDocument): number {
-  return left !== null && right !== null ? left.localeCompare(right) : Number(left === null) - Number(right === null);
+  return left !== null && right !== null ? compareText(left, right) : Number(left === null) - Number(right === null);
 }
 
 export const selectLocationTransfers = createSelector(

@@ -11,7 +11,7 @@ export type CalendarView = 'day' | 'week' | 'installers';
 
 /** A column of the grid, or a section of the agenda. */
 export interface CalendarColumn {
-  key: string;
+  id: string;
   title: string;
   date: string;
   /** Present in the installer view: a user's id, or empty for the unassigned column. */
@@ -28,7 +28,7 @@ export function useCalendarColumns(view: CalendarView, date: string): CalendarCo
   return useMemo(() => {
     if (view !== 'installers') {
       return (view === 'week' ? listWeekDates(date) : [date]).map(columnDate => ({
-        key: columnDate,
+        id: columnDate,
         title: formatLocalDate(columnDate, view === 'week' ? 'EEE d' : 'EEEE'),
         date: columnDate,
         appointments: listDayAppointments(appointments, columnDate, timeZone),
@@ -37,13 +37,13 @@ export function useCalendarColumns(view: CalendarView, date: string): CalendarCo
     const dayAppointments = listDayAppointments(appointments, date, timeZone);
     const userColumns = users.flatMap(user => {
       const assigned = dayAppointments.filter(({assigneeIds}) => assigneeIds.includes(user.id));
-      const column = {key: user.id, title: user.name, date, assigneeIds: [user.id], appointments: assigned};
+      const column = {id: user.id, title: user.name, date, assigneeIds: [user.id], appointments: assigned};
       return user.role === 'installer' || assigned.length > 0 ? [column] : [];
     });
     // An appointment whose assignees were all deactivated counts as unassigned.
     const unassigned = dayAppointments.filter(({assigneeIds}) => !users.some(user => assigneeIds.includes(user.id)));
     const unassignedColumn = {
-      key: 'unassigned',
+      id: 'unassigned',
       title: t('jobs.unassigned'),
       date,
       assigneeIds: [],

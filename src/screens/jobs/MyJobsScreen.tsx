@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, SectionCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -23,7 +23,9 @@ export function MyJobsScreen() {
   const navigation = useNavigation();
   const {hasTwoPanes} = useLayout();
   const jobs = useAppSelector(selectOwnAppointments);
-  const groups = groupJobs(jobs, useToday(), useAppSelector(selectTimeZone));
+  const today = useToday();
+  const timeZone = useAppSelector(selectTimeZone);
+  const groups = useMemo(() => groupJobs(jobs, today, timeZone), [jobs, today, timeZone]);
   const [selectedId, setSelectedId] = useState<string>();
   const shownId = selectedId ?? (groups.today[0] ?? groups.unfinished[0] ?? groups.upcoming[0])?.id;
   const shownGroupNames = JOB_GROUP_NAMES.filter(

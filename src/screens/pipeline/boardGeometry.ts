@@ -11,6 +11,11 @@ export function findStageAt(contentX: number): LeadStage | undefined {
   return LEAD_STAGES[Math.floor((contentX + COLUMN_GAP / 2) / (COLUMN_WIDTH + COLUMN_GAP))];
 }
 
+/** Counts the columns that start left of `contentX`. */
+export function countColumnsBefore(contentX: number): number {
+  return Math.ceil(contentX / (COLUMN_WIDTH + COLUMN_GAP));
+}
+
 /** Returns the scroll offset after one frame with the pointer at `pointerX` of the viewport. The speed grows toward the edge. */
 export function calculateNextScrollX(scrollX: number, pointerX: number, viewportWidth: number): number {
   const edgeDistance = Math.min(pointerX, viewportWidth - pointerX);

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent, ScrollView, View} from 'react-native';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import type {Lead, LeadStage} from '../../services/api.generated';
@@ -54,26 +54,29 @@ export function useBoardDrag(onDrop: (lead: Lead, stage: LeadStage) => void) {
     return () => cancelAnimationFrame(frameId);
   }, [draggedLead, pointer, findStageUnder]);
 
-  const dragHandlers: DragHandlers = {
-    pointer,
-    startDrag(lead, grabOffset) {
-      isDragging.current = true;
-      viewportRef.current?.measureInWindow((left, top, width) => {
-        viewport.current = {left, width};
-        cardOffset.set({x: left + grabOffset.x, y: top + grabOffset.y});
-        setDraggedLead(isDragging.current ? lead : undefined);
-      });
-    },
-    endDrag(lead, dropX) {
-      const stage = dropX === null ? undefined : findStageUnder(dropX);
-      isDragging.current = false;
-      setDraggedLead(undefined);
-      setTargetStage(undefined);
-      if (stage) {
-        onDrop(lead, stage);
-      }
-    },
-  };
+  const dragHandlers: DragHandlers = useMemo(
+    () => ({
+      pointer,
+      startDrag(lead, grabOffset) {
+        isDragging.current = true;
+        viewportRef.current?.measureInWindow((left, top, width) => {
+          viewport.current = {left, width};
+          cardOffset.set({x: left + grabOffset.x, y: top + grabOffset.y});
+          setDraggedLead(isDragging.current ? lead : undefined);
+        });
+      },
+      endDrag(lead, dropX) {
+        const stage = dropX === null ? undefined : findStageUnder(dropX);
+        isDragging.current = false;
+        setDraggedLead(undefined);
+        setTargetStage(undefined);
+        if (stage) {
+          onDrop(lead, stage);
+        }
+      },
+    }),
+    [pointer, cardOffset, findStageUnder, onDrop],
+  );
 
   /** Scroll events lag behind the offsets that a drag sets, so they are ignored during one. */
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LEAD_STAGES} from '../../../server/src/domain/leads';
 import {MenuSheet} from '../../components/MenuSheet';
@@ -23,28 +23,34 @@ export function useLeadMoves(): LeadMoves {
   const [menuLead, setMenuLead] = useState<Lead>();
   const [lostLead, setLostLead] = useState<Lead>();
 
-  async function saveMove(lead: Lead, stage: LeadStage, lostReason?: string): Promise<boolean> {
-    const isSaved = await submitCommand(moveLead({id: lead.id, stage, lostReason}));
-    if (isSaved) {
-      const undoMove = () =>
-        submitCommand(moveLead({id: lead.id, stage: lead.stage, lostReason: lead.lostReason ?? undefined}));
-      showToast(t('pipeline.moved', {stage: t(`pipeline.stages.${stage}`)}), {
-        action: {label: t('common.undo'), onPress: undoMove},
-      });
-    }
-    return isSaved;
-  }
+  const saveMove = useCallback(
+    async (lead: Lead, stage: LeadStage, lostReason?: string) => {
+      const isSaved = await submitCommand(moveLead({id: lead.id, stage, lostReason}));
+      if (isSaved) {
+        const undoMove = () =>
+          submitCommand(moveLead({id: lead.id, stage: lead.stage, lostReason: lead.lostReason ?? undefined}));
+        showToast(t('pipeline.moved', {stage: t(`pipeline.stages.${stage}`)}), {
+          action: {label: t('common.undo'), onPress: undoMove},
+        });
+      }
+      return isSaved;
+    },
+    [submitCommand, showToast, t],
+  );
 
-  function requestMove(lead: Lead, stage: LeadStage): void {
-    if (stage === lead.stage) {
-      return;
-    }
-    if (stage === 'lost') {
-      setLostLead(lead);
-    } else {
-      void saveMove(lead, stage);
-    }
-  }
+  const requestMove = useCallback(
+    (lead: Lead, stage: LeadStage) => {
+      if (stage === lead.stage) {
+        return;
+      }
+      if (stage === 'lost') {
+        setLostLead(lead);
+      } else {
+        void saveMove(lead, stage);
+      }
+    },
+    [saveMove],
+  );
 
   const moveSheet = (
     <>

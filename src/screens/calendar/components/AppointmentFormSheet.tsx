@@ -144,7 +144,7 @@ export function AppointmentFormSheet({appointment, draft = {}, onBooked, onClose
         control={control}
         name="notes"
         label={t('calendar.form.notes')}
-        hint={t('calendar.form.notesHint')}
+        hint={t('jobs.installerHint')}
         multiline
       />
     </Sheet>

@@ -4,14 +4,14 @@ import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
 import {IconBox} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
-import {selectAppointments} from '../../../features/appointments/selectors';
+import {selectCustomerAppointments} from '../../../features/appointments/selectors';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Appointment} from '../../../services/api.generated';
 import {TYPE_STYLES} from '../../jobs/appointmentStyles';
 import {JobBadges} from '../../jobs/components/JobBadges';
 import {useScheduleFormatters} from '../../jobs/useScheduleFormatters';
-import {EmptyRow} from '../../shared/EmptyRow';
+import {SectionPlaceholder} from '../../shared/SectionPlaceholder';
 import {AppointmentFormSheet} from './AppointmentFormSheet';
 
 function CustomerJobRow({appointment}: {appointment: Appointment}) {
@@ -33,9 +33,7 @@ function CustomerJobRow({appointment}: {appointment: Appointment}) {
 export function CustomerJobsCard({customerId}: {customerId: string}) {
   const {t} = useTranslation();
   const form = useDisclosure();
-  const appointments = useAppSelector(selectAppointments)
-    .filter(appointment => appointment.customerId === customerId)
-    .reverse();
+  const appointments = useAppSelector(state => selectCustomerAppointments(state, customerId));
   return (
     <SectionCard
       title={t('calendar.customerJobs.title')}
@@ -43,7 +41,9 @@ export function CustomerJobsCard({customerId}: {customerId: string}) {
       {appointments.map(appointment => (
         <CustomerJobRow key={appointment.id} appointment={appointment} />
       ))}
-      {appointments.length === 0 && <EmptyRow message={t('calendar.customerJobs.empty')} />}
+      {appointments.length === 0 && (
+        <SectionPlaceholder partitionName="appointments" emptyMessage={t('calendar.customerJobs.empty')} />
+      )}
       {form.isOpen && <AppointmentFormSheet draft={{customerId}} onClose={form.close} />}
     </SectionCard>
   );

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
@@ -7,17 +8,18 @@ import {selectTimeZone} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
 import {useOpenTab} from '../../../navigation/useOpenTab';
-import {EmptyRow} from '../../shared/EmptyRow';
+import {SectionPlaceholder} from '../../shared/SectionPlaceholder';
 import {AgendaRow} from './AgendaRow';
 
 export function TodayCard({className}: {className?: string}) {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const today = useToday();
-  const appointments = listDayAppointments(
-    useAppSelector(selectLocationAppointments),
-    today,
-    useAppSelector(selectTimeZone),
+  const timeZone = useAppSelector(selectTimeZone);
+  const locationAppointments = useAppSelector(selectLocationAppointments);
+  const appointments = useMemo(
+    () => listDayAppointments(locationAppointments, today, timeZone),
+    [locationAppointments, today, timeZone],
   );
   return (
     <SectionCard
@@ -27,7 +29,9 @@ export function TodayCard({className}: {className?: string}) {
       {appointments.map(appointment => (
         <AgendaRow key={appointment.id} appointment={appointment} date={today} />
       ))}
-      {appointments.length === 0 && <EmptyRow message={t('jobs.nothingToday')} />}
+      {appointments.length === 0 && (
+        <SectionPlaceholder partitionName="appointments" emptyMessage={t('jobs.nothingToday')} />
+      )}
     </SectionCard>
   );
 }

@@ -6,6 +6,7 @@ import {SectionCard} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {addJobNote} from '../../../features/appointments/commands';
 import {useRecord} from '../../../features/records/hooks';
+import {usePermission} from '../../../features/session/hooks';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {Appointment, JobEvent} from '../../../services/api.generated';
@@ -38,6 +39,7 @@ function JobEventRow({event, locationId}: {event: JobEvent; locationId: string})
 export function JobLogCard({job}: {job: Appointment}) {
   const {t} = useTranslation();
   const submitCommand = useSubmitCommand();
+  const canSchedule = usePermission('schedule.manage');
   const notePrompt = useDisclosure();
   return (
     <SectionCard
@@ -51,7 +53,7 @@ export function JobLogCard({job}: {job: Appointment}) {
         <TextPromptSheet
           isMultiline
           title={t('jobs.log.addNote')}
-          label={t('jobs.log.noteLabel')}
+          label={t(canSchedule ? 'jobs.log.officeNoteLabel' : 'jobs.log.noteLabel')}
           confirmLabel={t('common.save')}
           onSubmit={text =>
             submitCommand(addJobNote({id: createId(), appointmentId: job.id, text}), t('jobs.log.noteSaved'))

@@ -1,14 +1,12 @@
-import {FlashList} from '@shopify/flash-list';
-import {useTranslation} from 'react-i18next';
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {Text} from '../../../components/Text';
 import type {PipelineColumn} from '../../../features/leads/selectors';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import type {Lead, LeadStage} from '../../../services/api.generated';
-import {COLUMN_GAP, COLUMN_WIDTH} from '../boardGeometry';
+import {COLUMN_GAP, COLUMN_WIDTH, countColumnsBefore} from '../boardGeometry';
 import {useBoardDrag} from '../useBoardDrag';
-import {DraggableLeadCard} from './DraggableLeadCard';
+import {BoardColumn} from './BoardColumn';
 import {LeadCard} from './LeadCard';
 
 const COLUMN_INSET = 8;
@@ -23,24 +21,10 @@ interface BoardProps {
   onDrop(lead: Lead, stage: LeadStage): void;
 }
 
-function ColumnHeader({column}: {column: PipelineColumn}) {
-  const {t} = useTranslation();
-  const {formatWholeMoney} = useFormatters();
-  return (
-    <View className="px-3.5 py-3">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text role="heading" variant="heading" className="shrink">
-          {t(`pipeline.stages.${column.stage}`)}
-        </Text>
-        <Text variant="caption">{column.leads.length}</Text>
-      </View>
-      <Text color="secondary">{formatWholeMoney(column.totalValue)}</Text>
-    </View>
-  );
-}
-
 export function Board({columns, onOpen, onOpenMoveMenu, onDrop}: BoardProps) {
-  const {t} = useTranslation();
+  const {width} = useLayout();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const mountedColumnCount = hasScrolled ? columns.length : countColumnsBefore(width);
   const {viewportRef, scrollViewRef, handleScroll, dragHandlers, cardOffset, draggedLead, targetStage} =
     useBoardDrag(onDrop);
   const {pointer} = dragHandlers;
@@ -57,33 +41,23 @@ export function Board({columns, onOpen, onOpenMoveMenu, onDrop}: BoardProps) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        onScroll={handleScroll}
+        onScroll={event => {
+          setHasScrolled(true);
+          handleScroll(event);
+        }}
         scrollEventThrottle={16}
         contentContainerStyle={{gap: COLUMN_GAP}}>
-        {columns.map(column => (
-          <View
+        {columns.map((column, index) => (
+          <BoardColumn
             key={column.stage}
-            role="group"
-            aria-label={t('pipeline.column', {stage: t(`pipeline.stages.${column.stage}`)})}
-            className={`overflow-hidden rounded-card border-2 ${column.stage === targetStage ? 'border-primary bg-primary-tint' : 'border-muted bg-muted'}`}
-            style={{width: COLUMN_WIDTH}}>
-            <ColumnHeader column={column} />
-            <FlashList
-              data={column.leads}
-              keyExtractor={lead => lead.id}
-              maintainVisibleContentPosition={{disabled: true}}
-              renderItem={({item: lead}) => (
-                <View className={`px-1.5 pb-2 ${lead.id === draggedLead?.id ? 'opacity-30' : 'opacity-100'}`}>
-                  <DraggableLeadCard
-                    lead={lead}
-                    dragHandlers={dragHandlers}
-                    onOpen={onOpen}
-                    onOpenMoveMenu={onOpenMoveMenu}
-                  />
-                </View>
-              )}
-            />
-          </View>
+            column={column}
+            areCardsMounted={index < mountedColumnCount}
+            isDropTarget={column.stage === targetStage}
+            draggedLeadId={draggedLead?.stage === column.stage ? draggedLead.id : undefined}
+            dragHandlers={dragHandlers}
+            onOpen={onOpen}
+            onOpenMoveMenu={onOpenMoveMenu}
+          />
         ))}
       </ScrollView>
       {draggedLead && (

@@ -1,6 +1,6 @@
-import {useRef} from 'react';
+import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Gesture, GestureDetector, PointerType} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {Lead} from '../../../services/api.generated';
@@ -9,15 +9,25 @@ import {LeadCard} from './LeadCard';
 
 const LONG_PRESS_DELAY_MS = 200;
 
-interface DraggableLeadCardProps {
-  lead: Lead;
+export interface LeadCardHandlers {
   dragHandlers: DragHandlers;
   onOpen(leadId: string): void;
   onOpenMoveMenu(lead: Lead): void;
 }
 
+interface DraggableLeadCardProps extends LeadCardHandlers {
+  lead: Lead;
+  isDragged: boolean;
+}
+
 /** A finger drags after a long press, so that a swipe still scrolls. A mouse or a trackpad drags at once. */
-export function DraggableLeadCard({lead, dragHandlers, onOpen, onOpenMoveMenu}: DraggableLeadCardProps) {
+export const DraggableLeadCard = memo(function DraggableLeadCard({
+  lead,
+  isDragged,
+  dragHandlers,
+  onOpen,
+  onOpenMoveMenu,
+}: DraggableLeadCardProps) {
   const {t} = useTranslation();
   const {pointer} = dragHandlers;
   const isDragging = useRef(false);
@@ -52,16 +62,18 @@ export function DraggableLeadCard({lead, dragHandlers, onOpen, onOpenMoveMenu}: 
   });
 
   return (
-    <GestureDetector gesture={Gesture.Race(touchDrag, mouseDrag)}>
-      <Pressable
-        role="button"
-        accessibilityHint={t('pipeline.cardHint')}
-        accessibilityActions={[{name: 'move', label: t('pipeline.moveTo')}]}
-        onAccessibilityAction={() => onOpenMoveMenu(lead)}
-        onPress={() => !isDragging.current && onOpen(lead.id)}
-        className="select-none active:opacity-70">
-        <LeadCard lead={lead} />
-      </Pressable>
-    </GestureDetector>
+    <View className={`px-1.5 pb-2 ${isDragged ? 'opacity-30' : 'opacity-100'}`}>
+      <GestureDetector gesture={Gesture.Race(touchDrag, mouseDrag)}>
+        <Pressable
+          role="button"
+          accessibilityHint={t('pipeline.cardHint')}
+          accessibilityActions={[{name: 'move', label: t('pipeline.moveTo')}]}
+          onAccessibilityAction={() => onOpenMoveMenu(lead)}
+          onPress={() => !isDragging.current && onOpen(lead.id)}
+          className="select-none active:opacity-70">
+          <LeadCard lead={lead} />
+        </Pressable>
+      </GestureDetector>
+    </View>
   );
-}
+});

@@ -25,7 +25,7 @@ export function LeadCard({lead}: {lead: Lead}) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
-            {customer?.name}
+            {customer?.name ?? t('pipeline.customerLoading')}
           </Text>
           {lead.value > 0 && <Text variant="heading">{formatWholeMoney(lead.value)}</Text>}
         </View>

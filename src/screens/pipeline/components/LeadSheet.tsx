@@ -55,7 +55,7 @@ export function LeadSheet({lead, onOpenMoveMenu, onClose}: LeadSheetProps) {
 
   return (
     <Sheet
-      title={customer?.name ?? ''}
+      title={customer?.name ?? t('pipeline.customerLoading')}
       onClose={onClose}
       footer={
         <>

@@ -7,7 +7,7 @@ import {usePermission} from '../../../features/session/hooks';
 import {selectChecklist} from '../../../features/tasks/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Appointment, Task} from '../../../services/api.generated';
-import {EmptyRow} from '../../shared/EmptyRow';
+import {SectionPlaceholder} from '../../shared/SectionPlaceholder';
 import {TaskFormSheet} from './TaskFormSheet';
 import {TaskRow} from './TaskRow';
 
@@ -36,7 +36,7 @@ export function ChecklistCard({appointment}: {appointment: Appointment}) {
       {tasks.map(task => (
         <TaskRow key={task.id} task={task} isCustomerHidden onEdit={canManage ? () => setForm({task}) : undefined} />
       ))}
-      {tasks.length === 0 && <EmptyRow message={t('tasks.checklist.empty')} />}
+      {tasks.length === 0 && <SectionPlaceholder partitionName="tasks" emptyMessage={t('tasks.checklist.empty')} />}
       {form && <TaskFormSheet task={form.task} appointment={appointment} onClose={() => setForm(undefined)} />}
     </SectionCard>
   );

@@ -61,6 +61,8 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
     ...(appointmentId ? [{value: null, label: t('tasks.form.jobAssignees')}] : []),
     ...users.map(user => ({value: user.id, label: user.name})),
   ];
+  const isReadByInstaller =
+    appointmentId !== null || users.find(user => user.id === values.assigneeId)?.role === 'installer';
 
   const save = handleSubmit(async fields => {
     const update = original && createFieldUpdate(original, fields);
@@ -102,6 +104,7 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
         control={control}
         name="title"
         label={t('tasks.form.title')}
+        hint={isReadByInstaller ? t('jobs.installerHint') : undefined}
         autoFocus={!original}
         onSubmit={save}
       />

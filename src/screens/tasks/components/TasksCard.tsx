@@ -1,39 +1,29 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getStartOfDay} from '../../../../server/src/domain/time';
 import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
 import {ChipGroup} from '../../../components/Chips';
 import {usePermission} from '../../../features/session/hooks';
-import {selectCurrentLocationId, selectCurrentUser, selectTimeZone} from '../../../features/session/selectors';
-import {selectTasks} from '../../../features/tasks/selectors';
+import {selectCurrentTasks, TASK_SCOPES, type TaskScope} from '../../../features/tasks/selectors';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
 import type {Task} from '../../../services/api.generated';
-import {EmptyRow} from '../../shared/EmptyRow';
+import {SectionPlaceholder} from '../../shared/SectionPlaceholder';
 import {TaskFormSheet} from './TaskFormSheet';
 import {TaskRow} from './TaskRow';
 
 const COLLAPSED_ROW_COUNT = 5;
-const SCOPES = ['own', 'team'] as const;
 
-/** The open tasks, and those completed today so that a mistaken tap can be undone. */
 export function TasksCard({className}: {className?: string}) {
   const {t} = useTranslation();
   const canManage = usePermission('schedule.manage');
-  const userId = useAppSelector(state => selectCurrentUser(state).id);
-  const locationId = useAppSelector(selectCurrentLocationId);
-  const startOfToday = getStartOfDay(useToday(), useAppSelector(selectTimeZone));
-  const [scope, setScope] = useState<(typeof SCOPES)[number]>('own');
+  const today = useToday();
+  const [scope, setScope] = useState<TaskScope>('own');
   const [form, setForm] = useState<{task?: Task}>();
   const expansion = useDisclosure();
-  const tasks = useAppSelector(selectTasks)
-    .filter(task =>
-      scope === 'own' ? task.assigneeId === userId : task.assigneeId !== null && task.locationId === locationId,
-    )
-    .filter(task => task.completedAt === null || task.completedAt >= startOfToday);
+  const tasks = useAppSelector(state => selectCurrentTasks(state, scope, today));
   const shownTasks = expansion.isOpen ? tasks : tasks.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
@@ -45,7 +35,7 @@ export function TasksCard({className}: {className?: string}) {
         <View className="px-4 pb-2">
           <ChipGroup
             isWrapped
-            options={SCOPES.map(value => ({value, label: t(`tasks.scopes.${value}`)}))}
+            options={TASK_SCOPES.map(value => ({value, label: t(`tasks.scopes.${value}`)}))}
             value={scope}
             onChange={setScope}
           />
@@ -54,7 +44,7 @@ export function TasksCard({className}: {className?: string}) {
       {shownTasks.map(task => (
         <TaskRow key={task.id} task={task} onEdit={canManage ? () => setForm({task}) : undefined} />
       ))}
-      {tasks.length === 0 && <EmptyRow message={t('tasks.empty')} />}
+      {tasks.length === 0 && <SectionPlaceholder partitionName="tasks" emptyMessage={t('tasks.empty')} />}
       {shownTasks.length < tasks.length && (
         <View className="border-t border-border">
           <Button variant="link" label={t('tasks.showAll', {total: tasks.length})} onPress={expansion.open} />
