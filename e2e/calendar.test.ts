@@ -31,7 +31,7 @@ for (const timezoneId of ['America/New_York', 'Asia/Tokyo']) {
     await device.press(/Rosa Delgado.*9:00 AM – 10:00 AM/);
     await device.press('More actions');
     await device.press('Edit appointment');
-    await device.fill('Instructions', 'Side door');
+    await device.fill('Instructions for the crew', 'Side door');
     await device.press('Save');
 
     await expect
@@ -131,4 +131,17 @@ test('Schedule install books an installation of several days for the order', asy
       start: '2030-06-03T14:00:00.000Z',
       end: '2030-06-05T20:00:00.000Z',
     });
+});
+
+test('an empty week offers to book an appointment in it', async ({openDevice}) => {
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Calendar');
+  await device.choose('Week');
+  for (let weekCount = 0; weekCount < 4; weekCount++) {
+    await device.press('Next week');
+  }
+
+  await device.press('Book appointment');
+
+  await expect(device.getByRole('dialog', 'New appointment')).toBeVisible();
 });

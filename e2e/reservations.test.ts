@@ -97,3 +97,49 @@ test('drafts a purchase order for a shortage that no location covers', async ({o
     lines: [{qtyOrdered: 200, unitCost: 3}],
   });
 });
+
+test('reserves another dye lot from a purchase order once the receiver agrees to mix', async ({openDevice, api}) => {
+  const stock = await createStockFixture(api);
+  const order = await stock.createPartlyReservedOrder('A');
+  const purchaseOrder = await stock.sendPurchaseOrder(6, order.id);
+  const device = await openDevice({role: 'inventory'});
+  await openSupplyDocument(device, 'Incoming', purchaseOrder.number);
+  await device.press('Receive');
+  await device.fill('Dye lot', 'B');
+  await device.expectText('Lot A: 4 boxes · Lot B: 6 boxes');
+
+  await device.getByRole('switch', 'Mix lots').click();
+  await device.press('Add to stock');
+
+  await stock.expectBoxes('showroom', 'reserved', 10);
+});
+
+test('stocks another dye lot from a transfer unreserved, and says so', async ({openDevice, api}) => {
+  const stock = await createStockFixture(api, {warehouseBoxCount: 6});
+  const order = await stock.createPartlyReservedOrder('B');
+  const transfer = await stock.sendTransfer(6, order.id);
+  const device = await openDevice({role: 'inventory'});
+  await openSupplyDocument(device, 'Incoming', transfer.number);
+  await device.press('Receive');
+
+  await device.press('Add to stock');
+
+  await device.expectText('The other dye lot isn’t reserved.');
+  await stock.expectBoxes('showroom', 'available', 6);
+});
+
+test('queues a transfer request when the connection drops at the shortage sheet', async ({openDevice, api}) => {
+  const stock = await createStockFixture(api, {showroomBoxCount: 4, warehouseBoxCount: 30});
+  const order = await stock.createOrder(10);
+  const device = await openDevice({role: 'sales'});
+  await openOrder(device, order);
+  await device.press('Reserve stock');
+  await device.expectText('Not enough stock');
+  await device.goOffline();
+  await device.expectText('nothing can be reserved now');
+
+  await device.press(/^Request transfer/);
+  await device.goOnline();
+
+  await device.expectText(/^6 boxes requested on T-\d+/);
+});

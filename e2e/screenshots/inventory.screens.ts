@@ -1,5 +1,5 @@
-import {defineScreenshots} from '../support/screenshots.ts';
-import {createStockFixture, openOrder} from '../support/stock.ts';
+import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
+import {createStockFixture, openOrder, openStockRow, openSupplyDocument} from '../support/stock.ts';
 
 defineScreenshots('inventory', 'inventory', async ({device, capture, size}) => {
   const closeDetail = () => size !== 'tablet' && device.press('Back');
@@ -11,6 +11,8 @@ defineScreenshots('inventory', 'inventory', async ({device, capture, size}) => {
   await capture('reorder');
   await device.press('Close');
   await device.press('Low stock');
+  await device.getByRole('searchbox', /manufacturer or SKU/).fill('granite');
+  await capture('no-results');
   await device.getByRole('searchbox', /manufacturer or SKU/).fill('HW-1010');
   await device.press(/^Natural White Oak/);
   await capture('product-stock');
@@ -67,4 +69,40 @@ defineScreenshots('reserve', 'admin', async ({device, capture, api}) => {
   await capture('shortage');
   await device.press(/^Request transfer/);
   await capture('requested');
+});
+
+defineScreenshots('receive', 'inventory', async ({device, capture, size, api}) => {
+  const stock = await createStockFixture(api);
+  const order = await stock.createPartlyReservedOrder('A');
+  const purchaseOrder = await stock.sendPurchaseOrder(6, order.id);
+  await openSupplyDocument(device, 'Incoming', purchaseOrder.number);
+  await device.press('Receive');
+  await device.fill('Dye lot', 'B');
+  await device.goOffline();
+  await capture('mixed-lots');
+  await device.press('Add to stock');
+  await capture('purchase-order-pending');
+  if (size !== 'tablet') {
+    await device.press('Back');
+  }
+  const stockRow = await openStockRow(device);
+  await stockRow.getByRole('button').first().click();
+  await capture('product-stock-offline');
+  await device.openLink(`floorwright://transfers/${order.id}`);
+  await capture('transfer-unavailable');
+});
+
+defineLongTextScreenshots('inventory', 'inventory', async ({device, capture, business}) => {
+  await device.openTab('Inventory');
+  await capture('long-stock');
+  await device.choose(/^Vendors/);
+  await capture('long-vendors');
+  await device.choose(/^Transfers/);
+  await capture('long-transfers');
+  await device.openLink(`floorwright://stock/${business.product.id}`);
+  await capture('long-product-stock');
+  await device.openLink(`floorwright://purchase-orders/${business.purchaseOrder.id}`);
+  await capture('long-purchase-order');
+  await device.press('Receive');
+  await capture('long-receive');
 });

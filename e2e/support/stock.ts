@@ -43,19 +43,31 @@ export async function createStockFixture(api, {showroomBoxCount = 0, warehouseBo
       const lines = [{productId: product.id, requestedQty: boxCount * COVERAGE_PER_BOX}];
       return api.sales.post('/orders', {customerId: customer.id, locationId: showroom.id, lines});
     },
-    async sendTransfer(boxCount) {
+    /** Returns an order of 10 boxes that holds 4 boxes of `lot`. */
+    async createPartlyReservedOrder(lot) {
+      await addBoxes(showroom, 4, lot);
+      const {id} = await this.createOrder(10);
+      return api.sales.post(`/orders/${id}/reserve`, {allowPartial: true});
+    },
+    async sendTransfer(boxCount, orderId) {
       const lines = [{productId: product.id, qty: boxCount * COVERAGE_PER_BOX}];
       const {id} = await api.inventory.post('/transfers', {
         fromLocationId: warehouse.id,
         toLocationId: showroom.id,
         lines,
+        orderId,
       });
       return api.inventory.post(`/transfers/${id}/send`);
     },
-    async sendPurchaseOrder(boxCount) {
+    async sendPurchaseOrder(boxCount, orderId) {
       const [vendor] = await api.listItems('/vendors');
       const lines = [{productId: product.id, qtyOrdered: boxCount * COVERAGE_PER_BOX}];
-      const {id} = await api.inventory.post('/purchase-orders', {vendorId: vendor.id, locationId: showroom.id, lines});
+      const {id} = await api.inventory.post('/purchase-orders', {
+        vendorId: vendor.id,
+        locationId: showroom.id,
+        lines,
+        orderId,
+      });
       return api.inventory.post(`/purchase-orders/${id}/send`);
     },
     /** Waits until the server's `figure` at the location equals `boxCount`. */

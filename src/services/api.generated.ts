@@ -3377,6 +3377,8 @@ export type UpdatePurchaseOrderInput = {
 };
 export type ReceivePurchaseOrderInput = {
   occurredAt?: string;
+  /** Also reserves goods that add a dye lot to a line of the order. Without it they are stocked unreserved */
+  allowMixedLots?: boolean;
   lines: {
     lineId: string;
     qty: number;
@@ -3744,6 +3746,8 @@ export type SendTransferInput = {
 };
 export type ReceiveTransferInput = {
   occurredAt?: string;
+  /** Also reserves goods that add a dye lot to a line of the order. Without it they are stocked unreserved */
+  allowMixedLots?: boolean;
   lines?: {
     lineId: string;
     qty: number;
