@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Text} from './Text';
 
@@ -9,7 +10,7 @@ function getInitials(name: string): string {
     .join('');
 }
 
-export function Avatar({name, size = 36}: {name: string; size?: number}) {
+export const Avatar = memo(function Avatar({name, size = 36}: {name: string; size?: number}) {
   return (
     <View
       aria-hidden
@@ -20,4 +21,4 @@ export function Avatar({name, size = 36}: {name: string; size?: number}) {
       </Text>
     </View>
   );
-}
+});

@@ -1,10 +1,17 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {IconName} from '../device/deviceServices';
 import {TONES, type Tone} from '../theme/tones';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-export function Badge({label, tone = 'neutral', icon}: {label: string; tone?: Tone; icon?: IconName}) {
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export const Badge = memo(function Badge({label, tone = 'neutral', icon}: BadgeProps) {
   const {color, tintClassName} = TONES[tone];
   return (
     <View className={`flex-row items-center gap-1 rounded-badge px-2 py-1 ${tintClassName}`}>
@@ -14,4 +21,4 @@ export function Badge({label, tone = 'neutral', icon}: {label: string; tone?: To
       </Text>
     </View>
   );
-}
+});

@@ -11,9 +11,10 @@ export interface EmptyStateProps {
   hint: string;
   tone?: Tone;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({icon, title, hint, tone, action}: EmptyStateProps) {
+export function EmptyState({icon, title, hint, tone, action, secondaryAction}: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 p-6">
       <IconBox name={icon} tone={tone} size={80} />
@@ -23,7 +24,12 @@ export function EmptyState({icon, title, hint, tone, action}: EmptyStateProps) {
       <Text color="secondary" className="max-w-80 text-center">
         {hint}
       </Text>
-      {action && <Button isLarge className="mt-2" {...action} />}
+      {action && (
+        <View className="mt-2 flex-row flex-wrap justify-center gap-2">
+          <Button isLarge {...action} />
+          {secondaryAction && <Button isLarge {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }

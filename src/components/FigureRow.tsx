@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Text, type TextProps} from './Text';
 
 /** A label on the left and a figure on the right. */
-export function FigureRow({
+export const FigureRow = memo(function FigureRow({
   label,
   value,
   variant = 'body',
@@ -25,4 +26,4 @@ export function FigureRow({
       </Text>
     </View>
   );
-}
+});

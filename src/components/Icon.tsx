@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useDevice} from '../context/DeviceContext';
 import type {IconName} from '../device/deviceServices';
@@ -5,7 +6,13 @@ import type {ColorToken} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
 import {TONES, type Tone} from '../theme/tones';
 
-export function Icon({name, size = 20, color = 'foreground'}: {name: IconName; size?: number; color?: ColorToken}) {
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+export const Icon = memo(function Icon({name, size = 20, color = 'foreground'}: IconProps) {
   const {Glyph} = useDevice();
   const {colors} = useTheme();
   return (
@@ -13,7 +20,7 @@ export function Icon({name, size = 20, color = 'foreground'}: {name: IconName; s
       <Glyph name={name} size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted rounded square. */
 export function IconBox({name, tone = 'primary', size = 40}: {name: IconName; tone?: Tone; size?: number}) {

@@ -1,7 +1,8 @@
+import {memo} from 'react';
 import Svg, {Rect} from 'react-native-svg';
 import {useTheme} from '../theme/ThemeProvider';
 
-export function Logo({size = 44}: {size?: number}) {
+export const Logo = memo(function Logo({size = 44}: {size?: number}) {
   const {colors} = useTheme();
   const fill = colors['on-primary'];
   return (
@@ -12,4 +13,4 @@ export function Logo({size = 44}: {size?: number}) {
       <Rect x={20} y={18.5} width={9} height={6.5} rx={1.5} fill={fill} opacity={0.6} />
     </Svg>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import type {ColorToken} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
@@ -10,14 +11,14 @@ export interface TextProps extends Omit<NativeTextProps, 'style'> {
   isTabular?: boolean;
 }
 
-export function Text({variant = 'body', color, isTabular, ...props}: TextProps) {
-  const {colors} = useTheme();
+export const Text = memo(function Text({variant = 'body', color, isTabular, ...props}: TextProps) {
+  const {textColorStyles} = useTheme();
   const defaultColor = variant === 'label' || variant === 'caption' ? 'secondary' : 'foreground';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[TEXT_STYLES[variant], isTabular && TEXT_STYLES.tabular, {color: colors[color ?? defaultColor]}]}
+      style={[TEXT_STYLES[variant], isTabular && TEXT_STYLES.tabular, textColorStyles[color ?? defaultColor]]}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
+import {memo, useMemo, type ComponentType} from 'react';
 import {hasPermission, type Role} from '../../server/src/domain/permissions';
 import {selectCurrentUser} from '../features/session/selectors';
 import {useLayout} from '../hooks/useLayout';
@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 /** Every tab has its own stack of all screens, so a detail screen opens without leaving the tab. */
-function TabStack({firstScreenName, role}: {firstScreenName: string; role: Role}) {
+const TabStack = memo(function TabStack({firstScreenName, role}: {firstScreenName: string; role: Role}) {
   return (
     <Stack.Navigator initialRouteName={firstScreenName} screenOptions={{headerShown: false}}>
       {screenDefinitions.map(({name, component, permission}) => (
@@ -27,12 +27,12 @@ function TabStack({firstScreenName, role}: {firstScreenName: string; role: Role}
       ))}
     </Stack.Navigator>
   );
-}
+});
 
 export function MainTabs() {
   const {isPhone} = useLayout();
   const role = useAppSelector(state => selectCurrentUser(state).role);
-  const tabs = listTabs(role);
+  const tabs = useMemo(() => listTabs(role), [role]);
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} tabs={tabs} />}

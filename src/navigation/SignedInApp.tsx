@@ -1,4 +1,5 @@
 import {Provider} from 'react-redux';
+import {FormattersProvider} from '../context/FormattersContext';
 import {WorkspaceContext} from '../context/WorkspaceContext';
 import {useOpenedWorkspace} from '../hooks/useOpenedWorkspace';
 import {AppointmentServices} from '../screens/calendar/components/AppointmentServices';
@@ -20,16 +21,18 @@ export function SignedInApp({session}: {session: Session}) {
   return (
     <WorkspaceContext.Provider value={workspace}>
       <Provider store={workspace.store}>
-        <ThemedNavigationContainer>
-          <AppointmentServices>
-            <MainTabs />
-            <RejectionNotifier />
-          </AppointmentServices>
-          <NotificationServices />
-          <RecordLinkListener />
-          <AccountLinkPrompt />
-          <BusinessColorEffect />
-        </ThemedNavigationContainer>
+        <FormattersProvider>
+          <ThemedNavigationContainer>
+            <AppointmentServices>
+              <MainTabs />
+              <RejectionNotifier />
+            </AppointmentServices>
+            <NotificationServices />
+            <RecordLinkListener />
+            <AccountLinkPrompt />
+            <BusinessColorEffect />
+          </ThemedNavigationContainer>
+        </FormattersProvider>
       </Provider>
     </WorkspaceContext.Provider>
   );

@@ -21,4 +21,6 @@ export interface TabDefinition {
   name: keyof typeof en.navigation.tabs;
   icon: IconName;
   roles: readonly Role[];
+  /** The tab requests its data when it mounts, so it is not preloaded. */
+  isOnlineOnly?: boolean;
 }

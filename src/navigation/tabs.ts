@@ -1,5 +1,4 @@
 import type {Role} from '../../server/src/domain/permissions';
-import {screenDefinitions} from '../screens';
 import type {TabDefinition} from './screenDefinition';
 
 const TABS: readonly TabDefinition[] = [
@@ -12,10 +11,10 @@ const TABS: readonly TabDefinition[] = [
   {name: 'Pipeline', icon: 'view-column-outline', roles: ['admin', 'sales']},
   {name: 'Calendar', icon: 'calendar-month-outline', roles: ['admin', 'sales', 'installer']},
   {name: 'Inventory', icon: 'warehouse', roles: ['admin', 'inventory']},
-  {name: 'Reports', icon: 'chart-box-outline', roles: ['admin', 'sales']},
+  {name: 'Reports', icon: 'chart-box-outline', roles: ['admin', 'sales'], isOnlineOnly: true},
   {name: 'Settings', icon: 'cog-outline', roles: ['admin']},
 ];
 
 export function listTabs(role: Role): TabDefinition[] {
-  return TABS.filter(tab => tab.roles.includes(role) && screenDefinitions.some(screen => screen.name === tab.name));
+  return TABS.filter(tab => tab.roles.includes(role));
 }

@@ -2,7 +2,7 @@ import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import type {TabDefinition} from './screenDefinition';
 
-export function getTabRouteName(tabName: TabDefinition['name']): string {
+export function getTabRouteName(tabName: string): string {
   return `${tabName}Tab`;
 }
 

@@ -14,6 +14,10 @@ interface CacheFile {
   partition: Partition;
 }
 
+function getLoadRank({name, sizeBytes}: {name: string; sizeBytes: number}): number {
+  return name === 'products' ? Math.min(sizeBytes, LARGE_PARTITION_BYTES) : sizeBytes;
+}
+
 export function getCacheDirectory(storageScope: string): string {
   return `${storageScope}/cache`;
 }
@@ -35,12 +39,12 @@ export class CacheStorage {
     this.syncTimePath = `${getCacheDirectory(storageScope)}/lastSyncedAt`;
   }
 
-  /** Loads the smallest files first. Never rejects: an unreadable partition is pulled again. */
+  /** Loads the small partitions, then the catalog, then the other large ones. Never rejects: an unreadable partition is pulled again. */
   async loadPartitions(): Promise<void> {
     const files = await this.fileStorage.listFiles(this.directory).catch(() => []);
     const lastSyncedAt = await this.fileStorage.readText(this.syncTimePath).catch(() => null);
     this.store.dispatch(statusChanged({lastSyncedAt}));
-    for (const {name, sizeBytes} of files.sort((left, right) => left.sizeBytes - right.sizeBytes)) {
+    for (const {name, sizeBytes} of files.sort((left, right) => getLoadRank(left) - getLoadRank(right))) {
       await this.loadPartition(name, sizeBytes).catch(() => undefined);
     }
   }

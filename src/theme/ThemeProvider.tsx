@@ -1,10 +1,10 @@
 import {vars} from 'nativewind';
 import {createContext, useContext, useEffect, useMemo, useState, type ReactNode} from 'react';
-import {useColorScheme, View} from 'react-native';
+import {StyleSheet, useColorScheme, View, type TextStyle} from 'react-native';
 import {useDevice} from '../context/DeviceContext';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {buildBusinessPalette} from './businessPalette';
-import {PALETTES, type Palette} from './palette';
+import type {Palette} from './palette';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -14,6 +14,7 @@ const APPEARANCE_KEY = 'appearance';
 interface Theme {
   isDark: boolean;
   colors: Palette;
+  textColorStyles: Record<string, TextStyle>;
 }
 
 interface ThemeSettings {
@@ -23,7 +24,13 @@ interface ThemeSettings {
   setBusinessColor(color: string | undefined): void;
 }
 
-const ThemeContext = createContext<Theme>({isDark: false, colors: PALETTES.light});
+function buildTheme(businessColor: string | undefined, isDark: boolean): Theme {
+  const colors = buildBusinessPalette(businessColor, isDark);
+  const textColorStyles = Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, {color}]));
+  return {isDark, colors, textColorStyles: StyleSheet.create(textColorStyles)};
+}
+
+const ThemeContext = createContext(buildTheme(undefined, false));
 const ThemeSettingsContext = createContext<ThemeSettings | null>(null);
 
 export function useTheme(): Theme {
@@ -62,7 +69,7 @@ export function ThemeProvider({children}: {children: ReactNode}) {
     );
   }, [keyValueStorage, crashReporter]);
 
-  const theme = useMemo(() => ({isDark, colors: buildBusinessPalette(businessColor, isDark)}), [businessColor, isDark]);
+  const theme = useMemo(() => buildTheme(businessColor, isDark), [businessColor, isDark]);
   const settings = useMemo<ThemeSettings>(
     () => ({
       appearance,

@@ -7,7 +7,8 @@ interface FormatterOptions {
   t: TFunction;
   currency: string;
   timeZone: string;
-  getNow(): string;
+  /** The calendar date (`yyyy-MM-dd`) in `timeZone`. */
+  today: string;
 }
 
 /** How a product or a line is counted. */
@@ -18,7 +19,13 @@ export interface Packaging {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-export function createFormatters({t, currency, timeZone, getNow}: FormatterOptions) {
+export function createFormatters({t, currency, timeZone, today}: FormatterOptions) {
+  const dayNames = {
+    [today]: t('common.today'),
+    [addDaysToDate(today, -1)]: t('common.yesterday'),
+    [addDaysToDate(today, 1)]: t('common.tomorrow'),
+  };
+
   function formatQuantity(qty: number, unit: Unit): string {
     return t(`common.quantity.${unit}`, {count: qty, value: formatting.formatNumber(qty)});
   }
@@ -30,18 +37,13 @@ export function createFormatters({t, currency, timeZone, getNow}: FormatterOptio
 
   /** "Today", "Yesterday", "Tomorrow", "Jan 8", or with the year when it is not the current one. */
   function formatDay(time: string): string {
-    const today = getLocalDate(getNow(), timeZone);
     const date = getLocalDate(time, timeZone);
-    const dayNames = {
-      [today]: t('common.today'),
-      [addDaysToDate(today, -1)]: t('common.yesterday'),
-      [addDaysToDate(today, 1)]: t('common.tomorrow'),
-    };
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return dayNames[date] ?? (isCurrentYear ? formatting.formatShortDate : formatting.formatDate)(time, timeZone);
   }
 
   return {
+    today,
     formatQuantity,
     formatBoxes,
     formatDay,

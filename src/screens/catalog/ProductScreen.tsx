@@ -19,12 +19,11 @@ import type {Product} from '../../services/api.generated';
 import {LineQuantityFields} from '../cart/components/LineQuantityFields';
 import {LineSummary} from '../cart/components/LineSummary';
 import {useLineForm} from '../cart/useLineForm';
-import {StockByLocationCard} from '../inventory/components/StockByLocationCard';
 import {Screen} from '../shared/Screen';
+import {ProductDetails} from './components/ProductDetails';
 import {ProductFormSheet} from './components/ProductFormSheet';
 import {ProductGallery} from './components/ProductGallery';
 import {ProductPrice} from './components/ProductPrice';
-import {ProductSpecs} from './components/ProductSpecs';
 
 const FILL_STYLE = {flex: 1};
 
@@ -57,12 +56,6 @@ function ProductContent({product}: {product: Product}) {
     ? t('cart.line.addWithAmount', {amount: formatMoney(form.pricedLine.amount)})
     : t('cart.line.add');
   const addButton = canSell && <Button isLarge icon="cart-plus" label={addLabel} onPress={addToCart} />;
-  const details = (
-    <>
-      <ProductSpecs product={product} />
-      {product.kind === 'goods' && <StockByLocationCard product={product} />}
-    </>
-  );
 
   if (!hasTwoPanes) {
     return (
@@ -73,7 +66,7 @@ function ProductContent({product}: {product: Product}) {
             {priceAndFields}
             {summary}
           </Card>
-          {details}
+          <ProductDetails product={product} />
         </ScrollView>
         {addButton}
       </View>
@@ -83,7 +76,7 @@ function ProductContent({product}: {product: Product}) {
     <View className="flex-1 flex-row gap-4">
       <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
         <ProductGallery product={product} className="min-h-80 grow" />
-        {details}
+        <ProductDetails product={product} />
       </ScrollView>
       <Card className={canSell ? 'w-[460px]' : 'w-[380px] self-start'}>
         <ScrollView

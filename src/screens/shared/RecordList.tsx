@@ -1,5 +1,5 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {useState, type ReactElement, type Ref} from 'react';
+import {useMemo, useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
 import {RowSkeletons} from '../../components/Skeleton';
@@ -7,7 +7,11 @@ import {useWorkspace} from '../../context/WorkspaceContext';
 import {selectLoadStatus} from '../../features/records/selectors';
 import {useAppSelector} from '../../hooks/useStore';
 
-interface RecordListProps<Item> extends FlashListProps<Item> {
+/** FlashList lays out every item whenever its data changes, so it gets more rows only as the user scrolls. */
+const FIRST_ROW_LIMIT = 120;
+const DRAW_DISTANCE = 100;
+
+interface RecordListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
   data: readonly Item[];
   /** The partition whose first sync decides between the loading and the empty state. */
   partitionName: string;
@@ -25,12 +29,15 @@ export function RecordList<Item extends {id: string}>({
   onClearFilters,
   skeleton,
   listRef,
+  data,
   ...listProps
 }: RecordListProps<Item>) {
   const {t} = useTranslation();
   const {engine} = useWorkspace();
   const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [rowLimit, setRowLimit] = useState(FIRST_ROW_LIMIT);
+  const rows = useMemo(() => data.slice(0, rowLimit), [data, rowLimit]);
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
@@ -38,10 +45,14 @@ export function RecordList<Item extends {id: string}>({
     setIsRefreshing(false);
   }
 
-  if (listProps.data.length > 0) {
+  if (data.length > 0) {
     return (
       <FlashList
         ref={listRef}
+        data={rows}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={() => rows.length < data.length && setRowLimit(rowLimit * 2)}
+        onEndReachedThreshold={2}
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,26 +1,23 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import type {DraftLine} from '../../../../server/src/domain/documentContent';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Notice} from '../../../components/Notice';
-import {SwipeableRow} from '../../../components/SwipeableRow';
 import {useToast} from '../../../components/Toast';
 import {createOneOffLine, createProductLine} from '../../../features/cart/lineInput';
-import {selectActiveCart, selectPricedCart} from '../../../features/cart/selectors';
+import {selectActiveCart} from '../../../features/cart/selectors';
 import {removeCartLine, saveCartLine} from '../../../features/cart/thunks';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {useRecord} from '../../../features/records/hooks';
-import {useCanShowInternal} from '../../../features/session/hooks';
 import {useAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
-import {CoverageNotice} from '../../inventory/components/CoverageNotice';
-import {DocumentLineRow} from '../../shared/DocumentLineRow';
 import {ProductPickerSheet} from '../../shared/ProductPickerSheet';
 import {CartCustomer} from './CartCustomer';
 import {CartFooter} from './CartFooter';
+import {CartLine} from './CartLine';
 import {LineEditorSheet} from './LineEditorSheet';
 
 export function CartContent({onBrowse}: {onBrowse?(): void}) {
@@ -29,20 +26,21 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
   const showToast = useToast();
   const {runAction} = useAction();
   const cart = useAppSelector(selectActiveCart);
-  const {lines} = useAppSelector(selectPricedCart);
+  const lines = cart?.lines ?? [];
   const editedQuote = useRecord('quotes', cart?.editedQuote?.id);
-  const canShowStock = useCanShowInternal('catalog.read');
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const servicePicker = useDisclosure();
 
-  function removeLine(line: DraftLine): Promise<boolean> {
-    return runAction(async () => {
-      await dispatch(removeCartLine(line.id));
-      setEditedLine(undefined);
-      const undo = {label: t('common.undo'), onPress: () => runAction(() => dispatch(saveCartLine(line)))};
-      showToast(t('cart.line.removed', {name: line.name}), {action: undo});
-    });
-  }
+  const removeLine = useCallback(
+    (line: DraftLine) =>
+      runAction(async () => {
+        await dispatch(removeCartLine(line.id));
+        setEditedLine(undefined);
+        const undo = {label: t('common.undo'), onPress: () => runAction(() => dispatch(saveCartLine(line)))};
+        showToast(t('cart.line.removed', {name: line.name}), {action: undo});
+      }),
+    [dispatch, runAction, showToast, t],
+  );
 
   return (
     <View className="flex-1 gap-3">
@@ -63,16 +61,8 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
             action={onBrowse && {label: t('cart.empty.browse'), onPress: onBrowse}}
           />
         )}
-        {lines.map((line, index) => (
-          <SwipeableRow key={line.id} action={{label: t('common.remove'), onPress: () => removeLine(line)}}>
-            <Pressable
-              role="button"
-              onPress={() => setEditedLine(cart?.lines[index])}
-              className="gap-2 border-t border-border py-3 active:opacity-70">
-              <DocumentLineRow line={line} />
-              {canShowStock && <CoverageNotice isCompact line={line} />}
-            </Pressable>
-          </SwipeableRow>
+        {lines.map(line => (
+          <CartLine key={line.id} line={line} onEdit={setEditedLine} onRemove={removeLine} />
         ))}
         <View className="flex-row justify-center gap-6 border-t border-border">
           <Button variant="link" icon="hammer-wrench" label={t('cart.addService')} onPress={servicePicker.open} />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
@@ -13,7 +14,7 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
 import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
 
-export function CartCustomer() {
+export const CartCustomer = memo(function CartCustomer() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {runAction} = useAction();
@@ -50,4 +51,4 @@ export function CartCustomer() {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {LIMITS} from '../../../../server/src/domain/limits';
@@ -65,7 +65,13 @@ function PhotoActions({product, imageUrl}: {product: Product; imageUrl: string |
   );
 }
 
-export function ProductGallery({product, className}: {product: Product; className: string}) {
+export const ProductGallery = memo(function ProductGallery({
+  product,
+  className,
+}: {
+  product: Product;
+  className: string;
+}) {
   const {t} = useTranslation();
   const canEdit = useCanShowInternal('catalog.edit');
   const [selectedUrl, setSelectedUrl] = useState<string>();
@@ -117,4 +123,4 @@ export function ProductGallery({product, className}: {product: Product; classNam
       )}
     </Card>
   );
-}
+});

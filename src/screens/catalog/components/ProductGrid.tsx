@@ -7,6 +7,7 @@ import {Skeleton} from '../../../components/Skeleton';
 import type {CatalogFilter} from '../../../features/catalog/search';
 import {useLayout} from '../../../hooks/useLayout';
 import type {Product} from '../../../services/api.generated';
+import {useImportAction} from '../../import/useImportAction';
 import {RecordList} from '../../shared/RecordList';
 import {ProductCard} from './ProductCard';
 
@@ -49,6 +50,7 @@ export const ProductGrid = memo(function ProductGrid({products, filter, onChange
   const {t} = useTranslation();
   const {isPhone} = useLayout();
   const [columnCount, setColumnCount] = useState(isPhone ? 2 : 3);
+  const importAction = useImportAction('products');
   const listRef = useRef<FlashListRef<Product>>(null);
   useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [filter]);
 
@@ -73,6 +75,7 @@ export const ProductGrid = memo(function ProductGrid({products, filter, onChange
           title: t('catalog.empty.title'),
           hint: t(onCreate ? 'catalog.empty.hint' : 'catalog.empty.hintForStaff'),
           action: onCreate && {icon: 'plus', label: t('catalog.empty.add'), onPress: onCreate},
+          secondaryAction: importAction,
         }}
       />
     </View>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {multiplyDecimals, roundToCents} from '../../../../server/src/domain/decimal';
@@ -9,7 +10,7 @@ import type {Product} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {SyncBadge} from '../../shared/SyncBadge';
 
-export function ProductPrice({product}: {product: Product}) {
+export const ProductPrice = memo(function ProductPrice({product}: {product: Product}) {
   const {t} = useTranslation();
   const {formatMoney, formatUnitPrice} = useFormatters();
   const canShowCost = useCanShowInternal('cost.read');
@@ -40,4 +41,4 @@ export function ProductPrice({product}: {product: Product}) {
       )}
     </View>
   );
-}
+});
