@@ -7,3 +7,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The React Native preset omits these two globals.
+global.requestIdleCallback = callback => setTimeout(callback);
+global.cancelIdleCallback = callbackId => clearTimeout(callbackId);

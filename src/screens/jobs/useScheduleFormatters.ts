@@ -2,25 +2,25 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TimeRange} from '../../../server/src/domain/appointments';
 import {getLocalDate} from '../../../server/src/domain/time';
-import {useWorkspace} from '../../context/WorkspaceContext';
 import {selectLocationTimeZone} from '../../features/appointments/selectors';
 import {selectCurrency} from '../../features/session/selectors';
+import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
 import {createFormatters, joinDetails} from '../../utils/formatters';
 
 /** Formats times in the time zone of an appointment's location, which need not be the current one. */
 export function useScheduleFormatters(locationId: string) {
   const {t} = useTranslation();
-  const {clock} = useWorkspace();
   const currency = useAppSelector(selectCurrency);
   const timeZone = useAppSelector(state => selectLocationTimeZone(state, locationId));
+  const today = getLocalDate(useNow(), timeZone);
 
   return useMemo(() => {
     const {formatDay, formatTime, formatDayAndTime} = createFormatters({
       t,
       currency,
       timeZone,
-      getNow: () => clock.getTime(),
+      today,
     });
     function formatSchedule({start, end}: TimeRange): string {
       return getLocalDate(start, timeZone) === getLocalDate(end, timeZone)
@@ -28,5 +28,5 @@ export function useScheduleFormatters(locationId: string) {
         : `${formatDayAndTime(start)} – ${formatDayAndTime(end)}`;
     }
     return {timeZone, formatTime, formatDayAndTime, formatSchedule};
-  }, [t, currency, timeZone, clock]);
+  }, [t, currency, timeZone, today]);
 }

@@ -1,6 +1,7 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getLocalDate} from '../../../server/src/domain/time';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import {describeNotification, parseNotificationLink} from '../../features/notifications/presentation';
 import {selectCurrency, selectLocations, selectTimeZone} from '../../features/session/selectors';
@@ -19,7 +20,7 @@ export function useDescribeNotification(): (notification: Notification) => {titl
     notification => {
       const location = locations.find(({id}) => id === notification.locationId);
       const timeZone = location?.timeZone ?? currentTimeZone;
-      const formatters = createFormatters({t, currency, timeZone, getNow: () => clock.getTime()});
+      const formatters = createFormatters({t, currency, timeZone, today: getLocalDate(clock.getTime(), timeZone)});
       return describeNotification(notification, location?.name, formatters, t);
     },
     [locations, currency, currentTimeZone, clock, t],
