@@ -52,5 +52,5 @@ export async function renderApp({password = PASSWORD} = {}) {
   await fill('Email', email);
   await fill('Password', password);
   await press('Sign in');
-  return {api, device};
+  return {api, device, locationId: tokens.user.locationIds[0]};
 }

@@ -8,6 +8,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// The React Native preset omits these two globals.
-global.requestIdleCallback = callback => setTimeout(callback);
-global.cancelIdleCallback = callbackId => clearTimeout(callbackId);
+// The React Native preset omits these two globals. The callback never runs, so no tab is preloaded.
+global.requestIdleCallback = () => 0;
+global.cancelIdleCallback = () => undefined;
