@@ -1,6 +1,6 @@
 import {DEMO_API_KEY} from '../dev/server/fakes/syncSystems.ts';
 import {expect, test} from './support/fixtures.ts';
-import {openConnection, submitFakeControl} from './support/syncSystems.ts';
+import {openConnection, startCheckout, submitFakeControl} from './support/syncSystems.ts';
 
 test('an admin connects the accounting system and sees invoices in its log', async ({openDevice, api, server}) => {
   await api.admin.send('DELETE', '/integrations/accounting');
@@ -50,4 +50,29 @@ test('the webhook secret shows once, after connecting the gateway', async ({open
   await device.press(/^Payment gateway/);
 
   await device.expectText('Saved and hidden');
+});
+
+test('Sync now records a payment whose webhook was lost', async ({openDevice, api}) => {
+  const {order, checkoutUrl} = await startCheckout(api);
+  await fetch(checkoutUrl, {method: 'POST', body: new URLSearchParams({outcome: 'payWithoutWebhook'})});
+  const device = await openDevice({role: 'admin'});
+  await openConnection(device, 'Payment gateway');
+
+  await device.press('Sync now');
+
+  await device.expectText(`Paid: $50.00 for order ${order.number}`);
+  expect((await api.admin.get(`/orders/${order.id}`)).paid).toBe(50);
+});
+
+test('Retry clears a checkout that failed during an outage', async ({openDevice, api, server}) => {
+  await submitFakeControl(server, 'gateway', 'fault', {fault: 'serverError'});
+  await startCheckout(api);
+  await submitFakeControl(server, 'gateway', 'fault', {fault: 'none'});
+  const device = await openDevice({role: 'admin', size: 'phone'});
+  await openConnection(device, 'Payment gateway');
+
+  await device.press('Retry');
+
+  await device.expectText(/^Checkout ·/);
+  await expect(device.getByRole('radio', 'Failed 0')).toBeVisible();
 });

@@ -1,9 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {json} from 'node:stream/consumers';
-
-export const FAULTS = ['timeout', 'serverError', 'rateLimit', 'malformedResponse', 'redirect'] as const;
-export type Fault = (typeof FAULTS)[number];
+import {sendFault, sendJson, type Fault} from './faults.ts';
 
 export type SyncedItem = {id: string; externalId?: string | null} & Record<string, unknown>;
 
@@ -19,11 +17,6 @@ const RESOURCES = {
 };
 
 const REFERENCED_RESOURCES = {productId: 'products', customerId: 'customers', invoiceId: 'invoices'};
-const RETRY_AFTER_SECONDS = 120;
-
-function sendJson(response: ServerResponse, status: number, body: object, headers = {}): void {
-  response.writeHead(status, {'content-type': 'application/json', ...headers}).end(JSON.stringify(body));
-}
 
 /** An in-memory POS or accounting system that implements the contract in docs/connections.md. */
 export class FakeSyncSystem {
@@ -80,23 +73,12 @@ export class FakeSyncSystem {
     return {sales, cursor: String(endIndex), hasMore: endIndex < this.sales.length};
   }
 
-  #sendFault(response: ServerResponse, fault: Fault): void {
-    const sendersByFault = {
-      timeout: () => undefined,
-      serverError: () => sendJson(response, 500, {}),
-      rateLimit: () => sendJson(response, 429, {}, {'retry-after': RETRY_AFTER_SECONDS}),
-      malformedResponse: () => response.end('<html>Down for maintenance</html>'),
-      redirect: () => sendJson(response, 307, {}, {location: '/ping'}),
-    };
-    sendersByFault[fault]();
-  }
-
   /** `request.url` is relative to the connection's address. */
   async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const body = (await json(request).catch(() => ({}))) as RequestBody;
     const items = this.#itemsByResource.get(request.url?.slice(1) ?? '');
     if (this.fault) {
-      this.#sendFault(response, this.fault);
+      sendFault(response, this.fault);
     } else if (request.headers.authorization !== `Bearer ${this.apiKey}`) {
       sendJson(response, 401, {});
     } else if (request.url === '/ping') {

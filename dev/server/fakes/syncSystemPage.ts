@@ -1,21 +1,8 @@
 import {html, type SafeHtml} from '../../../server/src/domain/html.ts';
-import {FAULTS, type FakeSyncSystem} from './syncSystem.ts';
+import {renderFaultForm} from './faults.ts';
+import type {FakeSyncSystem} from './syncSystem.ts';
 
 const TITLES = {pos: 'Fake POS', accounting: 'Fake accounting system'};
-
-function renderFaultForm(system: FakeSyncSystem, url: string): SafeHtml {
-  const options = FAULTS.map(fault => html`<option ${fault === system.fault && 'selected'}>${fault}</option>`);
-  return html`<form method="post" action="${url}/controls/fault">
-    <label
-      >Fault
-      <select name="fault">
-        <option>none</option>
-        ${options}
-      </select></label
-    >
-    <button>Apply</button>
-  </form>`;
-}
 
 function renderSaleForm(system: FakeSyncSystem, url: string): SafeHtml {
   const skusById = new Map(system.listItems('products').map(product => [product.id, String(product.sku)]));
@@ -48,6 +35,6 @@ export function renderSyncSystemPage(system: FakeSyncSystem, url: string): strin
     <body style="font: 15px/2 system-ui; max-width: 720px; margin: 32px auto">
       <h1>${TITLES[system.kind]}</h1>
       <p>Address <code>${url}</code>, API key <code>${system.apiKey}</code></p>
-      ${renderFaultForm(system, url)} ${system.kind === 'pos' && renderSaleForm(system, url)} ${sections}
+      ${renderFaultForm(system.fault, url)} ${system.kind === 'pos' && renderSaleForm(system, url)} ${sections}
     </body>`.markup;
 }

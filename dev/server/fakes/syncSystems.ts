@@ -6,7 +6,8 @@ import {upsertIntegration} from '../../../server/src/modules/integrations/querie
 import {disconnectIntegration} from '../../../server/src/modules/integrations/service.ts';
 import {encryptSecret} from '../../../server/src/security/secrets.ts';
 import type {FakeService} from './fakeService.ts';
-import {FakeSyncSystem, FAULTS} from './syncSystem.ts';
+import {parseFault} from './faults.ts';
+import {FakeSyncSystem} from './syncSystem.ts';
 import {renderSyncSystemPage} from './syncSystemPage.ts';
 
 export const DEMO_API_KEY = 'demo-api-key';
@@ -38,7 +39,7 @@ function createSystemRouter(runtime: Runtime, kind: FakeSyncSystem['kind']): Rou
     .Router()
     .get(path, (_request, response) => void response.send(renderSyncSystemPage(system, url)))
     .post(`${path}/controls/fault`, parseForm, (request, response) => {
-      system.fault = FAULTS.find(fault => fault === request.body.fault) ?? null;
+      system.fault = parseFault(request.body.fault);
       response.redirect(303, path);
     })
     .post(`${path}/controls/sale`, parseForm, (request, response) => {

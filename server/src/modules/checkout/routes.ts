@@ -4,10 +4,11 @@ import {ConnectionError} from '../../gateways/connectionError.ts';
 import {createLinkNotFoundPage, createRedirect} from '../../http/publicPage.ts';
 import {definePublicRoute, type CustomResponse} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
+import {receiveWebhook} from './events.ts';
+import {gatewaySyncJob} from './gatewaySync.ts';
 import {createPaymentPage} from './page.ts';
 import {paymentPageQuerySchema} from './schemas.ts';
 import {createCheckout, findPaymentLink, type PaymentLink} from './service.ts';
-import {receivePaymentEvent} from './webhook.ts';
 
 const SIGNATURE_HEADERS = ['webhook-id', 'webhook-timestamp', 'webhook-signature'];
 
@@ -26,6 +27,7 @@ async function redirectToCheckout(link: PaymentLink): Promise<CustomResponse> {
 }
 
 export const checkoutModule: ServerModule = {
+  jobHandlers: [gatewaySyncJob],
   routes: [
     definePublicRoute({
       method: 'get',
@@ -62,7 +64,7 @@ export const checkoutModule: ServerModule = {
       bodyEncoding: 'raw',
       response: z.object({received: z.boolean()}),
       handle(runtime, {params, request}) {
-        receivePaymentEvent(createBusinessContext(runtime, params.businessId), {
+        receiveWebhook(createBusinessContext(runtime, params.businessId), {
           rawBody: String(request.body ?? ''),
           headers: Object.fromEntries(SIGNATURE_HEADERS.map(name => [name, request.get(name) ?? ''])),
         });

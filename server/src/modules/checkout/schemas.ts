@@ -4,6 +4,9 @@ import {paymentAmountSchema} from '../payments/schemas.ts';
 
 export const checkoutResponseSchema = z.object({checkoutUrl: z.url({protocol: /^https?$/}), providerRef: nameSchema});
 
+/** Only `id` is checked here, so that one invalid event does not block the others. */
+export const lookupResponseSchema = z.object({events: z.array(z.looseObject({id: nameSchema}))});
+
 export const eventEnvelopeSchema = z.object({type: z.string()});
 
 export const succeededEventSchema = z.object({

@@ -22,13 +22,8 @@ export interface PaymentLink {
   hasCheckout: boolean;
 }
 
-export function findPaymentLink(runtime: Runtime, token: string): PaymentLink | undefined {
-  const target = findLinkTarget(runtime.database, token);
-  if (!target) {
-    return undefined;
-  }
-  const context = createBusinessContext(runtime, target.businessId);
-  const request = getPaymentRequest(context, target.id);
+export function getPaymentLinkById(context: BusinessContext, requestId: string): PaymentLink {
+  const request = getPaymentRequest(context, requestId);
   const order = getOrder(context, request.orderId);
   return {
     context,
@@ -37,6 +32,11 @@ export function findPaymentLink(runtime: Runtime, token: string): PaymentLink | 
     isPayable: isRequestOpen(request) && request.expiresAt > context.now && request.amount <= getBalanceDue(order),
     hasCheckout: Boolean(findPaymentConnection(context)?.url),
   };
+}
+
+export function findPaymentLink(runtime: Runtime, token: string): PaymentLink | undefined {
+  const target = findLinkTarget(runtime.database, token);
+  return target && getPaymentLinkById(createBusinessContext(runtime, target.businessId), target.id);
 }
 
 /** Names an amount of an order in the connection's log. */

@@ -8,17 +8,20 @@ export interface GatewayLogEntry {
   /** A later outcome with the same `resource` and `recordId` replaces the entry. */
   recordId: string;
   label: string;
+  /** A refused event, kept for a retry. */
+  payload?: unknown;
 }
 
 function upsertLogEntry(context: BusinessContext, entry: GatewayLogEntry, error: ConnectionError | null): void {
   context.database.run(
     `INSERT INTO sync_records
        (business_id, kind, resource, record_id, label, payload, status, error, error_code, updated_at)
-     VALUES (@businessId, 'payment', @resource, @recordId, @label, 'null', @status, @error, @errorCode, @now)
-     ON CONFLICT DO UPDATE SET label = @label, status = @status, error = @error, error_code = @errorCode,
-       updated_at = @now`,
+     VALUES (@businessId, 'payment', @resource, @recordId, @label, @payload, @status, @error, @errorCode, @now)
+     ON CONFLICT DO UPDATE SET label = @label, payload = @payload, status = @status, error = @error,
+       error_code = @errorCode, updated_at = @now`,
     {
       ...entry,
+      payload: JSON.stringify(entry.payload ?? null),
       businessId: context.businessId,
       status: error ? 'failed' : 'synced',
       error: error?.message ?? null,

@@ -1,20 +1,25 @@
 import type {BusinessContext} from '../../context.ts';
 import {ConnectionError} from '../../gateways/connectionError.ts';
 import type {JobHandler} from '../../jobs/job.ts';
-import {pingConnection} from './connections.ts';
-import {pullCounterSales} from './counterSales.ts';
-import {enqueueChangedRecords, sendNextBatch} from './outboundSync.ts';
-import {updateLastError, updateLastSync} from './queries.ts';
-import type {SyncKind} from './schemas.ts';
+import {findIntegrationRow, updateLastError, updateLastSync} from './queries.ts';
+import type {IntegrationKind} from './schemas.ts';
 import {findSyncState, replaceScheduledJob, updateSyncState} from './syncQueries.ts';
 
-const SYNC_INTERVAL_MS = 60_000;
+/** The gateway reports results by webhook, so its sync is only a fallback. */
+export const SYNC_INTERVALS_MS = {payment: 5 * 60_000, pos: 60_000, accounting: 60_000};
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
-const JOB_TYPES: Record<SyncKind, string> = {pos: 'syncPos', accounting: 'syncAccounting'};
+const JOB_TYPES: Record<IntegrationKind, string> = {
+  payment: 'syncPayment',
+  pos: 'syncPos',
+  accounting: 'syncAccounting',
+};
 
-export function scheduleSync(context: BusinessContext, kind: SyncKind, delayMs = 0): void {
+/** Does a bounded amount of work, so that one business does not delay the others. */
+type Exchange = (context: BusinessContext) => Promise<{hasMore: boolean}>;
+
+export function scheduleSync(context: BusinessContext, kind: IntegrationKind, delayMs = 0): void {
   const runAt = new Date(context.runtime.clock.now().getTime() + delayMs).toISOString();
   replaceScheduledJob(context, JOB_TYPES[kind], runAt);
 }
@@ -24,30 +29,15 @@ function getRetryDelayMs(error: ConnectionError, previousFailureCount: number): 
   return Math.max(backoffMs, Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS));
 }
 
-/** Exchanges at most one batch each way, so that a large catalog does not delay other businesses. */
-async function exchangeBatch(context: BusinessContext, kind: SyncKind): Promise<{hasMore: boolean}> {
-  // Sales come first, so that the stock sent afterwards includes them.
-  if (kind === 'pos' && (await pullCounterSales(context))) {
-    return {hasMore: true};
-  }
-  await enqueueChangedRecords(context, kind);
-  const hasSentBatch = await sendNextBatch(context, kind);
-  if (kind === 'accounting' && !hasSentBatch) {
-    // Without a call, an idle connection's status would say nothing about the outside system.
-    await pingConnection(context, kind);
-  }
-  return {hasMore: hasSentBatch};
-}
-
-async function runSync(context: BusinessContext, kind: SyncKind): Promise<void> {
+async function runSync(context: BusinessContext, kind: IntegrationKind, exchange: Exchange): Promise<void> {
   const state = findSyncState(context, kind);
-  if (!state) {
+  if (!state || !findIntegrationRow(context, kind)?.url) {
     return;
   }
   // Scheduled first, so that neither a crash nor an unexpected error ends the recurring job.
-  scheduleSync(context, kind, SYNC_INTERVAL_MS);
+  scheduleSync(context, kind, SYNC_INTERVALS_MS[kind]);
   try {
-    const {hasMore} = await exchangeBatch(context, kind);
+    const {hasMore} = await exchange(context);
     updateLastSync(context, kind);
     updateSyncState(context, kind, {consecutiveFailureCount: 0});
     if (hasMore) {
@@ -63,7 +53,7 @@ async function runSync(context: BusinessContext, kind: SyncKind): Promise<void> 
   }
 }
 
-export const SYNC_JOBS: JobHandler[] = [
-  {type: JOB_TYPES.pos, maxAttemptCount: Infinity, run: context => runSync(context, 'pos')},
-  {type: JOB_TYPES.accounting, maxAttemptCount: Infinity, run: context => runSync(context, 'accounting')},
-];
+/** A recurring job that records the connection's status, and backs off while `exchange` throws a `ConnectionError`. */
+export function createSyncJob(kind: IntegrationKind, exchange: Exchange): JobHandler {
+  return {type: JOB_TYPES[kind], maxAttemptCount: Infinity, run: context => runSync(context, kind, exchange)};
+}

@@ -2,14 +2,13 @@ import {z} from 'zod';
 import {requireRecord} from '../../http/apiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {SYNC_JOBS} from './jobs.ts';
+import {accountingSyncJob, posSyncJob} from './recordSync.ts';
 import {
   INTEGRATION_KINDS,
   integrationSchema,
   retrySchema,
   savedIntegrationSchema,
   saveIntegrationSchema,
-  SYNC_KINDS,
   syncLogEntrySchema,
   syncLogQuerySchema,
   type IntegrationKind,
@@ -24,16 +23,16 @@ import {
 } from './service.ts';
 import {listSyncLog} from './syncQueries.ts';
 
-function parseKind<Kind extends IntegrationKind>(value: string, kinds: readonly Kind[]): Kind {
+function parseKind(value: string): IntegrationKind {
   return requireRecord(
-    kinds.find(kind => kind === value),
+    INTEGRATION_KINDS.find(kind => kind === value),
     'integrations',
     value,
   );
 }
 
 export const integrationsModule: ServerModule = {
-  jobHandlers: SYNC_JOBS,
+  jobHandlers: [posSyncJob, accountingSyncJob],
   routes: [
     defineRoute({
       method: 'get',
@@ -52,7 +51,7 @@ export const integrationsModule: ServerModule = {
       permission: 'business.manage',
       body: saveIntegrationSchema,
       response: savedIntegrationSchema,
-      handle: (context, {params, body}) => saveIntegration(context, parseKind(params.kind, INTEGRATION_KINDS), body),
+      handle: (context, {params, body}) => saveIntegration(context, parseKind(params.kind), body),
     }),
     defineRoute({
       method: 'delete',
@@ -61,7 +60,7 @@ export const integrationsModule: ServerModule = {
       summary: 'Disconnect an outside system and erase its credentials',
       permission: 'business.manage',
       response: integrationSchema,
-      handle: (context, {params}) => disconnectIntegration(context, parseKind(params.kind, INTEGRATION_KINDS)),
+      handle: (context, {params}) => disconnectIntegration(context, parseKind(params.kind)),
     }),
     defineRoute({
       method: 'post',
@@ -71,16 +70,16 @@ export const integrationsModule: ServerModule = {
       permission: 'business.manage',
       rateLimit: 'outgoingMessage',
       response: integrationSchema,
-      handle: (context, {params}) => testIntegration(context, parseKind(params.kind, INTEGRATION_KINDS)),
+      handle: (context, {params}) => testIntegration(context, parseKind(params.kind)),
     }),
     defineRoute({
       method: 'post',
       path: '/integrations/:kind/sync',
       operationId: 'syncIntegration',
-      summary: 'Start a POS or accounting sync in the background',
+      summary: 'Start a sync of a connection in the background',
       permission: 'business.manage',
       response: integrationSchema,
-      handle: (context, {params}) => requestSync(context, parseKind(params.kind, SYNC_KINDS)),
+      handle: (context, {params}) => requestSync(context, parseKind(params.kind)),
     }),
     defineRoute({
       method: 'get',
@@ -91,7 +90,7 @@ export const integrationsModule: ServerModule = {
       query: syncLogQuerySchema,
       response: z.object({items: z.array(syncLogEntrySchema)}),
       handle: (context, {params, query}) => ({
-        items: listSyncLog(context, parseKind(params.kind, INTEGRATION_KINDS), query),
+        items: listSyncLog(context, parseKind(params.kind), query),
       }),
     }),
     defineRoute({
@@ -102,8 +101,7 @@ export const integrationsModule: ServerModule = {
       permission: 'business.manage',
       body: retrySchema,
       response: integrationSchema,
-      handle: (context, {params, body}) =>
-        retryFailedRecords(context, parseKind(params.kind, SYNC_KINDS), body.entryId),
+      handle: (context, {params, body}) => retryFailedRecords(context, parseKind(params.kind), body.entryId),
     }),
   ],
 };

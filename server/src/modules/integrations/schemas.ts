@@ -6,8 +6,7 @@ export const INTEGRATION_KINDS = ['payment', 'pos', 'accounting'] as const;
 export const integrationKindSchema = z.enum(INTEGRATION_KINDS).meta({id: 'IntegrationKind'});
 export type IntegrationKind = z.infer<typeof integrationKindSchema>;
 
-export const SYNC_KINDS = ['pos', 'accounting'] as const;
-export type SyncKind = (typeof SYNC_KINDS)[number];
+export type SyncKind = Exclude<IntegrationKind, 'payment'>;
 
 const errorCodeSchema = z.enum(CONNECTION_ERROR_CODES);
 

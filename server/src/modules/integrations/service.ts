@@ -5,7 +5,7 @@ import {ConnectionError} from '../../gateways/connectionError.ts';
 import {ApiError, createFieldError} from '../../http/apiError.ts';
 import {encryptSecret} from '../../security/secrets.ts';
 import {findConnection, getWebhookUrl, pingConnection} from './connections.ts';
-import {scheduleSync} from './jobs.ts';
+import {scheduleSync, SYNC_INTERVALS_MS} from './jobs.ts';
 import {deleteIntegration, findIntegrationRow, updateLastError, upsertIntegration} from './queries.ts';
 import type {Integration, IntegrationKind, SavedIntegration, SaveIntegrationInput, SyncKind} from './schemas.ts';
 import {countSyncRecords, deleteOutboundRecords, requeueFailedRecords} from './syncQueries.ts';
@@ -51,6 +51,7 @@ function savePaymentIntegration(context: BusinessContext, input: SaveIntegration
   const keptSecret = input.keepSecret ? findConnection(context, 'payment')?.secret : undefined;
   const secret = keptSecret ?? `whsec_${randomBytes(32).toString('base64')}`;
   upsertIntegration(context, 'payment', input.url ?? null, encryptSecret(context.runtime.settings.secretKey, secret));
+  scheduleSync(context, 'payment', SYNC_INTERVALS_MS.payment);
   return {...getIntegration(context, 'payment'), webhookSecret: keptSecret ? undefined : secret};
 }
 
@@ -108,13 +109,13 @@ export async function testIntegration(context: BusinessContext, kind: Integratio
   return getIntegration(context, kind);
 }
 
-export function requestSync(context: BusinessContext, kind: SyncKind): Integration {
+export function requestSync(context: BusinessContext, kind: IntegrationKind): Integration {
   assertHasUrl(context, kind);
   scheduleSync(context, kind);
   return getIntegration(context, kind);
 }
 
-export function retryFailedRecords(context: BusinessContext, kind: SyncKind, entryId?: number): Integration {
+export function retryFailedRecords(context: BusinessContext, kind: IntegrationKind, entryId?: number): Integration {
   return context.database.runInTransaction(() => {
     requeueFailedRecords(context, kind, entryId);
     return requestSync(context, kind);

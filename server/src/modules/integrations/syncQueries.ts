@@ -27,7 +27,7 @@ export interface FeedChange {
   recordId: string;
 }
 
-export function findSyncState(context: BusinessContext, kind: SyncKind): SyncState | undefined {
+export function findSyncState(context: BusinessContext, kind: IntegrationKind): SyncState | undefined {
   return context.database.findRow(
     `SELECT feed_version AS feedVersion, sales_cursor AS salesCursor, consecutive_failure_count AS consecutiveFailureCount
      FROM integrations WHERE business_id = ? AND kind = ?`,
@@ -35,7 +35,7 @@ export function findSyncState(context: BusinessContext, kind: SyncKind): SyncSta
   );
 }
 
-export function updateSyncState(context: BusinessContext, kind: SyncKind, fields: Partial<SyncState>): void {
+export function updateSyncState(context: BusinessContext, kind: IntegrationKind, fields: Partial<SyncState>): void {
   context.database.run(
     `UPDATE integrations SET feed_version = coalesce(?, feed_version), sales_cursor = coalesce(?, sales_cursor),
        consecutive_failure_count = coalesce(?, consecutive_failure_count)
@@ -65,7 +65,11 @@ export function enqueueSyncItem(context: BusinessContext, kind: SyncKind, item: 
   );
 }
 
-export function listPendingRecords(context: BusinessContext, resource: SyncResource, limit: number): PendingRecord[] {
+export function listPendingRecords(
+  context: BusinessContext,
+  resource: SyncLogEntry['resource'],
+  limit: number,
+): PendingRecord[] {
   return context.database.listRows(
     `SELECT id, record_id AS recordId, payload FROM sync_records INDEXED BY pending_sync_records
      WHERE business_id = ? AND resource = ? AND status = 'pending' ORDER BY id LIMIT ?`,
@@ -84,7 +88,7 @@ export function finishSyncRecord(context: BusinessContext, id: number, error: st
 /** Queues the failed record with `id` again, or every failed record when `id` is `undefined`. */
 export function requeueFailedRecords(context: BusinessContext, kind: IntegrationKind, id?: number): void {
   context.database.run(
-    `UPDATE sync_records SET status = 'pending', error = NULL, updated_at = ?
+    `UPDATE sync_records SET status = 'pending', error = NULL, error_code = NULL, updated_at = ?
      WHERE business_id = ? AND kind = ? AND status = 'failed' AND id = coalesce(?, id)`,
     [context.now, context.businessId, kind, id],
   );

@@ -38,7 +38,6 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
   const [syncIntegration, {isLoading: isSyncing}] = useSyncIntegrationMutation();
   const [disconnectIntegration] = useDisconnectIntegrationMutation();
   const {kind, url, lastSyncAt, lastErrorCode, lastError} = integration;
-  const isPayment = kind === 'payment';
   const title = t(`connections.kinds.${kind}.title`);
 
   async function testConnection(): Promise<void> {
@@ -80,19 +79,19 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
         <Notice
           tone="danger"
           icon="alert-circle-outline"
-          message={t(isPayment ? 'connections.paymentError' : 'connections.syncError', {
+          message={t(kind === 'payment' ? 'connections.paymentError' : 'connections.syncError', {
             cause: t(`connections.errors.${lastErrorCode}`),
           })}
         />
       )}
       <LabeledValue label={t('connections.address')} value={url ?? t('connections.noCheckout')} />
       <LabeledValue
-        label={t(isPayment ? 'connections.lastActivity' : 'connections.lastSync')}
+        label={t('connections.lastSync')}
         value={lastSyncAt ? formatDayAndTime(lastSyncAt) : t('connections.never')}
       />
       {lastError && <LabeledValue label={t('connections.lastError')} value={lastError} />}
       <View className="flex-row flex-wrap gap-2">
-        {!isPayment && (
+        {url && (
           <Button
             icon="sync"
             label={t('connections.syncNow')}
@@ -104,7 +103,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
         )}
         {url && (
           <Button
-            variant={isPayment ? 'primary' : 'secondary'}
+            variant="secondary"
             icon="lan-connect"
             label={t('connections.test')}
             isBusy={isTesting}

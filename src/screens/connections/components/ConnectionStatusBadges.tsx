@@ -10,14 +10,12 @@ export const CONNECTION_ICONS = {
 
 const STATUS_TONES = {off: 'neutral', connected: 'success', error: 'danger'} as const;
 
-export function ConnectionStatusBadges({integration: {kind, status, failedCount}}: {integration: Integration}) {
+export function ConnectionStatusBadges({integration: {status, failedCount}}: {integration: Integration}) {
   const {t} = useTranslation();
-  // A failed payment entry cannot be retried, so its badge would never clear.
-  const hasRetryableEntries = kind !== 'payment' && failedCount > 0;
   return (
     <>
       <Badge tone={STATUS_TONES[status]} label={t(`connections.statuses.${status}`)} />
-      {status !== 'off' && hasRetryableEntries && (
+      {status !== 'off' && failedCount > 0 && (
         <Badge tone="warning" label={t('connections.failedCount', {count: failedCount})} />
       )}
     </>

@@ -25,7 +25,6 @@ type SyncStatus = SyncLogEntry['status'];
 
 const ENTRY_LIMIT = 30;
 const STATUSES = ['synced', 'pending', 'failed'] as const;
-const PAYMENT_STATUSES = ['synced', 'failed'] as const;
 const STATUS_ICONS = {
   synced: {name: 'check', tone: 'success'},
   pending: {name: 'clock-outline', tone: 'neutral'},
@@ -95,12 +94,9 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
   const isOffline = useAppSelector(selectIsOffline);
   const [retrySyncRecords] = useRetrySyncRecordsMutation();
   const [selectedStatus, setSelectedStatus] = useState<SyncStatus>();
-  const {kind, syncedCount, pendingCount, failedCount, lastSyncAt, lastError} = integration;
-  // The customer starts a checkout and the gateway resends its events, so payment entries are never queued or retried.
-  const hasQueue = kind !== 'payment';
-  const needsAttention = failedCount > 0 && (hasQueue || lastError !== null);
+  const {kind, url, syncedCount, pendingCount, failedCount, lastSyncAt, lastError} = integration;
   const counts = {synced: syncedCount, pending: pendingCount, failed: failedCount};
-  const status = selectedStatus ?? (needsAttention ? 'failed' : 'synced');
+  const status = selectedStatus ?? (failedCount > 0 ? 'failed' : 'synced');
 
   function retryEntries(entryId?: number): void {
     runAction(async () => {
@@ -114,14 +110,14 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
     <SectionCard
       title={t('connections.log.title')}
       action={
-        hasQueue &&
+        url !== null &&
         failedCount > 1 && (
           <Button variant="link" label={t('connections.log.retryAll')} isDisabled={isOffline} onPress={retryEntries} />
         )
       }>
       <View className="px-4 pb-2">
         <ChipGroup
-          options={(hasQueue ? STATUSES : PAYMENT_STATUSES).map(value => ({
+          options={STATUSES.map(value => ({
             value,
             label: t(`connections.log.statuses.${value}`, {entryCount: counts[value]}),
           }))}
@@ -134,7 +130,7 @@ export function SyncLogCard({integration, onChange}: {integration: Integration; 
         key={`${status} ${counts[status]} ${lastSyncAt} ${lastError}`}
         kind={kind}
         status={status}
-        onRetry={hasQueue ? retryEntries : undefined}
+        onRetry={url === null ? undefined : retryEntries}
       />
       {counts[status] > ENTRY_LIMIT && (
         <Text variant="caption" className="border-t border-border p-4 text-center">

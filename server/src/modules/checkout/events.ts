@@ -25,9 +25,11 @@ function verifyEvent(webhookSecret: string, {rawBody, headers}: WebhookDelivery)
   try {
     return new Webhook(webhookSecret).verify(rawBody, headers);
   } catch (error) {
-    throw error instanceof SyntaxError
-      ? new ApiError(422, 'validation_failed', 'body: Expected JSON')
-      : new ApiError(401, 'invalid_signature', 'webhook-signature or webhook-timestamp is missing, invalid or stale');
+    if (error instanceof SyntaxError) {
+      // The signature is valid and the body is not JSON, which `processEvent` logs and refuses.
+      return rawBody;
+    }
+    throw new ApiError(401, 'invalid_signature', 'webhook-signature or webhook-timestamp is missing, invalid or stale');
   }
 }
 
@@ -70,14 +72,9 @@ function applyEvent(context: BusinessContext, event: unknown): string | undefine
   return undefined;
 }
 
-export function receivePaymentEvent(context: BusinessContext, delivery: WebhookDelivery): void {
-  const connection = findPaymentConnection(context);
-  if (!connection) {
-    throw new ApiError(401, 'invalid_signature', `businessId=${context.businessId} has no payment connection`);
-  }
-  const eventId = delivery.headers['webhook-id'] ?? '';
+/** Applies and logs an event that came from the gateway. Throws an `ApiError` after logging an invalid one. */
+export function processEvent(context: BusinessContext, eventId: string, event: unknown): void {
   try {
-    const event = verifyEvent(connection.webhookSecret, delivery);
     runTransaction(context, () => {
       const label = applyEvent(context, event);
       if (label) {
@@ -85,11 +82,19 @@ export function receivePaymentEvent(context: BusinessContext, delivery: WebhookD
       }
     });
   } catch (error) {
-    // Anyone can send an unsigned request, so it must not change even the connection's status.
-    if (error instanceof ApiError && error.code !== 'invalid_signature') {
-      const entry = {resource: 'events', recordId: eventId, label: 'Unrecognized notice'} as const;
+    if (error instanceof ApiError) {
+      const entry = {resource: 'events', recordId: eventId, label: 'Unrecognized notice', payload: event} as const;
       logGatewayFailure(context, entry, new ConnectionError('invalid_event', error.message));
     }
     throw error;
   }
+}
+
+/** Anyone can send a request without a valid signature, so it changes nothing, not even the log. */
+export function receiveWebhook(context: BusinessContext, delivery: WebhookDelivery): void {
+  const connection = findPaymentConnection(context);
+  if (!connection) {
+    throw new ApiError(401, 'invalid_signature', `businessId=${context.businessId} has no payment connection`);
+  }
+  processEvent(context, delivery.headers['webhook-id'] ?? '', verifyEvent(connection.webhookSecret, delivery));
 }
