@@ -1,20 +1,25 @@
-import {createInvite, followEmailedLink} from '../support/accounts.ts';
-import {chooseImportFixture, openImport} from '../support/imports.ts';
-import {defineScreenshots} from '../support/screenshots.ts';
+import {createInvite} from '../support/accounts.ts';
+import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
-defineScreenshots('settings', 'admin', async ({device, capture, size, api}) => {
-  async function captureSheet(buttonName, captureName) {
-    await device.press(buttonName);
-    await capture(captureName);
-    await device.press('Close');
-  }
-  async function openSection(name) {
-    if (size !== 'tablet') {
-      await device.press('Back');
-    }
-    await device.press(name);
-  }
+function createSettingsActions({device, capture, size}) {
+  return {
+    async captureSheet(buttonName, captureName) {
+      await device.press(buttonName);
+      await capture(captureName);
+      await device.press('Close');
+    },
+    async switchSection(name) {
+      if (size !== 'tablet') {
+        await device.press('Back');
+      }
+      await device.press(name);
+    },
+  };
+}
 
+defineScreenshots('settings', 'admin', async context => {
+  const {device, capture, api} = context;
+  const {captureSheet, switchSection} = createSettingsActions(context);
   await createInvite(api, 'noor.haddad@example.com');
   await device.openTab('Settings');
   await capture('menu');
@@ -23,42 +28,37 @@ defineScreenshots('settings', 'admin', async ({device, capture, size, api}) => {
   await captureSheet('Edit business', 'branding');
   await captureSheet('Edit terms', 'terms');
   await captureSheet('Edit presets', 'waste');
-  await openSection(/^Locations/);
-  await capture('locations');
+  await switchSection(/^Locations/);
   await captureSheet(/^Riverside Showroom/, 'location');
-  await openSection(/^Staff/);
+  await switchSection(/^Staff/);
   await capture('staff');
   await captureSheet('Invite', 'invite');
   await captureSheet(/Sam Moreno/, 'member');
   await captureSheet(/noor.haddad/, 'invitation');
-  await openSection(/^Your profile/);
-  await capture('profile');
+
+  await device.goOffline();
+  await capture('staff-offline');
+  await switchSection(/^Locations/);
+  await device.press(/^North Warehouse/);
+  await device.fill('Sales tax', '45');
+  await device.press('Save');
+  await capture('location-errors');
+  await device.fill('Sales tax', '8.875');
+  await device.press('Save');
+  await capture('locations-pending-sync');
 });
 
-defineScreenshots('import', 'admin', async ({device, capture}) => {
-  await openImport(device);
-  await capture('file');
-  await chooseImportFixture(device, 'price-book.xlsx');
-  await device.expectText('Check the columns');
-  await capture('columns');
-  await device.press('Preview');
-  await device.expectText('Rounded to 4 decimals');
-  await capture('preview');
-  await device.press('Import 2 products');
-  await device.expectText('2 products imported');
-  await device.choose('Refused: 1');
-  await capture('done');
-});
-
-defineScreenshots('account', undefined, async ({device, capture, api, server}) => {
-  await device.press('Forgot password?');
-  await device.fill('Email', 'sales@example.com');
-  await device.press('Send link');
-  await capture('forgot-password');
-  const invite = await createInvite(api, 'noor@example.com');
-  await device.page.goto(invite.link);
-  await capture('invitation-page');
-  await followEmailedLink(device, server, 'noor@example.com');
-  await device.expectText('Join the team');
-  await capture('accept-invitation');
+defineLongTextScreenshots('settings', 'admin', async context => {
+  const {device, capture} = context;
+  const {captureSheet, switchSection} = createSettingsActions(context);
+  await device.openTab('Settings');
+  await device.press(/^Business/);
+  await capture('business-long-text');
+  await switchSection(/^Locations/);
+  await capture('locations-long-text');
+  await switchSection(/^Staff/);
+  await capture('staff-long-text');
+  await captureSheet(/Bartholomew/, 'member-long-text');
+  await switchSection(/^Your profile/);
+  await capture('profile-long-text');
 });

@@ -1,9 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createId} from 'uuid';
 import {IMPORT_LIMITS, type ImportKind} from '../../../server/src/domain/imports';
 import {formatNumber} from '../../../server/src/domain/formatting';
 import {LIMITS} from '../../../server/src/domain/limits';
+import {useToast} from '../../components/Toast';
 import {useDevice} from '../../context/DeviceContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import {sendImport} from '../../features/imports/sendImport';
@@ -32,21 +34,31 @@ type ImportState =
 /** The steps of an import. The server keeps nothing between them, so each request sends the file again. */
 export function useImportFlow(kind: ImportKind) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
   const {documentPicker, fileStorage, crashReporter} = useDevice();
   const {session, engine, storageScope} = useWorkspace();
   const [filePath] = useState(() => `${storageScope}/imports/${createId()}`);
   const [state, setState] = useState<ImportState>({step: 'file'});
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const lastRequest = useRef<Promise<unknown>>(undefined);
 
+  // An import that the user left goes on, so its file is removed only after the request has ended.
   useEffect(
-    () => () => void fileStorage.remove(filePath).catch(error => crashReporter.recordError(error)),
+    () => () =>
+      void Promise.allSettled([lastRequest.current])
+        .then(() => fileStorage.remove(filePath))
+        .catch(error => crashReporter.recordError(error)),
     [fileStorage, filePath, crashReporter],
   );
 
-  async function sendFile(mapping: ImportMapping, importId?: string): Promise<ImportResult> {
-    const file = await fileStorage.getUploadPart(filePath, 'application/octet-stream');
-    return sendImport(session.client, {kind, file, mapping, importId});
+  function sendFile(mapping: ImportMapping, importId?: string): Promise<ImportResult> {
+    const request = fileStorage
+      .getUploadPart(filePath, 'application/octet-stream')
+      .then(file => sendImport(session.client, {kind, file, mapping, importId}));
+    lastRequest.current = request;
+    return request;
   }
 
   async function runStep(step: () => Promise<void>): Promise<void> {
@@ -83,6 +95,9 @@ export function useImportFlow(kind: ImportKind) {
     } catch {
       setState({step: 'preview', fileName, result});
       setErrorMessage(t('imports.apply.interrupted'));
+      if (!navigation.isFocused()) {
+        showToast(t('imports.apply.interrupted'), {tone: 'danger'});
+      }
     }
     void engine.synchronize();
   }

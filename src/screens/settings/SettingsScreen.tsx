@@ -5,7 +5,6 @@ import {ScrollView} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconBox} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {RowSkeletons} from '../../components/Skeleton';
 import type {IconName} from '../../device/deviceServices';
 import {selectBusiness} from '../../features/session/selectors';
 import {useLayout} from '../../hooks/useLayout';
@@ -13,6 +12,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenName, ScreenProps} from '../../navigation/screenDefinition';
 import type {Business} from '../../services/api.generated';
 import {Screen} from '../shared/Screen';
+import {SectionPlaceholder} from '../shared/SectionPlaceholder';
 import {SplitView} from '../shared/SplitView';
 import {BusinessPane} from './components/BusinessPane';
 import {LocationsPane} from './components/LocationsPane';
@@ -34,6 +34,7 @@ const LINKED_SCREENS = [
 ] satisfies {name: ScreenName; icon: IconName}[];
 
 function SectionContent({section}: {section: SettingsSection}) {
+  const {t} = useTranslation();
   const business = useAppSelector(selectBusiness);
   const {Pane} = SECTIONS[section];
   return (
@@ -42,7 +43,7 @@ function SectionContent({section}: {section: SettingsSection}) {
         <Pane business={business} />
       ) : (
         <Card>
-          <RowSkeletons />
+          <SectionPlaceholder partitionName="businesses" emptyMessage={t('common.unavailable.title')} />
         </Card>
       )}
     </ScrollView>

@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {v7 as createId} from 'uuid';
 import type {RequestContext} from '../../context.ts';
@@ -12,6 +13,8 @@ import {chooseAction, createDuplicateCheck, type RowPlanner} from './rowPlanner.
 
 const MIN_PHONE_DIGIT_COUNT = 7;
 const US_POSTAL_CODE_LENGTH = 5;
+/** Parsing a phone number is slow, so a large customer list is indexed in parts. */
+const CONTACTS_PER_BATCH = 200;
 
 function joinTexts(texts: readonly (string | undefined)[], separator: string): string {
   return texts.filter(Boolean).join(separator);
@@ -89,11 +92,20 @@ function listMatchKeys({name, email, phone, address}: Omit<CustomerContact, 'id'
   return (contacts.length > 0 ? contacts : ['']).map(contact => `${name}\n${contact}`.toLowerCase());
 }
 
-export function createCustomerPlanner(requestContext: RequestContext): RowPlanner {
+async function indexCustomerIds(context: RequestContext): Promise<Map<string, string>> {
+  const customerIdsByKey = new Map<string, string>();
+  for (const [index, contact] of listCustomerContacts(context).entries()) {
+    listMatchKeys(contact).forEach(key => customerIdsByKey.set(key, contact.id));
+    if (index % CONTACTS_PER_BATCH === 0) {
+      await yieldToEventLoop();
+    }
+  }
+  return customerIdsByKey;
+}
+
+export async function createCustomerPlanner(requestContext: RequestContext): Promise<RowPlanner> {
   const assertFirstUse = createDuplicateCheck();
-  const customerIdsByKey = new Map(
-    listCustomerContacts(requestContext).flatMap(contact => listMatchKeys(contact).map(key => [key, contact.id])),
-  );
+  const customerIdsByKey = await indexCustomerIds(requestContext);
 
   return (context, row) => {
     const contact = {name: readName(row), email: readEmail(row), phone: readPhone(row), address: readAddress(row)};

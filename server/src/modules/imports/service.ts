@@ -52,7 +52,7 @@ export async function importFile(
   await yieldToEventLoop();
   const dataRows = listDataRows(table, mapping.repeatEmptyCells ?? false);
   const result = createEmptyResult(table, dataRows, mapping);
-  const planRow = PLANNER_FACTORIES[kind](context, mapping);
+  const planRow = await PLANNER_FACTORIES[kind](context, mapping);
   const isDryRun = dryRun === 'true';
   const pendingRows = dataRows.values();
   let processedCount = 0;
