@@ -3,7 +3,7 @@ import {listFieldConflicts, resolveConflicts} from '../../src/features/sync/corr
 import {selectDiscardImpact, selectRejectedEntries} from '../../src/features/sync/selectors.ts';
 import {startDealer} from '../support/dealer.ts';
 import {FAULTS} from '../support/networkLink.ts';
-import {buildRandomEdit, PHONE_LOG_SQL} from './edits.ts';
+import {buildRandomEdit, UPDATE_LOG_SQL} from './edits.ts';
 import {
   assertDatabaseConsistent,
   assertDeviceEqualsServer,
@@ -11,9 +11,9 @@ import {
   assertOutboxDrained,
 } from './invariants.ts';
 import {createRandom} from './random.ts';
+import {seedSupply, sendSupplyDrafts} from './supplyEdits.ts';
 
 const STEP_COUNT = 40;
-const USER_NAMES = ['admin', 'sales', 'otherSales'];
 const MINUTE_MS = 60_000;
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
 
@@ -41,6 +41,7 @@ const STEP_WEIGHTS = {
   signOutAndIn: 1,
   resolveRejection: 3,
   changeCatalog: 1,
+  sendSupplyDrafts: 2,
 };
 
 function connectUnreliably({device, random}) {
@@ -85,6 +86,7 @@ async function resolveRejection({device, random, edits}) {
 const STEPS = {
   makeEdit,
   resolveRejection,
+  sendSupplyDrafts,
   async makeEditWithFullStorage(context) {
     context.device.isStorageFull = true;
     await makeEdit(context);
@@ -137,12 +139,14 @@ async function drainOutbox(device) {
 export async function runSimulation(seed, {dropsIdempotencyKeys = false} = {}) {
   const random = createRandom(seed);
   const dealer = await startDealer();
+  const userNames = ['admin', 'sales', random.pickItem(['otherSales', 'inventory'])];
   const devices = [];
   const edits = [];
   const stepLog = [];
   try {
-    dealer.server.getDatabase().connection.exec(PHONE_LOG_SQL);
-    for (const userName of USER_NAMES) {
+    dealer.server.getDatabase().connection.exec(UPDATE_LOG_SQL);
+    Object.assign(dealer, await seedSupply(dealer));
+    for (const userName of userNames) {
       const device = await dealer.openDevice(userName);
       device.link.dropsIdempotencyKeys = dropsIdempotencyKeys;
       connectUnreliably({device, random});
@@ -151,7 +155,7 @@ export async function runSimulation(seed, {dropsIdempotencyKeys = false} = {}) {
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       const deviceIndex = random.drawInteger(devices.length);
       const stepName = random.pickKey(STEP_WEIGHTS);
-      stepLog.push(`${stepIndex}:${USER_NAMES[deviceIndex]}.${stepName}`);
+      stepLog.push(`${stepIndex}:${userNames[deviceIndex]}.${stepName}`);
       await STEPS[stepName]({dealer, random, edits, device: devices[deviceIndex], marker: `step-${stepIndex}`});
       assert.ok(devices[deviceIndex].isSignedIn(), 'A fault signed the user out');
     }

@@ -8,7 +8,7 @@ import {startServer} from './server.ts';
 
 const PASSWORD = 'correct horse battery';
 
-/** Registers a business at 8% tax with four users, a customer, a $5 product in stock and a job. */
+/** Registers a business at 8% tax with five users, a customer, a $5 product in stock and a job. */
 export async function seedDealer(server) {
   const {user: admin} = await server.sendRequest(undefined, 'POST', '/auth/register-business', {
     businessName: 'Test Floors',
@@ -30,6 +30,7 @@ export async function seedDealer(server) {
     admin: admin.id,
     sales: await addUser('sam', 'sales'),
     otherSales: await addUser('kim', 'sales'),
+    inventory: await addUser('ivy', 'inventory'),
     installer: await addUser('luis', 'installer'),
   };
   const product = await create('/products', {

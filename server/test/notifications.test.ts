@@ -41,6 +41,14 @@ describe('quotes', () => {
     expect(await listKinds(salesClient)).toEqual([]);
   });
 
+  test('tells the author of a revision when someone else saves the next one', async () => {
+    const {salesClient, adminClient, quotePath, revisionInput} = await createQuoteFixture();
+
+    await adminClient.create(`${quotePath}/revisions`, revisionInput);
+
+    expect(await listKinds(salesClient)).toEqual(['quoteRevised']);
+  });
+
   test('tells the author of a superseded revision', async () => {
     const {salesClient, adminClient, quotePath, revisionInput} = await createQuoteFixture();
     await adminClient.create(`${quotePath}/revisions`, revisionInput);

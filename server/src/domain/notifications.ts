@@ -10,6 +10,7 @@ export const NOTIFICATION_PERMISSIONS = {
   quoteViewed: 'sales.manage',
   quoteAccepted: 'sales.manage',
   quoteDeclined: 'sales.manage',
+  quoteRevised: 'sales.manage',
   quoteSuperseded: 'sales.manage',
   paymentReceived: 'payments.manage',
   transferArrived: 'supply.request',

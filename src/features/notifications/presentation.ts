@@ -29,6 +29,7 @@ export const NOTIFICATION_APPEARANCES: Record<
   quoteViewed: {icon: 'eye-outline', tone: 'info', linkSegment: 'quotes'},
   quoteAccepted: {icon: 'draw', tone: 'success', linkSegment: 'quotes'},
   quoteDeclined: {icon: 'close-circle-outline', tone: 'danger', linkSegment: 'quotes'},
+  quoteRevised: {icon: 'file-document-edit-outline', tone: 'info', linkSegment: 'quotes'},
   quoteSuperseded: {icon: 'file-replace-outline', tone: 'warning', linkSegment: 'quotes'},
   paymentReceived: {icon: 'cash-check', tone: 'success', linkSegment: 'orders'},
   transferArrived: {icon: 'truck-check-outline', tone: 'primary', linkSegment: 'transfers'},

@@ -26,8 +26,13 @@ export function notifyQuoteChange(context: BusinessContext, quoteId: string): vo
     }
   }
 
-  for (const revision of listRevisions(context, quoteId)) {
+  const revisions = listRevisions(context, quoteId);
+  for (const revision of revisions) {
     const sellerIds = [quote.salespersonId, revision.authorId];
+    const previousRevision = revisions.find(candidate => candidate.revision === revision.revision - 1);
+    if (previousRevision && revision.revision === quote.revision) {
+      notifyOnce('quoteRevised', revision, revision.createdAt, [previousRevision.authorId]);
+    }
     notifyOnce('quoteViewed', revision, revision.viewedAt, sellerIds);
     notifyOnce('quoteAccepted', revision, revision.acceptance?.at, sellerIds);
     notifyOnce('quoteDeclined', revision, revision.decline?.at, sellerIds);
