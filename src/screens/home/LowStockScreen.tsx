@@ -7,10 +7,12 @@ import {useAppSelector} from '../../hooks/useStore';
 import {RecordList} from '../shared/RecordList';
 import {Screen} from '../shared/Screen';
 import {LowStockRow} from './components/LowStockRow';
+import {useLoadStatus} from './useLoadStatus';
 
 export function LowStockScreen() {
   const {t} = useTranslation();
   const locationId = useAppSelector(selectCurrentLocationId);
+  const hasProducts = useLoadStatus(['products']) === 'loaded';
   const items = useAppSelector(selectLowStockItems);
 
   return (
@@ -18,7 +20,7 @@ export function LowStockScreen() {
       <Card className="flex-1">
         <RecordList
           data={items}
-          partitionName={getPartitionName('stock', locationId)}
+          partitionName={hasProducts ? getPartitionName('stock', locationId) : 'products'}
           renderItem={({item, index}) => <LowStockRow {...item} isFirst={index === 0} />}
           emptyState={{
             icon: 'check-circle-outline',

@@ -1,9 +1,8 @@
-import {useState} from 'react';
-import {getLocalDate} from '../../../server/src/domain/time';
+import {useMemo, useState} from 'react';
 import {getDateRange, type DateRange, type Period} from '../../features/reports/periods';
-import {selectCurrentLocationId, selectTimeZone} from '../../features/session/selectors';
-import {useNow} from '../../hooks/useNow';
+import {selectCurrentLocationId} from '../../features/session/selectors';
 import {useAppSelector} from '../../hooks/useStore';
+import {useToday} from '../../hooks/useToday';
 
 export interface ReportQuery extends DateRange {
   /** `undefined` covers all of the user's locations. */
@@ -13,13 +12,11 @@ export interface ReportQuery extends DateRange {
 export type ReportFilters = ReturnType<typeof useReportFilters>;
 
 export function useReportFilters(initialPeriod: Period) {
-  const today = getLocalDate(useNow(), useAppSelector(selectTimeZone));
+  const today = useToday();
   const currentLocationId = useAppSelector(selectCurrentLocationId);
   const [period, setPeriod] = useState(initialPeriod);
   const [isAllLocations, setIsAllLocations] = useState(false);
-  const query: ReportQuery = {
-    ...getDateRange(period, today),
-    locationId: isAllLocations ? undefined : currentLocationId,
-  };
+  const locationId = isAllLocations ? undefined : currentLocationId;
+  const query = useMemo<ReportQuery>(() => ({...getDateRange(period, today), locationId}), [period, today, locationId]);
   return {period, setPeriod, isAllLocations, setIsAllLocations, query};
 }

@@ -11,6 +11,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {PurchaseOrder, Transfer} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {useLoadStatus} from '../useLoadStatus';
 import {CardPlaceholder} from './CardPlaceholder';
 
 const ROW_COUNT = 5;
@@ -52,6 +53,7 @@ export function ArrivalsCard({now}: {now: string}) {
   const {t} = useTranslation();
   const purchaseOrders = useAppSelector(selectExpectedPurchaseOrders);
   const {toReceive} = useAppSelector(selectTransferSummary);
+  const loadStatus = useLoadStatus(['purchaseOrders', 'transfers']);
   const documents = [...purchaseOrders, ...toReceive].sort((left, right) =>
     (left.expectedAt ?? UNKNOWN_TIME).localeCompare(right.expectedAt ?? UNKNOWN_TIME),
   );
@@ -63,7 +65,7 @@ export function ArrivalsCard({now}: {now: string}) {
       ))}
       {documents.length === 0 && (
         <CardPlaceholder
-          partitionName="purchaseOrders"
+          loadStatus={loadStatus}
           icon="truck-outline"
           title={t('home.arrivals.none')}
           hint={t('home.arrivals.emptyHint')}

@@ -3,20 +3,18 @@ import {IconBox} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {RowSkeletons} from '../../../components/Skeleton';
 import type {IconName} from '../../../device/deviceServices';
-import {selectLoadStatus} from '../../../features/records/selectors';
-import {useAppSelector} from '../../../hooks/useStore';
+import type {LoadStatus} from '../../../features/records/selectors';
 
 interface CardPlaceholderProps {
-  partitionName: string;
+  loadStatus: LoadStatus;
   icon: IconName;
   title: string;
   hint: string;
 }
 
 /** The loading, unavailable or empty state of a card without content. */
-export function CardPlaceholder({partitionName, icon, title, hint}: CardPlaceholderProps) {
+export function CardPlaceholder({loadStatus, icon, title, hint}: CardPlaceholderProps) {
   const {t} = useTranslation();
-  const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
 
   if (loadStatus === 'loading') {
     return <RowSkeletons rowCount={2} />;

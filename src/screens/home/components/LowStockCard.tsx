@@ -6,6 +6,7 @@ import {selectLowStockItems} from '../../../features/home/selectors';
 import {usePermission} from '../../../features/session/hooks';
 import {selectCurrentLocationId} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
+import {useLoadStatus} from '../useLoadStatus';
 import {useOpenLowStock} from '../useOpenLowStock';
 import {CardPlaceholder} from './CardPlaceholder';
 import {LowStockRow} from './LowStockRow';
@@ -16,6 +17,7 @@ export function LowStockCard({rowCount}: {rowCount: number}) {
   const canManageStock = usePermission('stock.manage');
   const locationId = useAppSelector(selectCurrentLocationId);
   const items = useAppSelector(selectLowStockItems);
+  const loadStatus = useLoadStatus(['products', getPartitionName('stock', locationId)]);
   const actionLabel = t(canManageStock ? 'home.lowStock.reorder' : 'home.seeAll');
 
   return (
@@ -27,7 +29,7 @@ export function LowStockCard({rowCount}: {rowCount: number}) {
       ))}
       {items.length === 0 && (
         <CardPlaceholder
-          partitionName={getPartitionName('stock', locationId)}
+          loadStatus={loadStatus}
           icon="check-circle-outline"
           title={t('home.lowStock.none')}
           hint={t('home.lowStock.emptyHint')}

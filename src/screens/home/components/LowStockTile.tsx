@@ -20,7 +20,7 @@ export function LowStockTile() {
       tone="warning"
       count={items.length}
       footer={items.length === 0 ? t('home.lowStock.none') : t('home.lowStock.ordered', {count: orderedCount})}
-      partitionName={getPartitionName('stock', locationId)}
+      partitionNames={['products', getPartitionName('stock', locationId)]}
       onPress={openLowStock}
     />
   );

@@ -34,7 +34,7 @@ export function SalesTiles({now}: {now: string}) {
         tone="primary"
         count={appointments.length}
         footer={joinDetails(...appointmentCounts) || t('home.jobs.none')}
-        partitionName="appointments"
+        partitionNames={['appointments']}
         onPress={() => openTab('Calendar')}
       />
       <SummaryTile
@@ -43,7 +43,7 @@ export function SalesTiles({now}: {now: string}) {
         tone="info"
         count={quoteCount}
         footer={quoteCount > 0 ? quoteDetails : t('home.quotes.none')}
-        partitionName="quotes"
+        partitionNames={['quotes']}
         onPress={() => openTab('Quotes')}
       />
       <LowStockTile />
@@ -53,7 +53,7 @@ export function SalesTiles({now}: {now: string}) {
         tone="success"
         count={leadCount}
         footer={topSource ? t('home.leads.topSource', topSource) : t('home.leads.none')}
-        partitionName="leads"
+        partitionNames={['leads']}
         onPress={() => openTab('Pipeline')}
       />
     </>

@@ -4,10 +4,9 @@ import {Icon, IconBox} from '../../../components/Icon';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import type {IconName} from '../../../device/deviceServices';
-import {selectLoadStatus} from '../../../features/records/selectors';
 import {useLayout} from '../../../hooks/useLayout';
-import {useAppSelector} from '../../../hooks/useStore';
 import type {Tone} from '../../../theme/tones';
+import {useLoadStatus} from '../useLoadStatus';
 
 interface SummaryTileProps {
   label: string;
@@ -15,15 +14,15 @@ interface SummaryTileProps {
   tone: Tone;
   count: number;
   footer: string;
-  /** The partition that `count` is read from. The count shows once it has loaded. */
-  partitionName: string;
+  /** The partitions that `count` is read from. It shows once they have loaded. */
+  partitionNames: readonly string[];
   onPress(): void;
 }
 
-export function SummaryTile({label, icon, tone, count, footer, partitionName, onPress}: SummaryTileProps) {
+export function SummaryTile({label, icon, tone, count, footer, partitionNames, onPress}: SummaryTileProps) {
   const {t} = useTranslation();
   const {isPhone, hasTwoPanes} = useLayout();
-  const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
+  const loadStatus = useLoadStatus(partitionNames);
   const footerText = {loading: t('common.loading'), unavailable: t('common.unavailable.title'), loaded: footer}[
     loadStatus
   ];

@@ -27,7 +27,7 @@ export function WarehouseTiles({now}: {now: string}) {
         tone="primary"
         count={nextActions.filter(action => action === 'pick').length}
         footer={t('home.picking.picked', {count: pickedCount})}
-        partitionName="pickLists"
+        partitionNames={['pickLists']}
         onPress={() => openTab('Inventory', {section: 'pick'})}
       />
       <SummaryTile
@@ -36,7 +36,7 @@ export function WarehouseTiles({now}: {now: string}) {
         tone="info"
         count={purchaseOrders.length}
         footer={t('home.purchaseOrders.overdue', {count: overdueCount})}
-        partitionName="purchaseOrders"
+        partitionNames={['purchaseOrders']}
         onPress={() => openTab('Inventory', {section: 'purchaseOrders'})}
       />
       <SummaryTile
@@ -45,7 +45,7 @@ export function WarehouseTiles({now}: {now: string}) {
         tone="success"
         count={toReceive.length + toSend.length}
         footer={t('home.transfers.summary', {receiveCount: toReceive.length, sendCount: toSend.length})}
-        partitionName="transfers"
+        partitionNames={['transfers']}
         onPress={() => openTab('Inventory', {section: 'transfers'})}
       />
     </>

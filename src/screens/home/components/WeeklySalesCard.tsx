@@ -14,6 +14,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useOpenTab} from '../../../navigation/useOpenTab';
+import {useLoadStatus} from '../useLoadStatus';
 import {CardPlaceholder} from './CardPlaceholder';
 
 function formatWeekStart(weekStart: string): string {
@@ -39,6 +40,7 @@ export function WeeklySalesCard({now}: {now: string}) {
   const {isPhone} = useLayout();
   const {formatWholeMoney} = useFormatters();
   const seesAllSales = usePermission('business.manage');
+  const loadStatus = useLoadStatus(['orders']);
   const weeks = useAppSelector(state => selectWeeklySales(state, now));
   const [selectedWeekStart, setSelectedWeekStart] = useState<string>();
   const week = weeks.find(({weekStart}) => weekStart === selectedWeekStart) ?? weeks.at(-1);
@@ -54,7 +56,7 @@ export function WeeklySalesCard({now}: {now: string}) {
           onPress={() => openTab('Reports')}
         />
       }>
-      {week && weeks.some(({amount}) => amount > 0) ? (
+      {loadStatus === 'loaded' && week && weeks.some(({amount}) => amount !== 0) ? (
         <View className="gap-3 px-4 pb-4">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="display">{formatWholeMoney(week.amount)}</Text>
@@ -79,7 +81,7 @@ export function WeeklySalesCard({now}: {now: string}) {
         </View>
       ) : (
         <CardPlaceholder
-          partitionName="orders"
+          loadStatus={loadStatus}
           icon="chart-bar"
           title={t('home.sales.none')}
           hint={t('home.sales.emptyHint')}

@@ -1,70 +1,40 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isSnapshotReport, type ReportName} from '../../../../server/src/domain/reports';
 import {Card, SectionTitle} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
 import {selectIsOffline} from '../../../features/records/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
-import {useGetReportQuery, type ReportGroup} from '../../../services/api.generated';
+import {useGetReportQuery} from '../../../services/api.generated';
 import {QueryPlaceholder} from '../../shared/QueryPlaceholder';
-import {REPORT_VIEWS} from '../reportViews';
 import type {ReportQuery} from '../useReportFilters';
-import {CloseMonthRow} from './CloseMonthRow';
 import {ExportButton} from './ExportButton';
-import {GroupRow} from './GroupRow';
-import {ReportSummary} from './ReportSummary';
+import {ReportGroupList} from './ReportGroupList';
 
-export function ReportCard({name, query}: {name: ReportName; query: ReportQuery}) {
+interface ReportProps {
+  name: ReportName;
+  query: ReportQuery;
+}
+
+/** Needs a `key` for each `name` and `query`, because it shows its last result while it reloads. */
+function ReportContent({name, query}: ReportProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOffline = useAppSelector(selectIsOffline);
   // Skipping makes the report reload when the tab regains focus or the connection returns.
-  const {data, currentData, error, isFetching, refetch} = useGetReportQuery(
-    {name, ...query},
-    {skip: isOffline || !isFocused},
+  const {data, error, isFetching, refetch} = useGetReportQuery({name, ...query}, {skip: isOffline || !isFocused});
+  const currentError = isFetching ? undefined : error;
+
+  return data && !currentError && !isOffline ? (
+    <ReportGroupList report={data} query={query} onRefresh={refetch} />
+  ) : (
+    <QueryPlaceholder error={currentError} offlineTitle={t('reports.offline')} onRetry={refetch} />
   );
-  const report = isFocused ? currentData : data;
+}
+
+export function ReportCard({name, query}: ReportProps) {
+  const {t} = useTranslation();
   const title = t(`reports.names.${name}`);
-  const {icon, figures} = REPORT_VIEWS[name];
-
-  function openRecords(group?: ReportGroup): void {
-    navigation.navigate('ReportRecords', {name, query, group});
-  }
-
-  function renderContent() {
-    if (!report || (error && !isFetching)) {
-      return <QueryPlaceholder error={error} offlineTitle={t('reports.offline')} onRetry={refetch} />;
-    }
-    if (report.total.recordCount === 0) {
-      return (
-        <EmptyState
-          icon={icon}
-          tone="neutral"
-          title={t(`reports.figures.${figures}.empty`)}
-          hint={t(isSnapshotReport(name) ? 'reports.emptySnapshotHint' : 'reports.emptyHint')}
-        />
-      );
-    }
-    const maxAmount = report.groups.reduce((max, group) => Math.max(max, Math.abs(group.amount)), 1);
-    return (
-      <FlashList
-        key={name}
-        data={name === 'salesByWeek' ? [...report.groups].reverse() : report.groups}
-        keyExtractor={group => group.key}
-        maintainVisibleContentPosition={{disabled: true}}
-        refreshing={false}
-        onRefresh={refetch}
-        ListHeaderComponent={<ReportSummary report={report} onOpenRecords={openRecords} />}
-        ListFooterComponent={name === 'tax' ? <CloseMonthRow /> : null}
-        renderItem={({item}) => (
-          <GroupRow name={name} group={item} maxAmount={maxAmount} onPress={() => openRecords(item)} />
-        )}
-      />
-    );
-  }
 
   return (
     <Card className="flex-1">
@@ -81,7 +51,7 @@ export function ReportCard({name, query}: {name: ReportName; query: ReportQuery}
           }
         />
       </View>
-      {renderContent()}
+      <ReportContent key={JSON.stringify([name, query])} name={name} query={query} />
     </Card>
   );
 }
