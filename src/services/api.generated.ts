@@ -3232,6 +3232,7 @@ export type NotificationKind =
   | "quoteViewed"
   | "quoteAccepted"
   | "quoteDeclined"
+  | "quoteRevised"
   | "quoteSuperseded"
   | "paymentReceived"
   | "transferArrived"

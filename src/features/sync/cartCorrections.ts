@@ -1,15 +1,14 @@
-import {extractDraftLine, extractTerms, type DraftContent} from '../../../server/src/domain/documentContent';
+import {extractDraftLine, extractTerms} from '../../../server/src/domain/documentContent';
 import type {AppThunk, RootState} from '../../store';
 import type {Command} from '../../sync/command';
 import type {OutboxEntry} from '../../sync/outboxEntry';
+import type {CartDraft} from '../cart/checkout';
 import {CART_FORMAT_VERSION} from '../cart/slice';
 import {activateCart, saveCart} from '../cart/storage';
 import {createOrder} from '../orders/commands';
 import {acceptQuote, createQuote, reviseQuote} from '../quotes/commands';
 import {selectAssignedLocations, selectCurrentLocationId} from '../session/selectors';
 import {rebuildCommand} from './corrections';
-
-export type CartDraft = DraftContent & {customerId: string};
 
 export interface DocumentEntry extends OutboxEntry {
   payload: CartDraft & {id?: string; locationId?: string; revisionId?: string};

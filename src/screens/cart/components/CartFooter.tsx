@@ -6,6 +6,7 @@ import {calculateMargin} from '../../../features/cart/margin';
 import {selectActiveCart, selectPricedCart} from '../../../features/cart/selectors';
 import {createRecordReader} from '../../../features/records/selectors';
 import {useCanShowInternal} from '../../../features/session/hooks';
+import {selectCorrectedEntry} from '../../../features/sync/cartCorrections';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector, useAppStore} from '../../../hooks/useStore';
@@ -13,6 +14,7 @@ import {joinDetails} from '../../../utils/formatters';
 import {CustomerPickerSheet} from '../../customers/components/CustomerPickerSheet';
 import {CounterSaleSheet} from '../../orders/components/CounterSaleSheet';
 import {DocumentTotals} from '../../shared/DocumentTotals';
+import {SendCorrectionButton} from '../../sync/components/SendCorrectionButton';
 import {useCheckout} from '../useCheckout';
 import {CartDetailsSheet} from './CartDetailsSheet';
 
@@ -35,6 +37,7 @@ export function CartFooter() {
   const {t} = useTranslation();
   const content = useAppSelector(selectPricedCart);
   const isEditingQuote = useAppSelector(state => Boolean(selectActiveCart(state)?.editedQuote));
+  const correctedEntry = useAppSelector(selectCorrectedEntry);
   const canShowMargin = useCanShowInternal('margin.read');
   const detailsSheet = useDisclosure();
   const checkout = useCheckout();
@@ -45,7 +48,7 @@ export function CartFooter() {
         <View className="border-t border-border">
           <View className="flex-row justify-between">
             <Button variant="link" icon="tune-variant" label={t('cart.details.open')} onPress={detailsSheet.open} />
-            {!isEditingQuote && (
+            {!isEditingQuote && !correctedEntry && (
               <Button
                 variant="link"
                 icon="cash-register"
@@ -56,18 +59,27 @@ export function CartFooter() {
           </View>
           <DocumentTotals content={content} totalVariant="display" />
           {canShowMargin && <MarginLine />}
-          <View className="mt-3 flex-row gap-2">
-            <Button
-              isLarge
-              variant={isEditingQuote ? 'primary' : 'secondary'}
-              label={t(isEditingQuote ? 'cart.saveRevision' : 'cart.saveQuote')}
-              onPress={() => checkout.start('quote')}
-              className="flex-1"
-            />
-            {!isEditingQuote && (
-              <Button isLarge label={t('cart.placeOrder')} onPress={() => checkout.start('order')} className="flex-1" />
-            )}
-          </View>
+          {correctedEntry ? (
+            <SendCorrectionButton entry={correctedEntry} />
+          ) : (
+            <View className="mt-3 flex-row gap-2">
+              <Button
+                isLarge
+                variant={isEditingQuote ? 'primary' : 'secondary'}
+                label={t(isEditingQuote ? 'cart.saveRevision' : 'cart.saveQuote')}
+                onPress={() => checkout.start('quote')}
+                className="flex-1"
+              />
+              {!isEditingQuote && (
+                <Button
+                  isLarge
+                  label={t('cart.placeOrder')}
+                  onPress={() => checkout.start('order')}
+                  className="flex-1"
+                />
+              )}
+            </View>
+          )}
         </View>
       )}
       {detailsSheet.isOpen && <CartDetailsSheet onClose={detailsSheet.close} />}
