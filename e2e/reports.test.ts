@@ -39,6 +39,34 @@ test('a figure opens the order behind it', async ({openDevice, api}) => {
   await device.expectText('Cork Tile');
 });
 
+test('a record list continues past its first page', async ({openDevice}) => {
+  const device = await openDevice({role: 'admin'});
+  await device.page.route('**/reports/*/records?*', (route, request) =>
+    route.continue({url: request.url().replace(/limit=\d+/, 'limit=2')}),
+  );
+  await device.openTab('Reports');
+
+  await device.press(/^Total sales/i);
+
+  await expect(
+    device.page
+      .getByRole('button', {name: /SO-\d+/})
+      .filter({visible: true})
+      .nth(4),
+  ).toBeVisible();
+});
+
+test('an Admin closes last month from the tax report', async ({openDevice}) => {
+  const device = await openDevice({role: 'admin'});
+  await device.openTab('Reports');
+  await device.press('Sales tax');
+
+  await device.press('Close month');
+  await device.press(/^Close [A-Z]/);
+
+  await device.expectText(/^Sales, tax and payments through .+ are final/);
+});
+
 test('a report is exported as CSV', async ({openDevice, api}) => {
   const order = await placeCorkOrder(api);
   const device = await openDevice({role: 'admin', size: 'phone'});

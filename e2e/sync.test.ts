@@ -17,7 +17,7 @@ test('corrects a refused order in the cart, and then sends the payment that wait
   await device.press('Edit');
   await device.press(/underlayment/i);
   await device.fill('Quantity', '6');
-  await device.press(/^Save/);
+  await device.press('Update line');
   await device.press('Save and send');
 
   await device.expectText('All changes sent');

@@ -1,4 +1,4 @@
-import {defineScreenshots} from '../support/screenshots.ts';
+import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 import {openConnection, submitFakeControl} from '../support/syncSystems.ts';
 
 const REPORT_TITLES = [
@@ -35,12 +35,40 @@ defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
     await openReport(title);
     await capture(title.toLowerCase().replaceAll(' ', '-'));
   }
+  await openReport('Money owed');
+  await device.press(/^Owed today/i);
+  await capture('owed-records');
+  await device.press('Back');
+  await device.page.route('**/reports/margin?*', route => route.fulfill({status: 502}));
+  await openReport('Margin');
+  await capture('error');
+  await device.page.route('**/reports/tax?*', () => undefined);
+  await openReport('Sales tax');
+  await capture('loading');
   await device.goOffline();
   await openReport('Sales by week');
   await capture('offline');
   await device.goOnline();
   await device.press('Export data');
   await capture('export');
+  await device.press('Close month');
+  await capture('close-month');
+  await device.press(/^Close [A-Z]/);
+  await capture('month-closed');
+});
+
+defineScreenshots('reports', 'sales', async ({device, capture}) => {
+  await device.openTab('Reports');
+  await capture('own-sales');
+});
+
+defineLongTextScreenshots('reports', 'admin', async ({device, capture, size}) => {
+  await capture('long-text-home');
+  await device.openTab('Reports');
+  await (size === 'tablet' ? device.press : device.choose)('Sales by product');
+  await capture('long-text');
+  await device.press(/^Total sales/i);
+  await capture('long-text-records');
 });
 
 defineScreenshots('connections', 'admin', async ({device, capture, size, server}) => {

@@ -32,7 +32,8 @@ export async function signInWithHeldSync(device, api) {
   const form = new FormData();
   form.append('file', new Blob([['SKU,Name,Manufacturer,Category,Price', ...rows].join('\n')]), 'samples.csv');
   await api.admin.post('/imports/products', form);
-  const {promise: resumption, resolve: resume} = Promise.withResolvers();
+  let resume;
+  const resumption = new Promise(resolve => (resume = resolve));
   await device.page.route('**/sync/pull', async (route, request) => {
     if (Object.keys(request.postDataJSON().cursors).length > 0) {
       await resumption;
