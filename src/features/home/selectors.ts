@@ -3,13 +3,12 @@ import {hasOverlap} from '../../../server/src/domain/appointments';
 import {sumDecimals} from '../../../server/src/domain/decimal';
 import {getQuoteStatus, isOpenQuoteStatus} from '../../../server/src/domain/quotes';
 import {DAYS_PER_WEEK} from '../../../server/src/domain/reports';
-import {isLowStock} from '../../../server/src/domain/stock';
 import {isAwaitingReceipt} from '../../../server/src/domain/supply';
 import {addDaysToTime, getEndOfDay, getLocalDate, getStartOfDay} from '../../../server/src/domain/time';
 import type {RootState} from '../../store';
 import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId, selectCurrentUser, selectTimeZone} from '../session/selectors';
-import {selectLocationStock} from '../stock/selectors';
+import {selectLowStockLevels} from '../stock/stockList';
 import {calculateWeeklySales} from './weeklySales';
 
 type LocatedCollection = 'appointments' | 'quotes' | 'orders' | 'leads' | 'purchaseOrders';
@@ -67,12 +66,13 @@ const selectProductsById = createSelector(
   products => new Map(products.map(product => [product.id, product])),
 );
 
+const selectCurrentLowStockLevels = (state: RootState) => selectLowStockLevels(state, selectCurrentLocationId(state));
+
 /** Those with nothing on order come first. */
 export const selectLowStockItems = createSelector(
-  [(state: RootState) => selectLocationStock(state, selectCurrentLocationId(state)), selectProductsById],
-  (levelsById, productsById) =>
-    Object.values(levelsById)
-      .filter(isLowStock)
+  [selectCurrentLowStockLevels, selectProductsById],
+  (levels, productsById) =>
+    levels
       .flatMap(level => {
         const product = productsById.get(level.productId);
         return product && !product.archived ? {id: level.id, product, level} : [];

@@ -10,6 +10,7 @@ import {useRecord} from '../../../features/records/hooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {PurchaseOrder, Transfer} from '../../../services/api.generated';
+import {compareText} from '../../../utils/compareText';
 import {joinDetails} from '../../../utils/formatters';
 import {useLoadStatus} from '../useLoadStatus';
 import {CardPlaceholder} from './CardPlaceholder';
@@ -55,7 +56,7 @@ export function ArrivalsCard({now}: {now: string}) {
   const {toReceive} = useAppSelector(selectTransferSummary);
   const loadStatus = useLoadStatus(['purchaseOrders', 'transfers']);
   const documents = [...purchaseOrders, ...toReceive].sort((left, right) =>
-    (left.expectedAt ?? UNKNOWN_TIME).localeCompare(right.expectedAt ?? UNKNOWN_TIME),
+    compareText(left.expectedAt ?? UNKNOWN_TIME, right.expectedAt ?? UNKNOWN_TIME),
   );
 
   return (
