@@ -200,6 +200,51 @@ describe('change orders', () => {
     expect((await getStock(product.id)).reserved).toBe(50);
   });
 
+  test('reserves added goods on a reserved order', async () => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+    await runAction('reserve');
+
+    expect((await runAction('change-orders', buildChange(lineId, 150))).lines).toMatchObject([{reservedQty: 150}]);
+  });
+
+  test('reserves nothing on an order that has no reservation yet', async () => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+
+    expect((await runAction('change-orders', buildChange(lineId, 150))).lines).toMatchObject([{reservedQty: 0}]);
+  });
+
+  test('leaves added goods unreserved when stock is short', async () => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+    await runAction('reserve');
+
+    expect((await runAction('change-orders', buildChange(lineId, 201))).lines).toMatchObject([{reservedQty: 120}]);
+  });
+
+  test('leaves added goods unreserved when only another lot than the delivered one covers them', async () => {
+    const {runAction, lineId, adminClient, product, order} = await createStockedOrderFixture({onHand: 120});
+    await runAction('deliver');
+    const movement = {productId: product.id, locationId: order.locationId, delta: 100, lot: 'B', note: 'Received'};
+    await adminClient.create('/stock/movements', movement);
+
+    expect((await runAction('change-orders', buildChange(lineId, 150))).lines).toMatchObject([{reservedQty: 0}]);
+  });
+
+  test('changes the discount and the tax rate', async () => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+
+    const order = await runAction('change-orders', {...buildChange(lineId, 120), discountAmount: 100, taxRate: 0.05});
+
+    expect(order).toMatchObject({discount: 100, total: 525});
+  });
+
+  test.each([{discountPercent: 20}, {taxRate: 0}])('rejects %o after a return was credited', async terms => {
+    const {runAction, lineId} = await createStockedOrderFixture();
+    await runAction('deliver');
+    await runAction('returns', {lines: [{lineId, qty: 20}]});
+
+    expect((await runAction('change-orders', {...buildChange(lineId, 120), ...terms})).code).toBe('already_credited');
+  });
+
   test('rejects a quantity below the delivered one', async () => {
     const {runAction, lineId} = await createStockedOrderFixture();
     await runAction('deliver');

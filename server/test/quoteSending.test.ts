@@ -1,7 +1,7 @@
+import {simpleParser} from 'mailparser';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {text as readText} from 'node:stream/consumers';
-import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {expect, onTestFinished, test} from 'vitest';
 import {createSmtpMailer} from '../src/gateways/mailer.ts';
@@ -116,4 +116,22 @@ test('answers with a link to share when email is not connected', async () => {
   const quote = await salesClient.create(`${quotePath}/send`, {channel: 'email'});
 
   expect(quote).toMatchObject({status: 'sent', sentChannel: 'shared', link: expect.stringContaining('/q/')});
+});
+
+test('leaves the quote a draft when the required channel is not connected', async () => {
+  const {salesClient, quotePath, getQuote} = await createQuoteFixture({server: await startTestServer({mailer: null})});
+
+  const response = await salesClient.post(`${quotePath}/send`, {channel: 'email', requireConnected: true});
+
+  expect(response.body.code).toBe('channel_not_connected');
+  expect((await getQuote()).status).toBe('draft');
+});
+
+test('opens an activated link although the quote is not marked as sent', async () => {
+  const {salesClient, quotePath, server} = await createQuoteFixture();
+
+  const quote = await salesClient.create(`${quotePath}/link`);
+
+  expect(quote).toMatchObject({status: 'draft', sentAt: null});
+  expect((await server.publicClient.get(new URL(quote.link).pathname)).text).toContain('Accept quote for $972.00');
 });

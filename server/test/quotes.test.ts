@@ -165,6 +165,18 @@ describe('revisions', () => {
     expect(response.body.code).toBe('quote_locked');
   });
 
+  test('keeps a confirmed signature on a superseded revision without accepting that revision', async () => {
+    const {salesClient, quotePath, revisionInput} = await createQuoteFixture();
+    await salesClient.create(`${quotePath}/revisions`, revisionInput);
+    await salesClient.create(`${quotePath}/accept`, {signature: SIGNATURE});
+    const signature = {...SIGNATURE, signerName: 'Ben Okafor'};
+
+    const quote = await salesClient.create(`${quotePath}/accept`, {revision: 1, signature, allowSuperseded: true});
+
+    expect(quote).toMatchObject({revision: 2, acceptance: {signature: SIGNATURE}});
+    expect((await salesClient.get(`${quotePath}/revisions/1`)).body.acceptance.signature).toEqual(signature);
+  });
+
   test('refuses to order a revision other than the signed one', async () => {
     const {salesClient, quotePath, revisionInput} = await createQuoteFixture();
     await salesClient.create(`${quotePath}/revisions`, revisionInput);

@@ -50,6 +50,21 @@ export function calculateReturnValue(order: ReturnableOrder, quantities: readonl
   return Math.max(0, subtractDecimals(calculateCumulativeValue(order, quantities).toNumber(), earlierValue));
 }
 
+/** True when `content` changes a price, discount or tax that the credit for returned goods was calculated from. */
+export function changesCreditedTerms(
+  order: ReturnableOrder,
+  content: PricingTerms & {lines: readonly {id: string; unitPrice: number; taxable: boolean}[]},
+): boolean {
+  const returnedLines = order.lines.filter(line => line.returnedQty > 0);
+  const changesTerms = (['discountPercent', 'discountAmount', 'taxRate'] as const).some(
+    term => (content[term] ?? 0) !== (order[term] ?? 0),
+  );
+  return returnedLines.some(({id, unitPrice, taxable}) => {
+    const changedLine = content.lines.find(line => line.id === id);
+    return changesTerms || changedLine?.unitPrice !== unitPrice || changedLine.taxable !== taxable;
+  });
+}
+
 export function calculateRestockingFee(returnValue: number, feePercent: number): number {
   return roundToCents(new Big(returnValue).times(feePercent).div(100)).toNumber();
 }

@@ -46,6 +46,7 @@ export const SALES_CASES = {
   ),
   convertQuote: expectLocationRecord(SALES, targetRecord('quote')),
   duplicateQuote: expectLocationRecord(SALES, targetRecord('quote')),
+  activateQuoteLink: expectLocationRecord(SALES, targetRecord('quote')),
   sendQuote: expectLocationRecord(SALES, targetRecord('quote', {channel: 'email'})),
   acceptQuote: expectLocationRecord(SALES, targetRecord('quote', {signature: SIGNATURE})),
   declineQuote: expectLocationRecord(SALES, targetRecord('quote', {reason: 'Price'})),

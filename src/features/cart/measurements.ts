@@ -7,7 +7,7 @@ import type {RootState} from '../../store';
 import {selectRecord} from '../records/selectors';
 import {selectActiveCart} from './selectors';
 
-function listUniqueRooms(rooms: readonly Room[]): Room[] {
+export function listUniqueRooms(rooms: readonly Room[]): Room[] {
   return [...new Map(rooms.map(room => [room.id, room])).values()];
 }
 

@@ -33,7 +33,9 @@ export const updateCustomer = defineCommand<FieldUpdate<CustomerFields>>({
   }),
 });
 
-export const addCommEntry = defineCommand<Pick<CommEntry, 'id' | 'customerId' | 'channel' | 'summary'>>({
+type NewCommEntry = Pick<CommEntry, 'id' | 'customerId' | 'channel' | 'summary'> & {deliveryStatus?: 'shared'};
+
+export const addCommEntry = defineCommand<NewCommEntry>({
   type: 'commEntry.create',
   buildRequest: ({customerId, ...entry}, {occurredAt}) => ({
     method: 'POST',
@@ -42,7 +44,7 @@ export const addCommEntry = defineCommand<Pick<CommEntry, 'id' | 'customerId' | 
   }),
   getWrittenIds: ({id}) => [id],
   apply: (view, entry, {occurredAt, userId}) =>
-    view.insert('commEntries', {...entry, deliveryStatus: null, at: occurredAt, by: userId}),
+    view.insert('commEntries', {deliveryStatus: null, ...entry, at: occurredAt, by: userId}),
   describe: ({customerId}, records, t) => ({
     icon: 'note-text-outline',
     title: t('customers.commands.addNote', {

@@ -109,7 +109,7 @@ export const reviseQuote = defineCommand<RevisionReference & DraftContent & {cus
   }),
 });
 
-export const acceptQuote = defineCommand<RevisionReference & {signature: Signature}>({
+export const acceptQuote = defineCommand<RevisionReference & {signature: Signature; allowSuperseded?: boolean}>({
   type: 'quote.accept',
   buildRequest: (payload, meta) => buildActionRequest('accept', payload, meta),
   getWrittenIds: ({quoteId}) => [quoteId],
@@ -132,6 +132,10 @@ export const acceptQuote = defineCommand<RevisionReference & {signature: Signatu
     icon: 'draw',
     title: t('quotes.commands.accept', {name: findCustomerName(records, quoteId)}),
   }),
+  getConfirmation: (payload, problemCode, t) =>
+    problemCode === 'quote_revision_conflict'
+      ? {label: t('quotes.commands.keepSignature'), payload: {...payload, allowSuperseded: true}}
+      : undefined,
 });
 
 export const declineQuote = defineCommand<{quoteId: string; reason: string}>({
@@ -148,7 +152,8 @@ export const declineQuote = defineCommand<{quoteId: string; reason: string}>({
   }),
 });
 
-export const convertQuote = defineCommand<RevisionReference>({
+/** Without `revisionId`, the server orders the current revision. */
+export const convertQuote = defineCommand<{quoteId: string; revisionId?: string}>({
   type: 'quote.convert',
   buildRequest: (payload, meta) => buildActionRequest('convert', payload, meta),
   getWrittenIds: ({quoteId}) => [quoteId, getConvertedOrderId(quoteId)],
@@ -166,4 +171,8 @@ export const convertQuote = defineCommand<RevisionReference>({
     icon: 'package-variant-closed',
     title: t('quotes.commands.convert', {name: findCustomerName(records, quoteId)}),
   }),
+  getConfirmation: ({quoteId}, problemCode, t) =>
+    problemCode === 'quote_revision_conflict'
+      ? {label: t('quotes.commands.orderAcceptedRevision'), payload: {quoteId}}
+      : undefined,
 });

@@ -10,46 +10,46 @@ import {
   type LineInput,
 } from '../../features/cart/lineInput';
 import {calculateFloorArea} from '../../features/cart/measurements';
-import {selectPricedCart} from '../../features/cart/selectors';
-import {replaceLine, saveCartLine} from '../../features/cart/thunks';
+import {replaceLine} from '../../features/cart/thunks';
 import {selectBusiness} from '../../features/session/selectors';
 import {useAction} from '../../hooks/useAction';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../hooks/useStore';
 import type {Product} from '../../services/api.generated';
+import {useDocumentEditor} from './documentEditor';
 
 export type LineForm = ReturnType<typeof useLineForm>;
 
 const NO_ERRORS: LineErrors = {};
 
 /**
- * The typed state of a new or saved cart line, and the cart as it would be priced with it.
+ * The typed state of a new or saved line, and the edited document as it would be priced with it.
  * With `liveProduct`, the line follows that product's current name, price and coverage.
  */
 export function useLineForm(initialLine: DraftLine, liveProduct?: Product) {
-  const dispatch = useAppDispatch();
+  const editor = useDocumentEditor();
   const {runAction} = useAction();
-  const cart = useAppSelector(selectPricedCart);
+  const {content} = editor;
   const presetWastePercent = useAppSelector(state => selectBusiness(state)?.wastePresets[0]?.percent ?? 0);
   const [initialState] = useState(() => ({
     baseLine: initialLine,
-    input: cart.lines.some(({id}) => id === initialLine.id)
+    input: content.lines.some(({id}) => id === initialLine.id)
       ? createSavedLineInput(initialLine, presetWastePercent)
-      : createNewLineInput(initialLine, presetWastePercent, calculateFloorArea(cart.lines)),
+      : createNewLineInput(initialLine, presetWastePercent, calculateFloorArea(content.lines)),
   }));
   const [state, setState] = useState(initialState);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const baseLine = refreshLine(state.baseLine, liveProduct);
   const input = liveProduct ? {...state.input, ...getProductInput(liveProduct)} : state.input;
   const {line, errors} = parseLineInput(baseLine, input);
-  const updatedCart = line && priceContent({...cart, lines: replaceLine(cart.lines, line)});
+  const updatedContent = line && priceContent({...content, lines: replaceLine(content.lines, line)});
 
   return {
     baseLine,
     input,
-    cart,
-    updatedCart,
+    editor,
+    updatedContent,
     /** `undefined` until the input is valid. */
-    pricedLine: updatedCart?.lines.find(({id}) => id === initialLine.id),
+    pricedLine: updatedContent?.lines.find(({id}) => id === initialLine.id),
     errors: wasSubmitted ? errors : NO_ERRORS,
     isDirty: state !== initialState,
     changeInput: (fields: Partial<LineInput>) =>
@@ -58,7 +58,7 @@ export function useLineForm(initialLine: DraftLine, liveProduct?: Product) {
     /** Resolves to whether the line was valid and stored. */
     async saveLine(): Promise<boolean> {
       setWasSubmitted(true);
-      return line !== undefined && runAction(() => dispatch(saveCartLine(line)));
+      return line !== undefined && runAction(() => editor.saveLine(line));
     },
   };
 }

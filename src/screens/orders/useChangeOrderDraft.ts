@@ -1,91 +1,105 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createId} from 'uuid';
+import {sumDecimals} from '../../../server/src/domain/decimal';
 import {
+  extractDraftLine,
   extractTerms,
   measureLine,
   priceContent,
-  takeProductSnapshot,
   type DraftLine,
 } from '../../../server/src/domain/documentContent';
+import {getJobSiteId} from '../../../server/src/domain/jobSites';
 import {LIMITS} from '../../../server/src/domain/limits';
+import {listMeasuredRooms, listUniqueRooms} from '../../features/cart/measurements';
+import {findChangeOrderError, hasContentChanged, withTypedQty} from '../../features/orders/changeOrderDraft';
+import {useRecord} from '../../features/records/hooks';
 import {useFormatters} from '../../hooks/useFormatters';
-import type {Order, Product} from '../../services/api.generated';
-import {parseDecimal, validateDecimal} from '../../utils/validation';
+import type {Order} from '../../services/api.generated';
+import type {DocumentEditor} from '../cart/documentEditor';
 import {formatQuantityText, parseQuantityText} from './quantityText';
 
 interface LineEdit {
   line: DraftLine;
   quantityText: string;
-  priceText: string;
 }
 
 function createLineEdit(line: DraftLine): LineEdit {
-  const decimalCount = Math.max(2, String(line.unitPrice).split('.')[1]?.length ?? 0);
-  return {
-    line,
-    quantityText: formatQuantityText(measureLine(line).qty, line),
-    priceText: line.unitPrice.toFixed(decimalCount),
-  };
+  return {line: extractDraftLine(line), quantityText: formatQuantityText(measureLine(line).qty, line)};
 }
 
-/** The editable lines of a change order. A line at quantity 0 is removed. */
+/** Reservations belong to a line's product, so a swapped product becomes a new line and the old one drops to 0. */
+function applyLine(edits: LineEdit[], line: DraftLine): LineEdit[] {
+  if (!edits.some(edit => edit.line.id === line.id)) {
+    return [...edits, createLineEdit(line)];
+  }
+  return edits.flatMap(edit => {
+    if (edit.line.id !== line.id) {
+      return edit;
+    }
+    return edit.line.productId === line.productId
+      ? createLineEdit(line)
+      : [{...edit, quantityText: '0'}, createLineEdit({...line, id: createId()})];
+  });
+}
+
+/** The editable lines and terms of a change order. A line at quantity 0 is removed. */
 export function useChangeOrderDraft(currentOrder: Order) {
   const {t} = useTranslation();
   const {formatStock} = useFormatters();
   // The draft stays based on the revision that the user opened, so that the server can detect a concurrent change.
   const [order] = useState(currentOrder);
   const [edits, setEdits] = useState(() => order.lines.map(createLineEdit));
+  const [terms, setTerms] = useState(() => extractTerms(order));
+  const customer = useRecord('customers', order.customerId);
+  const jobSite = useRecord(
+    'jobSites',
+    getJobSiteId(order.customerId, terms.jobSiteAddress ?? customer?.address ?? ''),
+  );
+  const findOrderLine = (lineId: string) => currentOrder.lines.find(({id}) => id === lineId);
 
-  const rows = edits.map(edit => {
-    const {line, quantityText, priceText} = edit;
-    const orderLine = currentOrder.lines.find(({id}) => id === line.id);
+  const rows = edits.map(({line, quantityText}) => {
+    const orderLine = findOrderLine(line.id);
     const deliveredQty = orderLine?.deliveredQty ?? 0;
-    const {qty, error: quantityError} = parseQuantityText(quantityText, line, LIMITS.maxQty);
-    const priceError = validateDecimal(priceText, {max: LIMITS.maxPrice, isZeroAllowed: true});
+    const {qty, error} = parseQuantityText(quantityText, line, LIMITS.maxQty);
     const deliveredError =
       qty < deliveredQty ? t('orders.change.belowDelivered', {quantity: formatStock(deliveredQty, line)}) : undefined;
-    const unitPrice = priceError ? line.unitPrice : (parseDecimal(priceText) ?? 0);
-    const isQtyChanged = qty !== measureLine(line).qty;
-    // A typed quantity is final: the rooms and the waste no longer explain it.
-    const changedLine = {...line, unitPrice, ...(isQtyChanged && {requestedQty: qty, wastePercent: 0, rooms: []})};
     return {
-      ...edit,
+      line: qty > 0 ? withTypedQty(line, qty) : line,
       orderLine,
-      changedLine,
+      quantityText,
       qty,
-      isChanged: orderLine ? isQtyChanged || unitPrice !== line.unitPrice : qty > 0,
-      error: quantityError ?? deliveredError ?? priceError,
+      error: error ?? deliveredError,
     };
   });
-  const content = {...extractTerms(order), lines: rows.filter(row => row.qty > 0).map(row => row.changedLine)};
-  const {subtotal, total} = priceContent(content);
-  const isChanged = rows.some(row => row.isChanged);
+  const draftContent = {...terms, lines: rows.filter(row => row.qty > 0).map(row => row.line)};
 
-  function findFormError(): string | undefined {
-    if (content.lines.length === 0) {
-      return t('orders.change.noLines');
-    }
-    if ((content.discountAmount ?? 0) > subtotal) {
-      return t('orders.change.belowDiscount');
-    }
-    return isChanged ? undefined : t('orders.change.unchanged');
-  }
+  const editor: DocumentEditor = {
+    kind: 'changeOrder',
+    content: priceContent(draftContent),
+    customerId: order.customerId,
+    taxRate: terms.taxRate,
+    defaultTaxRate: order.taxRate,
+    reusableRooms: listUniqueRooms([...(jobSite?.rooms ?? []), ...listMeasuredRooms(draftContent.lines)]),
+    getCoveredQty(lineId) {
+      const line = findOrderLine(lineId);
+      return line ? sumDecimals([line.reservedQty, line.deliveredQty]) : 0;
+    },
+    saveLine: async line => setEdits(current => applyLine(current, line)),
+    saveTerms: async ({taxRate, ...otherTerms}) => setTerms({...otherTerms, taxRate: taxRate ?? order.taxRate}),
+  };
 
   return {
     rows,
-    content,
-    total,
+    draftContent,
+    editor,
     previousTotal: order.total,
     baseChangeOrderCount: order.changeOrders.length,
-    isChanged,
-    formError: findFormError(),
-    editLine: (lineId: string, fields: Partial<LineEdit>) =>
-      setEdits(current => current.map(edit => (edit.line.id === lineId ? {...edit, ...fields} : edit))),
-    addProduct(product: Product) {
-      const measurement = {requestedQty: 1, wastePercent: 0, rooms: [], rollDirection: null};
-      const edit = createLineEdit({...takeProductSnapshot(product), ...measurement, id: createId()});
-      setEdits(current => [...current, edit]);
-    },
+    isChanged: hasContentChanged(order, draftContent),
+    formError: findChangeOrderError(order, draftContent),
+    setQuantityText: (lineId: string, quantityText: string) =>
+      setEdits(current => current.map(edit => (edit.line.id === lineId ? {...edit, quantityText} : edit))),
   };
 }
+
+export type ChangeOrderDraft = ReturnType<typeof useChangeOrderDraft>;

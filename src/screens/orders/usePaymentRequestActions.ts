@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
-import {useDevice} from '../../context/DeviceContext';
 import {useAction} from '../../hooks/useAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {
@@ -11,11 +10,12 @@ import {
   type Order,
   type PaymentRequest,
 } from '../../services/api.generated';
+import {useShareWithCustomer} from '../customers/useShareWithCustomer';
 
 /** Each action resolves to whether it succeeded, and shows its outcome as a toast. */
 export function usePaymentRequestActions(order: Order) {
   const {t} = useTranslation();
-  const {shareSheet} = useDevice();
+  const shareWithCustomer = useShareWithCustomer(order.customerId);
   const {formatMoney} = useFormatters();
   const showToast = useToast();
   const {runAction, isRunning} = useAction();
@@ -23,9 +23,13 @@ export function usePaymentRequestActions(order: Order) {
   const [postResend] = useResendPaymentRequestMutation();
   const [postWithdrawal] = useWithdrawPaymentRequestMutation();
 
-  function shareLink({amount, link}: PaymentRequest): Promise<unknown> {
-    const message = t('payments.request.shareMessage', {amount: formatMoney(amount), number: order.number, link});
-    return shareSheet.shareText({message});
+  function shareLink({amount, link, channel}: PaymentRequest): Promise<boolean> {
+    const values = {amount: formatMoney(amount), number: order.number, link};
+    return shareWithCustomer({
+      channel,
+      subject: t('payments.request.shareSubject', values),
+      message: t('payments.request.shareMessage', values),
+    });
   }
 
   /** The server sends nothing on a channel that is not connected, so the user shares the link. */

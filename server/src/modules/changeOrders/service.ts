@@ -1,16 +1,16 @@
 import type {RequestContext} from '../../context.ts';
-import {subtractDecimals, sumDecimals} from '../../domain/decimal.ts';
+import {subtractDecimals} from '../../domain/decimal.ts';
 import {hasUndeliveredGoods} from '../../domain/fulfillment.ts';
+import {changesCreditedTerms} from '../../domain/returns.ts';
 import {ApiError, createFieldError} from '../../http/apiError.ts';
 import {insertContent, type StoredContent} from '../documents/queries.ts';
 import type {LineInput} from '../documents/schemas.ts';
 import {buildContent} from '../documents/service.ts';
-import {savePickedQty} from '../fulfillment/queries.ts';
 import type {Order} from '../orders/schemas.ts';
 import {advanceFulfillment, assertNotCancelled, getAssignedOrder, getOrder} from '../orders/service.ts';
 import {getPostingTime} from '../reports/closing.ts';
-import {releaseLineReservations} from '../reservations/ledger.ts';
 import {insertChangeOrder} from './queries.ts';
+import {releaseExcessGoods, reserveAddedGoods} from './reservations.ts';
 import type {CreateChangeOrderInput} from './schemas.ts';
 
 function mergeLineInput(order: Order, input: LineInput): LineInput {
@@ -47,31 +47,22 @@ function buildChangedContent(context: RequestContext, order: Order, input: Creat
 }
 
 function assertKeepsDeliveredGoods(order: Order, content: StoredContent): void {
-  for (const {id, deliveredQty, returnedQty, unitPrice} of order.lines) {
-    const changedLine = content.lines.find(line => line.id === id);
-    const qty = changedLine?.qty ?? 0;
+  for (const {id, deliveredQty} of order.lines) {
+    const qty = content.lines.find(line => line.id === id)?.qty ?? 0;
     if (qty < deliveredQty) {
       throw new ApiError(409, 'below_delivered', `qty=${qty} is below deliveredQty=${deliveredQty} for lineId=${id}`);
     }
-    if (returnedQty > 0 && changedLine?.unitPrice !== unitPrice) {
-      throw new ApiError(409, 'already_credited', `lineId=${id} was credited at unitPrice=${unitPrice}`);
-    }
+  }
+}
+
+function assertKeepsCredits(order: Order, content: StoredContent): void {
+  if (changesCreditedTerms(order, content)) {
+    const detail = `orderId=${order.id} has returned goods, whose unitPrice, taxable, discount and taxRate are final`;
+    throw new ApiError(409, 'already_credited', detail);
   }
   const credited = subtractDecimals(order.total, order.amountOwed);
   if (content.total < credited) {
     throw new ApiError(409, 'already_credited', `total=${content.total} is below credited=${credited}`);
-  }
-}
-
-/** Added quantities stay unreserved: reserving them may need a decision about a shortage or a lot. */
-function releaseExcessGoods(context: RequestContext, order: Order, content: StoredContent): void {
-  for (const line of order.lines) {
-    const qty = content.lines.find(({id}) => id === line.id)?.qty ?? 0;
-    const excessQty = subtractDecimals(sumDecimals([line.reservedQty, line.deliveredQty]), qty);
-    if (excessQty > 0) {
-      releaseLineReservations(context, order.id, line.id, excessQty);
-      savePickedQty(context, order.id, {lineId: line.id, qty: Math.min(line.pickedQty, qty)});
-    }
   }
 }
 
@@ -85,6 +76,7 @@ export function createChangeOrder(context: RequestContext, orderId: string, inpu
   }
   const content = buildChangedContent(context, order, input);
   assertKeepsDeliveredGoods(order, content);
+  assertKeepsCredits(order, content);
   releaseExcessGoods(context, order, content);
 
   const at = getPostingTime(context, order.locationId, input.occurredAt);
@@ -96,7 +88,9 @@ export function createChangeOrder(context: RequestContext, orderId: string, inpu
     at,
     by: context.user.id,
   });
-  if (order.deliveries.length > 0 && !hasUndeliveredGoods(getOrder(context, orderId).lines)) {
+  const changedOrder = getOrder(context, orderId);
+  reserveAddedGoods(context, order, changedOrder);
+  if (order.deliveries.length > 0 && !hasUndeliveredGoods(changedOrder.lines)) {
     advanceFulfillment(context, order, 'delivered', at);
   }
   return orderId;

@@ -14,6 +14,11 @@ export const commEntrySchema = recordSchema
 export type CommEntry = Unversioned<typeof commEntrySchema>;
 
 export const createCommEntrySchema = actionSchema
-  .extend({id: idSchema.optional(), channel: commEntrySchema.shape.channel.default('note'), summary: textSchema.min(1)})
+  .extend({
+    id: idSchema.optional(),
+    channel: commEntrySchema.shape.channel.default('note'),
+    summary: textSchema.min(1),
+    deliveryStatus: z.literal('shared').optional().describe('The message left through the share sheet'),
+  })
   .meta({id: 'CreateCommEntryInput'});
 export type CreateCommEntryInput = z.infer<typeof createCommEntrySchema>;

@@ -12,7 +12,7 @@ export function createCommEntry(context: RequestContext, customerId: string, inp
     customerId: getCustomer(context, customerId).id,
     channel: input.channel,
     summary: input.summary,
-    deliveryStatus: null,
+    deliveryStatus: input.deliveryStatus ?? null,
     at: clampOccurredAt(input.occurredAt, context.now),
     by: context.user.id,
   });

@@ -16,8 +16,8 @@ export function queueMessage(context: BusinessContext, message: Message): void {
 }
 
 /**
- * Sends a message and adds it to the customer's log. When the channel is not connected, the entry
- * is logged as `shared` and the app hands the link to the share sheet.
+ * Sends a message and adds it to the customer's log. When the channel is not connected, it does neither and returns
+ * `shared`: the app opens the share sheet, and logs the message unless the user cancels.
  */
 export function sendCustomerMessage(
   context: BusinessContext,
@@ -30,19 +30,19 @@ export function sendCustomerMessage(
   if (!to) {
     throw createFieldError(contactField, `customerId=${customer.id} has no ${contactField}`, `missing_${contactField}`);
   }
-  const deliveryStatus = isChannelConnected(context, channel) ? 'queued' : 'shared';
+  if (!isChannelConnected(context, channel)) {
+    return 'shared';
+  }
   const commEntryId = createId();
   insertCommEntry(context, {
     id: commEntryId,
     customerId: customer.id,
     channel,
     summary: content.subject,
-    deliveryStatus,
+    deliveryStatus: 'queued',
     at: context.now,
     by: context.user?.id ?? null,
   });
-  if (deliveryStatus === 'queued') {
-    queueMessage(context, {...content, channel, to, commEntryId});
-  }
-  return deliveryStatus;
+  queueMessage(context, {...content, channel, to, commEntryId});
+  return 'queued';
 }

@@ -33,7 +33,7 @@ export function findQuote(context: BusinessContext, id: string, revisionNumber?:
     revision: revision.revision,
     revisionId: revision.id,
     revisions: revisions.map(summary => ({...summary, isSuperseded: summary.revision > header.revision})),
-    link: revision.sentAt && getQuoteLink(context, revision.id),
+    link: revision.linkTokenHash && getQuoteLink(context, revision.id),
     sentAt: revision.sentAt,
     sentChannel: revision.sentChannel,
     viewedAt: revision.viewedAt,

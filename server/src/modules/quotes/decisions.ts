@@ -11,6 +11,7 @@ import {
   assertRevisionAvailable,
   getAssignedQuoteHeader,
   getRevision,
+  isRevisionSuperseded,
 } from './service.ts';
 
 /** Makes `revision` the current one, which supersedes any later one. The first signature is kept. */
@@ -44,12 +45,14 @@ export function recordDecline(context: BusinessContext, quote: QuoteHeader, reas
 
 export function acceptQuote(context: RequestContext, id: string, input: AcceptQuoteInput): string {
   const quote = getAssignedQuoteHeader(context, id);
+  const revision = getRevision(context, quote, input);
   const at = clampOccurredAt(input.occurredAt, context.now);
-  recordAcceptance(context, quote, getRevision(context, quote, input), {
-    signature: input.signature,
-    method: 'onSite',
-    at,
-  });
+  const acceptance: Acceptance = {signature: input.signature, method: 'onSite', at};
+  if (input.allowSuperseded && isRevisionSuperseded(quote, revision)) {
+    saveRevision(context, {...revision, acceptance: revision.acceptance ?? acceptance});
+  } else {
+    recordAcceptance(context, quote, revision, acceptance);
+  }
   return id;
 }
 

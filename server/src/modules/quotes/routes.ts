@@ -4,7 +4,7 @@ import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection} from '../orders/collection.ts';
-import {findQuote, quoteCollection as collection} from './collection.ts';
+import {quoteCollection as collection, findQuote} from './collection.ts';
 import {acceptQuote, declineQuote} from './decisions.ts';
 import {listQuotePositions} from './queries.ts';
 import {
@@ -17,7 +17,7 @@ import {
   reviseQuoteSchema,
   sendQuoteSchema,
 } from './schemas.ts';
-import {sendQuote} from './sending.ts';
+import {activateQuoteLink, sendQuote} from './sending.ts';
 import {convertQuote, createQuote, duplicateQuote, getAssignedQuoteHeader, reviseQuote} from './service.ts';
 
 export const quotesModule: ServerModule = {
@@ -93,6 +93,15 @@ export const quotesModule: ServerModule = {
         const quote = findQuote(context, id, Number(params.revision));
         return quoteAtRevisionSchema.parse(requireRecord(quote, 'quoteRevisions', `${id}:${params.revision}`));
       },
+    }),
+    defineCommandRoute({
+      method: 'post',
+      path: '/quotes/:id/link',
+      operationId: 'activateQuoteLink',
+      summary: "Activate the link to a quote's current revision without sending it",
+      permission: 'sales.manage',
+      collection,
+      execute: (context, {params}) => activateQuoteLink(context, params.id),
     }),
     defineCommandRoute({
       method: 'post',

@@ -42,7 +42,7 @@ export const quoteWithoutCostSchema = salesDocumentSchema.extend({
   revisionId: z.string(),
   revisions: z.array(revisionSummarySchema),
   expiresAt: z.string(),
-  /** The customer's page, once this revision was sent. */
+  /** The customer's page, once this revision was sent or its link was activated. */
   link: z.string().nullable(),
   sentAt: z.string().nullable(),
   /** `shared` when the requested channel is not connected, so the app has to share `link`. */
@@ -78,7 +78,13 @@ export type RevisionAction = z.infer<typeof revisionActionSchema>;
 export const convertQuoteSchema = revisionActionSchema.meta({id: 'ConvertQuoteInput'});
 
 export const acceptQuoteSchema = revisionActionSchema
-  .extend({signature: signatureSchema})
+  .extend({
+    signature: signatureSchema,
+    allowSuperseded: z
+      .boolean()
+      .optional()
+      .describe('Stores the signature although another revision was accepted or ordered'),
+  })
   .meta({id: 'AcceptQuoteInput'});
 export type AcceptQuoteInput = z.infer<typeof acceptQuoteSchema>;
 
@@ -89,6 +95,10 @@ export const sendQuoteSchema = z
   .object({
     channel: messageChannelSchema,
     message: textSchema.optional(),
+    requireConnected: z
+      .boolean()
+      .optional()
+      .describe('Answers 409 channel_not_connected instead of marking the quote as shared'),
     /** Saved on the customer before sending. */
     contact: z.object({email: emailSchema.optional(), phone: nameSchema.optional()}).optional(),
   })

@@ -1,12 +1,13 @@
 import type {RequestContext} from '../../context.ts';
 import {formatDate, formatMoney} from '../../domain/formatting.ts';
 import {isQuoteLocked} from '../../domain/quotes.ts';
+import {ApiError} from '../../http/apiError.ts';
 import {hashToken} from '../../security/tokens.ts';
 import {getBusiness} from '../businesses/queries.ts';
 import {getCustomer, updateCustomer} from '../customers/service.ts';
 import {getLocation} from '../locations/service.ts';
 import type {MessageContent} from '../messages/schemas.ts';
-import {sendCustomerMessage} from '../messages/service.ts';
+import {isChannelConnected, sendCustomerMessage} from '../messages/service.ts';
 import {getLinkToken, getQuoteLink} from './collection.ts';
 import {saveQuoteHeader, saveRevision, type QuoteHeader, type Revision} from './queries.ts';
 import type {SendQuoteInput} from './schemas.ts';
@@ -27,11 +28,25 @@ function buildMessage(context: RequestContext, quote: QuoteHeader, revision: Rev
   };
 }
 
-/** Sends the link to the current revision. This reopens a declined quote; an accepted one goes out as a copy. */
-export function sendQuote(context: RequestContext, id: string, input: SendQuoteInput): string {
+/** Makes the current revision's link work, so that the app can share it before the quote counts as sent. */
+export function activateQuoteLink(context: RequestContext, id: string): string {
   const quote = getAssignedQuoteHeader(context, id);
   if (!isQuoteLocked(quote.status)) {
     assertNotExpired(quote, context.now);
+  }
+  const revision = getRevision(context, quote);
+  saveRevision(context, {...revision, linkTokenHash: hashToken(getLinkToken(context, revision.id))});
+  return id;
+}
+
+/** Sends the link to the current revision. This reopens a declined quote; an accepted one goes out as a copy. */
+export function sendQuote(context: RequestContext, id: string, input: SendQuoteInput): string {
+  const quote = getAssignedQuoteHeader(context, id);
+  if (input.requireConnected && !isChannelConnected(context, input.channel)) {
+    throw new ApiError(409, 'channel_not_connected', `channel=${input.channel} is not configured on this server`);
+  }
+  activateQuoteLink(context, id);
+  if (!isQuoteLocked(quote.status)) {
     saveQuoteHeader(context, {...quote, status: 'sent'});
   }
   if (input.contact) {
@@ -42,7 +57,6 @@ export function sendQuote(context: RequestContext, id: string, input: SendQuoteI
   const deliveryStatus = sendCustomerMessage(context, getCustomer(context, quote.customerId), input.channel, message);
   saveRevision(context, {
     ...revision,
-    linkTokenHash: hashToken(getLinkToken(context, revision.id)),
     sentAt: context.now,
     sentChannel: deliveryStatus === 'shared' ? 'shared' : input.channel,
     decline: null,

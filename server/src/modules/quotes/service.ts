@@ -54,9 +54,13 @@ export function assertNotLocked(quote: QuoteHeader): void {
 }
 
 /** Once a revision is accepted or ordered, no other revision can be. */
-export function assertRevisionAvailable(quote: QuoteHeader, {revision}: Revision): void {
-  if (isQuoteLocked(quote.status) && revision !== quote.revision) {
-    const detail = `number=${quote.number} has status=${quote.status} at revision=${quote.revision}, not revision=${revision}`;
+export function isRevisionSuperseded(quote: QuoteHeader, {revision}: Revision): boolean {
+  return isQuoteLocked(quote.status) && revision !== quote.revision;
+}
+
+export function assertRevisionAvailable(quote: QuoteHeader, revision: Revision): void {
+  if (isRevisionSuperseded(quote, revision)) {
+    const detail = `number=${quote.number} has status=${quote.status} at revision=${quote.revision}, not revision=${revision.revision}`;
     throw new ApiError(409, 'quote_revision_conflict', detail);
   }
 }

@@ -8,33 +8,29 @@ import {Button} from '../../../components/Button';
 import {ChipGroup} from '../../../components/Chips';
 import {FormChips, FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
-import {selectActiveCart, selectCartTaxRate, selectPricedCart} from '../../../features/cart/selectors';
-import {updateCart} from '../../../features/cart/thunks';
 import {selectCustomerJobSites} from '../../../features/jobSites/selectors';
 import {useRecord} from '../../../features/records/hooks';
 import {selectCurrency} from '../../../features/session/selectors';
 import {useAction} from '../../../hooks/useAction';
-import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {useAppSelector} from '../../../hooks/useStore';
 import {parseDecimal, parseTaxPercent} from '../../../utils/validation';
+import {useDocumentEditor} from '../documentEditor';
 import {createCartDetailsSchema} from '../schemas';
 
 export function CartDetailsSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const {runAction} = useAction();
-  const cart = useAppSelector(selectActiveCart);
-  const content = useAppSelector(selectPricedCart);
+  const {content, customerId, taxRate, defaultTaxRate, saveTerms} = useDocumentEditor();
   const currency = useAppSelector(selectCurrency);
-  const customer = useRecord('customers', cart?.customerId);
-  const jobSites = useAppSelector(state => selectCustomerJobSites(state, cart?.customerId));
-  const defaultTaxRate = useAppSelector(state => selectCartTaxRate(state, cart && {...cart, taxRate: null}));
+  const customer = useRecord('customers', customerId);
+  const jobSites = useAppSelector(state => selectCustomerJobSites(state, customerId));
   const {control, handleSubmit, formState, setValue, watch} = useForm({
     resolver: yupResolver(createCartDetailsSchema(content.subtotal)),
     defaultValues: {
       discountKind: content.discountAmount === null ? ('percent' as const) : ('amount' as const),
       discount: String(content.discountAmount ?? content.discountPercent ?? ''),
       jobSiteAddress: content.jobSiteAddress ?? '',
-      taxPercent: typeof cart?.taxRate === 'number' ? String(multiplyDecimals(cart.taxRate, 100)) : '',
+      taxPercent: taxRate === null ? '' : String(multiplyDecimals(taxRate, 100)),
       notes: content.notes,
     },
   });
@@ -47,7 +43,7 @@ export function CartDetailsSheet({onClose}: {onClose(): void}) {
       taxRate: values.taxPercent === '' ? null : parseTaxPercent(values.taxPercent),
       notes: values.notes,
     };
-    return runAction(() => dispatch(updateCart(() => fields)).then(onClose));
+    return runAction(() => saveTerms(fields).then(onClose));
   });
   const otherAddresses = jobSites
     .map(({address}) => address)

@@ -16,9 +16,14 @@ import {useLineForm} from '../useLineForm';
 import {LineQuantityFields} from './LineQuantityFields';
 import {LineSummary} from './LineSummary';
 
+const LABEL_KEYS = {
+  cart: {add: 'cart.line.add', newTotal: 'cart.line.newTotal'},
+  changeOrder: {add: 'orders.change.addLine', newTotal: 'orders.change.totalNotice'},
+} as const;
+
 interface LineEditorSheetProps {
   line: DraftLine;
-  /** Present for a line that is in the cart. */
+  /** Present for a line that is in the edited document. */
   onRemove?(): void;
   onClose(): void;
 }
@@ -28,14 +33,15 @@ export function LineEditorSheet({line, onRemove, onClose}: LineEditorSheetProps)
   const {formatMoney, formatUnitPrice} = useFormatters();
   const form = useLineForm(line);
   const swapPicker = useDisclosure();
-  const {baseLine, input, errors, cart, updatedCart, changeInput} = form;
+  const {baseLine, input, errors, editor, updatedContent, changeInput} = form;
   const isOneOff = baseLine.productId === null;
   const priceDifference = subtractDecimals(parseDecimal(input.price) ?? baseLine.listPrice, baseLine.listPrice);
   const priceHint = t(priceDifference < 0 ? 'cart.line.belowList' : 'cart.line.aboveList', {
     difference: formatUnitPrice(Math.abs(priceDifference)),
     price: formatUnitPrice(baseLine.listPrice),
   });
-  const saveLabel = t(onRemove ? 'cart.line.update' : 'cart.line.add');
+  const labelKeys = LABEL_KEYS[editor.kind];
+  const saveLabel = t(onRemove ? 'cart.line.update' : labelKeys.add);
 
   return (
     <Sheet
@@ -44,13 +50,13 @@ export function LineEditorSheet({line, onRemove, onClose}: LineEditorSheetProps)
       isDirty={form.isDirty}
       footer={
         <View className="flex-1 gap-3">
-          {onRemove && updatedCart && updatedCart.total !== cart.total && (
+          {onRemove && updatedContent && updatedContent.total !== editor.content.total && (
             <Notice
               tone="info"
               icon="cart-outline"
-              message={t('cart.line.newTotal', {
-                total: formatMoney(updatedCart.total),
-                previous: formatMoney(cart.total),
+              message={t(labelKeys.newTotal, {
+                total: formatMoney(updatedContent.total),
+                previous: formatMoney(editor.content.total),
               })}
             />
           )}

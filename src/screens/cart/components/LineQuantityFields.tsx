@@ -16,7 +16,7 @@ import {WasteField} from './WasteField';
 function FloorAreaChips({form}: {form: LineForm}) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormatters();
-  const floorLines = listFloorLines(form.cart.lines);
+  const floorLines = listFloorLines(form.editor.content.lines);
   const areas = [
     {name: t('cart.line.allFloors'), requestedQty: calculateFloorArea(floorLines)},
     ...(floorLines.length > 1 ? floorLines : []),

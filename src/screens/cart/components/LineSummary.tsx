@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {multiplyDecimals, roundToCents} from '../../../../server/src/domain/decimal';
+import {multiplyDecimals, roundToCents, subtractDecimals} from '../../../../server/src/domain/decimal';
 import {formatNumber} from '../../../../server/src/domain/formatting';
 import {SQUARE_FEET_PER_SQUARE_YARD} from '../../../../server/src/domain/measurements';
 import {addWaste} from '../../../../server/src/domain/pricing';
@@ -52,7 +52,9 @@ export function LineSummary({form, hasAmount}: {form: LineForm; hasAmount?: bool
         />
         {hasAmount && <FigureRow variant="heading" label={t('cart.line.amount')} value={formatMoney(line.amount)} />}
       </View>
-      {canShowStock && <CoverageNotice line={line} />}
+      {canShowStock && (
+        <CoverageNotice line={{...line, qty: subtractDecimals(qty, form.editor.getCoveredQty(line.id))}} />
+      )}
     </View>
   );
 }

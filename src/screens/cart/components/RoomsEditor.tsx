@@ -4,11 +4,10 @@ import {LIMITS} from '../../../../server/src/domain/limits';
 import {calculateRoomArea, type Room} from '../../../../server/src/domain/measurements';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
-import {selectReusableRooms} from '../../../features/cart/measurements';
 import {convertRoomToInput, createRoomInput, isBlankRoom, type RoomInput} from '../../../features/cart/roomInput';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useAppSelector} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
+import {useDocumentEditor} from '../documentEditor';
 import {RoomFields} from './RoomFields';
 
 export function RoomsEditor({
@@ -22,7 +21,7 @@ export function RoomsEditor({
 }) {
   const {t} = useTranslation();
   const {formatQuantity} = useFormatters();
-  const unusedRooms = useAppSelector(selectReusableRooms).filter(saved => !rooms.some(({id}) => id === saved.id));
+  const unusedRooms = useDocumentEditor().reusableRooms.filter(saved => !rooms.some(({id}) => id === saved.id));
   const canAddRoom = rooms.length < LIMITS.roomsPerLine;
   const reuseRoom = (room: Room) => onChange([...rooms.filter(input => !isBlankRoom(input)), convertRoomToInput(room)]);
 

@@ -14,27 +14,24 @@ import {useRecord} from '../../../features/records/hooks';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useLayout} from '../../../hooks/useLayout';
-import type {Order, OrderLine, Signature} from '../../../services/api.generated';
+import type {Order, Signature} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
-import {ProductPickerSheet} from '../../shared/ProductPickerSheet';
 import {SignatureSheet} from '../../shared/SignatureSheet';
-import {formatDifference} from '../formatting';
+import {describeTerms, formatDifference} from '../formatting';
 import {useChangeOrderDraft} from '../useChangeOrderDraft';
-import {QuantityRow} from './QuantityRow';
+import {ChangeOrderItems} from './ChangeOrderItems';
 
 export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): void}) {
   const {t} = useTranslation();
   const formatters = useFormatters();
-  const {isPhone} = useLayout();
   const submitCommand = useSubmitCommand();
   const customer = useRecord('customers', order.customerId);
   const draft = useChangeOrderDraft(order);
   const [reason, setReason] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const productPicker = useDisclosure();
   const signatureSheet = useDisclosure();
-  const {formatMoney, formatStock} = formatters;
+  const {formatMoney} = formatters;
+  const {total} = draft.editor.content;
   const isReasonMissing = reason.trim() === '';
 
   function validate(): boolean {
@@ -43,11 +40,10 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
   }
 
   async function save(signature: Signature | null): Promise<void> {
-    const {content, baseChangeOrderCount} = draft;
     const command = createChangeOrder({
       orderId: order.id,
-      content,
-      baseChangeOrderCount,
+      content: draft.draftContent,
+      baseChangeOrderCount: draft.baseChangeOrderCount,
       reason: reason.trim(),
       signature,
     });
@@ -56,23 +52,16 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
     }
   }
 
-  function describeLine(line: OrderLine | undefined): string {
-    if (!line) {
-      return t('orders.change.added');
-    }
-    return joinDetails(
-      t('orders.change.ordered', {quantity: formatStock(line.qty, line)}),
-      line.deliveredQty > 0 && t('orders.items.delivered', {quantity: formatStock(line.deliveredQty, line)}),
-    );
-  }
-
   const totals = (
     <View className="gap-1 rounded-button bg-muted p-4">
       <FigureRow label={t('orders.change.previousTotal')} value={formatMoney(draft.previousTotal)} />
-      <FigureRow label={t('orders.change.newTotal')} value={formatMoney(draft.total)} />
+      <FigureRow
+        label={joinDetails(t('orders.change.newTotal'), describeTerms(draft.editor.content, formatters, t))}
+        value={formatMoney(total)}
+      />
       <FigureRow
         label={t('orders.change.difference')}
-        value={formatDifference(subtractDecimals(draft.total, draft.previousTotal), formatters)}
+        value={formatDifference(subtractDecimals(total, draft.previousTotal), formatters)}
         variant="title"
       />
     </View>
@@ -96,35 +85,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
         </>
       }>
       <Text color="secondary">{t('orders.change.hint')}</Text>
-      {draft.rows.map(({line, orderLine, quantityText, priceText, error}) => (
-        <QuantityRow
-          key={line.id}
-          line={line}
-          caption={describeLine(orderLine)}
-          text={quantityText}
-          error={error}
-          onChangeText={text => draft.editLine(line.id, {quantityText: text})}>
-          <TextField
-            isLabelHidden
-            selectTextOnFocus
-            icon="tag-outline"
-            label={t('orders.change.priceLabel', {name: line.name})}
-            keyboardType="decimal-pad"
-            suffix={t(`orders.change.per.${line.unit}`)}
-            editable={!orderLine?.returnedQty}
-            value={priceText}
-            onChangeText={text => draft.editLine(line.id, {priceText: text})}
-            className={isPhone ? '' : 'ml-2 w-44'}
-          />
-        </QuantityRow>
-      ))}
-      <Button
-        variant="tinted"
-        icon="plus"
-        label={t('orders.change.addProduct')}
-        onPress={productPicker.open}
-        className="self-start"
-      />
+      <ChangeOrderItems draft={draft} />
       <TextField
         label={t('orders.change.reason')}
         placeholder={t('orders.change.reasonPlaceholder')}
@@ -135,18 +96,9 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
         onSubmit={validate}
       />
       {isSubmitted && draft.formError ? (
-        <Notice tone="danger" icon="alert-circle-outline" message={draft.formError} />
+        <Notice tone="danger" icon="alert-circle-outline" message={t(`orders.change.${draft.formError}`)} />
       ) : null}
       {totals}
-      {productPicker.isOpen && (
-        <ProductPickerSheet
-          onClose={productPicker.close}
-          onSelect={product => {
-            productPicker.close();
-            draft.addProduct(product);
-          }}
-        />
-      )}
       {signatureSheet.isOpen && (
         <SignatureSheet
           title={t('orders.change.signTitle')}

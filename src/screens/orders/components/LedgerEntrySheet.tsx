@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as createId} from 'uuid';
 import {getBalanceDue, getRefundDue, MANUAL_PAYMENT_METHODS} from '../../../../server/src/domain/payments';
@@ -13,7 +13,7 @@ import {useSubmitCommand} from '../../../hooks/useAction';
 import type {Order} from '../../../services/api.generated';
 import {parseDecimal} from '../../../utils/validation';
 import {createLedgerEntrySchema} from '../schemas';
-import {AmountShortcuts} from './AmountShortcuts';
+import {AmountField} from './AmountField';
 
 /** Records a payment, or a refund when `isRefund`. */
 export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRefund: boolean; onClose(): void}) {
@@ -22,7 +22,7 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
   const email = useRecord('customers', order.customerId)?.email;
   const section = isRefund ? 'refund' : 'record';
   const defaultAmount = isRefund ? getRefundDue(order) : getBalanceDue(order);
-  const {control, handleSubmit, setValue, formState} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver: yupResolver(createLedgerEntrySchema(isRefund ? order.paid : getBalanceDue(order))),
     defaultValues: {
       amount: defaultAmount > 0 ? defaultAmount.toFixed(2) : '',
@@ -31,7 +31,6 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
       sendReceipt: Boolean(email),
     },
   });
-  const amountText = useWatch({control, name: 'amount'});
 
   const submit = handleSubmit(async ({method, amount, ...values}) => {
     const entry = {...values, id: createId(), orderId: order.id, amount: parseDecimal(amount) ?? 0};
@@ -55,22 +54,8 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
           className="flex-1"
         />
       }>
-      {isRefund ? (
-        <Notice message={t('payments.refund.hint')} />
-      ) : (
-        <AmountShortcuts
-          order={order}
-          text={amountText}
-          onSelect={text => setValue('amount', text, {shouldValidate: true})}
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('payments.amount')}
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-      />
+      {isRefund && <Notice message={t('payments.refund.hint')} />}
+      <AmountField control={control} payableOrder={isRefund ? undefined : order} />
       {!isRefund && (
         <FormChips
           control={control}

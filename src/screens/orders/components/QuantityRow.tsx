@@ -16,7 +16,7 @@ interface QuantityRowProps {
   text: string;
   error: string | undefined;
   onChangeText(text: string): void;
-  /** Further controls after the stepper. */
+  /** An icon button after the stepper. */
   children?: ReactNode;
 }
 
@@ -38,7 +38,7 @@ export function QuantityRow({line, caption, text, error, onChangeText, children}
             <Text variant="caption">{caption}</Text>
           </View>
         </View>
-        <View className={`flex-row gap-1.5 ${isPhone ? '' : 'w-[228px]'}`}>
+        <View className={`flex-row gap-1.5 ${isPhone ? '' : children ? 'w-[278px]' : 'w-[228px]'}`}>
           <IconButton icon="minus" label={t('orders.quantity.decrease', {name})} onPress={() => addStep(-1)} />
           <TextField
             isLabelHidden
@@ -51,8 +51,8 @@ export function QuantityRow({line, caption, text, error, onChangeText, children}
             className="flex-1"
           />
           <IconButton icon="plus" label={t('orders.quantity.increase', {name})} onPress={() => addStep(1)} />
+          {children}
         </View>
-        {children}
       </View>
       {error ? (
         <Text role="alert" variant="caption" color="danger" className="text-right">

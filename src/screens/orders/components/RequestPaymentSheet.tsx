@@ -2,6 +2,7 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {v4 as createId} from 'uuid';
 import {subtractDecimals} from '../../../../server/src/domain/decimal';
 import {
@@ -11,19 +12,21 @@ import {
   PAYMENT_LINK_DAYS,
 } from '../../../../server/src/domain/payments';
 import {Button} from '../../../components/Button';
-import {FormChips, FormTextField} from '../../../components/FormFields';
+import {FormChips} from '../../../components/FormFields';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useRecord} from '../../../features/records/hooks';
+import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNow} from '../../../hooks/useNow';
 import type {Order} from '../../../services/api.generated';
 import {parseDecimal} from '../../../utils/validation';
+import {CustomerFormSheet} from '../../customers/components/CustomerFormSheet';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {createPaymentRequestSchema, MESSAGE_CHANNELS} from '../schemas';
 import {usePaymentRequestActions} from '../usePaymentRequestActions';
-import {AmountShortcuts} from './AmountShortcuts';
+import {AmountField} from './AmountField';
 
 export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): void}) {
   const {t} = useTranslation();
@@ -31,10 +34,11 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
   const now = useNow();
   const customer = useRecord('customers', order.customerId);
   const {createRequest, isRunning} = usePaymentRequestActions(order);
+  const customerForm = useDisclosure();
   // One id per form, so that a retry after a lost response cannot send a second link.
   const [requestId] = useState(() => createId());
   const balance = getBalanceDue(order);
-  const {control, handleSubmit, setValue, formState} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver: yupResolver(createPaymentRequestSchema(balance)),
     defaultValues: {
       amount: balance.toFixed(2),
@@ -73,19 +77,7 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
           )}
         </OnlineOnly>
       }>
-      <AmountShortcuts
-        order={order}
-        text={amountText}
-        onSelect={text => setValue('amount', text, {shouldValidate: true})}
-      />
-      <FormTextField
-        control={control}
-        name="amount"
-        label={t('payments.amount')}
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-        onSubmit={() => undefined}
-      />
+      <AmountField control={control} payableOrder={order} onSubmit={Keyboard.dismiss} />
       <FormChips
         control={control}
         name="channel"
@@ -95,7 +87,12 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
       {address ? (
         <Text color="secondary">{t('payments.request.sendsTo', {address, days: PAYMENT_LINK_DAYS})}</Text>
       ) : (
-        <Notice tone="danger" icon="alert-circle-outline" message={t(`payments.request.missing.${channel}`)} />
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t(`payments.request.missing.${channel}`)}
+          action={<Button variant="link" label={t('payments.request.addContact')} onPress={customerForm.open} />}
+        />
       )}
       {replacedRequests.length > 0 && (
         <Notice
@@ -107,6 +104,7 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
           })}
         />
       )}
+      {customerForm.isOpen && customer && <CustomerFormSheet customer={customer} onClose={customerForm.close} />}
     </Sheet>
   );
 }

@@ -1,40 +1,15 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {RowSkeletons} from '../../../components/Skeleton';
 import {getQuoteState} from '../../../features/quotes/quoteState';
 import {useRecord} from '../../../features/records/hooks';
 import {useNow} from '../../../hooks/useNow';
-import {describeError} from '../../../locales/describeError';
 import {useGetQuoteQuery} from '../../../services/api.generated';
+import {UncachedDocument} from '../../shared/UncachedDocument';
 import {QuoteActions} from './QuoteActions';
 import {QuoteHeaderCard} from './QuoteHeaderCard';
 import {QuoteHistoryCard} from './QuoteHistoryCard';
 import {QuoteItemsCard} from './QuoteItemsCard';
 import type {QuoteSheetName} from './QuoteSheet';
 import {QuoteSignatureCard} from './QuoteSignatureCard';
-
-/** Fetches a quote that the device does not hold. The response enters the cache, which replaces this view. */
-function UncachedQuote({quoteId}: {quoteId: string}) {
-  const {t} = useTranslation();
-  const {error, isFetching, refetch} = useGetQuoteQuery({id: quoteId});
-  return (
-    <Card className="flex-1">
-      {error ? (
-        <EmptyState
-          icon="file-alert-outline"
-          tone="warning"
-          title={t('quotes.missing.title')}
-          hint={describeError(error, t)}
-          action={{label: t('common.retry'), onPress: refetch, isBusy: isFetching}}
-        />
-      ) : (
-        <RowSkeletons />
-      )}
-    </Card>
-  );
-}
 
 interface QuoteDetailProps {
   quoteId: string;
@@ -44,9 +19,10 @@ interface QuoteDetailProps {
 
 export function QuoteDetail({quoteId, onOpenQuote, onOpenSheet}: QuoteDetailProps) {
   const quote = useRecord('quotes', quoteId);
+  const query = useGetQuoteQuery({id: quoteId}, {skip: quote !== undefined});
   const now = useNow();
   if (!quote) {
-    return <UncachedQuote quoteId={quoteId} />;
+    return <UncachedDocument kind="quotes" query={query} />;
   }
   const state = getQuoteState(quote, now);
   const canDecline = state.isNegotiable && state.status !== 'declined';

@@ -4,21 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {FormChips, FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
-import {useToast} from '../../../components/Toast';
-import {useDevice} from '../../../context/DeviceContext';
-import {useAction} from '../../../hooks/useAction';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useSendQuoteMutation, type Customer, type Quote} from '../../../services/api.generated';
+import {type Customer, type Quote} from '../../../services/api.generated';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {sendSchema, type SendValues} from '../schemas';
+import {useSendQuote} from '../useSendQuote';
 
 export function SendQuoteSheet({quote, customer, onClose}: {quote: Quote; customer: Customer; onClose(): void}) {
   const {t} = useTranslation();
-  const {shareSheet} = useDevice();
-  const {formatMoney} = useFormatters();
-  const showToast = useToast();
-  const {runAction, isRunning} = useAction();
-  const [sendQuote] = useSendQuoteMutation();
+  const {sendQuote, isRunning} = useSendQuote(quote.id, customer, onClose);
   const {control, handleSubmit, formState} = useForm<SendValues>({
     resolver: yupResolver(sendSchema),
     defaultValues: {
@@ -31,21 +24,6 @@ export function SendQuoteSheet({quote, customer, onClose}: {quote: Quote; custom
   const channel = useWatch({control, name: 'channel'});
   const contactField = channel === 'email' ? 'email' : 'phone';
   const {dirtyFields} = formState;
-
-  async function send({message, [contactField]: to}: SendValues): Promise<void> {
-    const contact = to === customer[contactField] ? undefined : {[contactField]: to};
-    const {sentChannel, number, total, link} = await sendQuote({
-      id: quote.id,
-      sendQuoteInput: {channel, message, contact},
-    }).unwrap();
-    if (sentChannel === 'shared') {
-      const summary = t('quotes.send.shareMessage', {number, total: formatMoney(total), link});
-      await shareSheet.shareText({subject: t('quotes.pdfTitle', {number}), message: `${message}\n\n${summary}`.trim()});
-    } else {
-      showToast(t('quotes.send.sent', {to}));
-    }
-    onClose();
-  }
 
   return (
     <Sheet
@@ -61,7 +39,7 @@ export function SendQuoteSheet({quote, customer, onClose}: {quote: Quote; custom
               label={t('quotes.send.confirm')}
               isDisabled={isDisabled}
               isBusy={isRunning}
-              onPress={handleSubmit(values => runAction(() => send(values)))}
+              onPress={handleSubmit(sendQuote)}
             />
           )}
         </OnlineOnly>

@@ -1,14 +1,15 @@
+import {useController, type Control, type FieldPath} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getBalanceDue, getDepositDue} from '../../../../server/src/domain/payments';
 import {ChipGroup} from '../../../components/Chips';
+import {FormTextField} from '../../../components/FormFields';
 import {selectBusiness} from '../../../features/session/selectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Order} from '../../../services/api.generated';
 import {parseDecimal} from '../../../utils/validation';
 
-/** Chips that fill an amount field with the business's deposit or with the balance. */
-export function AmountShortcuts({order, text, onSelect}: {order: Order; text: string; onSelect(text: string): void}) {
+function AmountShortcuts({order, text, onSelect}: {order: Order; text: string; onSelect(text: string): void}) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const percent = useAppSelector(selectBusiness)?.depositPercent ?? 0;
@@ -29,5 +30,35 @@ export function AmountShortcuts({order, text, onSelect}: {order: Order; text: st
       value={parseDecimal(text) ?? 0}
       onChange={amount => onSelect(amount.toFixed(2))}
     />
+  );
+}
+
+interface AmountFieldProps<Values extends {amount: string}> {
+  control: Control<Values>;
+  /** Adds chips that fill the field with this order's deposit or balance. */
+  payableOrder?: Order;
+  onSubmit?(): void;
+}
+
+export function AmountField<Values extends {amount: string}>({
+  control,
+  payableOrder,
+  onSubmit,
+}: AmountFieldProps<Values>) {
+  const {t} = useTranslation();
+  const name = 'amount' as FieldPath<Values>;
+  const {field} = useController({control, name});
+  return (
+    <>
+      {payableOrder && <AmountShortcuts order={payableOrder} text={field.value} onSelect={field.onChange} />}
+      <FormTextField
+        control={control}
+        name={name}
+        label={t('payments.amount')}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        onSubmit={onSubmit}
+      />
+    </>
   );
 }

@@ -1,0 +1,38 @@
+import {
+  extractDraftLine,
+  extractTerms,
+  measureLine,
+  priceContent,
+  type DraftContent,
+  type DraftLine,
+} from '../../../server/src/domain/documentContent';
+import {changesCreditedTerms} from '../../../server/src/domain/returns';
+import type {Order} from '../../services/api.generated';
+
+/** Returns the line at a typed quantity, which is final: its rooms and its waste no longer explain it. */
+export function withTypedQty(line: DraftLine, qty: number): DraftLine {
+  return qty === measureLine(line).qty ? line : {...line, requestedQty: qty, wastePercent: 0, rooms: []};
+}
+
+function serializeContent(content: DraftContent): string {
+  return JSON.stringify([extractTerms(content), content.lines.map(line => extractDraftLine(measureLine(line)))]);
+}
+
+export function hasContentChanged(order: Order, content: DraftContent): boolean {
+  return serializeContent(order) !== serializeContent(content);
+}
+
+export type ChangeOrderError = 'noLines' | 'belowDiscount' | 'credited' | 'unchanged';
+
+export function findChangeOrderError(order: Order, content: DraftContent): ChangeOrderError | undefined {
+  if (content.lines.length === 0) {
+    return 'noLines';
+  }
+  if ((content.discountAmount ?? 0) > priceContent(content).subtotal) {
+    return 'belowDiscount';
+  }
+  if (changesCreditedTerms(order, content)) {
+    return 'credited';
+  }
+  return hasContentChanged(order, content) ? undefined : 'unchanged';
+}
