@@ -67,3 +67,27 @@ test('keeps the form open with an error when storage is full', async ({openDevic
   await expect(device.getField('Note')).toHaveValue('Wants samples on Friday');
   await device.expectNoText('Pending sync');
 });
+
+test("opens the device's phone, messages and mail apps for a customer", async ({openDevice, api}) => {
+  await api.sales.post('/customers', {name: 'Zoe Marsh', phone: '(737) 555-0123 ext. 4', email: 'zoe@example.com'});
+  const device = await openDevice({role: 'sales'});
+  await openCustomer(device, 'Zoe Marsh');
+  // react-native-web opens a tel: URL in the same window, and any other URL in a new one.
+  const openedUrls = await device.page.evaluateHandle(() => {
+    const urls = [];
+    window.open = url => void urls.push(url);
+    window.navigation.addEventListener('navigate', event => {
+      urls.push(event.destination.url);
+      event.preventDefault();
+    });
+    return urls;
+  });
+
+  for (const buttonName of ['Call', 'Text', 'Email']) {
+    await device.press(buttonName);
+  }
+
+  await expect
+    .poll(() => openedUrls.jsonValue())
+    .toEqual(['tel:7375550123', 'sms:7375550123', 'mailto:zoe@example.com']);
+});

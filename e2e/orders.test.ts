@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures.ts';
+import {enterRooms} from './support/selling.ts';
 import {drawSignature} from './support/signature.ts';
 
 const CUSTOMER_NAME = 'Olive Tester';
@@ -165,6 +166,59 @@ test('saves a signed change order with its difference', async ({openDevice, api}
   await expect
     .poll(getOrder)
     .toMatchObject({changeOrders: [{difference: 97.2, signature: {signerName: CUSTOMER_NAME}}]});
+});
+
+test('remeasures a room and changes the discount and tax in a change order', async ({openDevice, api}) => {
+  const {getOrder} = await createOrder(api, {steps: ['reserve']});
+  const device = await openOrder(openDevice);
+
+  await device.press('Change order');
+  await device.press('Edit Test Oak');
+  await device.choose('By room');
+  await enterRooms(device, [['Den', '20', '12']]);
+  await device.press('Update line');
+  await device.press('Discount & job site');
+  await device.fill('Discount', '20');
+  await device.fill('Tax rate', '5');
+  await device.press('Apply');
+  await device.fill('Reason', 'Remeasured');
+  await device.press('Save change order');
+
+  await expect
+    .poll(getOrder)
+    .toMatchObject({total: 1092, lines: [{qty: 260, reservedQty: 260, rooms: [{name: 'Den'}]}]});
+});
+
+test('replaces a product in a change order and releases its reservation', async ({openDevice, api}) => {
+  const {getOrder} = await createOrder(api, {steps: ['reserve']});
+  const device = await openOrder(openDevice);
+
+  await device.press('Change order');
+  await device.press('Edit Test Oak');
+  await device.press(/^Swap/);
+  await device.fill('Name, manufacturer or SKU', 'HW-1010');
+  await device.press(/HW-1010/);
+  await device.press('Update line');
+  await device.fill('Reason', 'Chose another color');
+  await device.press('Save change order');
+
+  await expect.poll(getOrder).toMatchObject({lines: [{sku: 'HW-1010', boxes: 9, reservedQty: 213.93}]});
+});
+
+test('leads from an offline counter sale to its delivery after reconnecting', async ({openDevice, api}) => {
+  const {getOrder} = await createOrder(api);
+  const device = await openOrder(openDevice);
+  await device.goOffline();
+
+  await chooseMenuAction(device, /Counter sale/);
+  await device.press('Take payment only');
+  await device.expectText('The goods still count as in stock');
+  await device.press('Done');
+  await device.goOnline();
+  await device.press('Mark delivered');
+  await device.press('Mark delivered');
+
+  await expect.poll(getOrder).toMatchObject({paymentStatus: 'paid', fulfillment: 'delivered'});
 });
 
 test('refunds the credit of a return, less its restocking fee', async ({openDevice, api}) => {

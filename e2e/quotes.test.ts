@@ -1,4 +1,5 @@
 import {getShortReference} from '../server/src/domain/reference.ts';
+import {openSync} from './support/customers.ts';
 import {VIEWPORTS} from './support/device.ts';
 import {expect, test} from './support/fixtures.ts';
 import {createQuote, openQuote} from './support/quotes.ts';
@@ -198,4 +199,64 @@ test('measures, quotes $6,655.29 and signs offline, and the server holds the sam
       tax: 394.19,
       total: 6655.29,
     });
+});
+
+test('marks a quote as sent and logs it once its link was shared', async ({openDevice, api, server}) => {
+  const {customer, getQuote} = await createQuote(api);
+  server.app.runtime.mailer = null;
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+
+  await device.press('Send');
+  await device.press('Send quote');
+
+  await expect.poll(getQuote).toMatchObject({status: 'sent', sentChannel: 'shared'});
+  await expect
+    .poll(() => api.listItems(`/customers/${customer.id}/comm-entries`))
+    .toMatchObject([{deliveryStatus: 'shared'}]);
+});
+
+test('leaves a quote unsent and unlogged when the share sheet is cancelled', async ({openDevice, api, server}) => {
+  const {customer, getQuote} = await createQuote(api);
+  server.app.runtime.mailer = null;
+  const device = await openDevice({role: 'sales'});
+  await device.page.evaluate(() => localStorage.setItem('preview.cancelsSharing', 'true'));
+  await openQuote(device);
+
+  await device.press('Send');
+  await device.press('Send quote');
+
+  await device.expectText('The link wasn’t shared');
+  expect((await getQuote()).status).toBe('draft');
+  expect(await api.listItems(`/customers/${customer.id}/comm-entries`)).toEqual([]);
+});
+
+test('keeps the signature and the deposit taken offline after the customer accepted a later revision', async ({
+  openDevice,
+  api,
+}) => {
+  const {quote, product} = await createQuote(api);
+  const device = await openDevice({role: 'sales'});
+  await openQuote(device);
+  await device.goOffline();
+  await api.admin.post(`/quotes/${quote.id}/revisions`, {
+    lines: [{productId: product.id, requestedQty: 260}],
+    taxRate: 0,
+  });
+  await api.admin.post(`/quotes/${quote.id}/accept`, {signature: {signerName: 'Max Fischer', path: 'M10 10L90 40'}});
+  await signQuote(device);
+  await device.press('Convert to order');
+  await device.press('Record payment');
+  await device.fill('Amount', '200');
+  await device.press('Record payment');
+  await device.goOnline();
+
+  await openSync(device);
+  await device.press('Keep signature in History');
+  await device.press('Order the accepted revision');
+
+  await expect
+    .poll(async () => (await api.listItems('/orders'))[0])
+    .toMatchObject({quoteId: quote.id, total: 1300, paid: 200});
+  expect((await api.sales.get(`/quotes/${quote.id}/revisions/1`)).acceptance.signature.signerName).toBe('Lena Fischer');
 });

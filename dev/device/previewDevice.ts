@@ -47,6 +47,9 @@ const shareSheet: ShareSheet = {
     return 'shared';
   },
   async shareText(text) {
+    if (readPreviewState('cancelsSharing')) {
+      return 'cancelled';
+    }
     writePreviewState('sharedItems', [...readPreviewState('sharedItems'), text]);
     return 'shared';
   },

@@ -5,6 +5,8 @@ import type {CalendarEvent, PermissionName, PushMessage, Reminder} from '../../s
 export interface PreviewState {
   deniedPermissions: (PermissionName | 'library')[];
   sharedItems: {subject?: string; message?: string; fileName?: string}[];
+  /** The user closes every share sheet without sharing. */
+  cancelsSharing: boolean;
   calendarEvents: Record<string, CalendarEvent>;
   notifications: PushMessage[];
   reminders: Reminder[];
@@ -13,6 +15,7 @@ export interface PreviewState {
 const INITIAL_STATE: PreviewState = {
   deniedPermissions: [],
   sharedItems: [],
+  cancelsSharing: false,
   calendarEvents: {},
   notifications: [],
   reminders: [],

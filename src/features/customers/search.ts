@@ -39,12 +39,17 @@ export function sortCustomersByName(customers: readonly Customer[]): Customer[] 
 /** Matches name, email and address by words, and a phone number by its digits alone. */
 export function searchCustomers(customers: readonly Customer[], query: string): readonly Customer[] {
   const terms = splitSearchTerms(query);
+  if (terms.length === 0) {
+    return customers;
+  }
   const digits = PHONE_QUERY.test(query) ? getNationalDigits(query.replace(/^\s*\+1/, '')) : '';
-  return customers.filter(
-    customer =>
-      matchesSearchTerms(getSearchText(customer), terms) ||
-      (digits !== '' && getDigits(customer.phone).includes(digits)),
-  );
+  return customers.filter(customer => {
+    const searchText = getSearchText(customer);
+    return (
+      matchesSearchTerms(searchText, terms) ||
+      (digits !== '' && searchText.includes(digits) && getDigits(customer.phone).includes(digits))
+    );
+  });
 }
 
 export interface LikelyDuplicate {
@@ -62,7 +67,9 @@ export function findLikelyDuplicate(customers: readonly Customer[], contact: Con
   for (const matchedField of ['phone', 'email', 'name'] as const) {
     const getKey = getKeys[matchedField];
     const key = getKey(contact);
-    const customer = key === '' ? undefined : customers.find(candidate => getKey(candidate) === key);
+    // The cached search text rules out nearly every customer before a key is computed.
+    const customer =
+      key === '' ? undefined : searchCustomers(customers, key).find(candidate => getKey(candidate) === key);
     if (customer) {
       return {customer, matchedField};
     }

@@ -5,8 +5,8 @@ import {getBalanceDue, getRefundDue} from '../../../server/src/domain/payments';
 import {isOpenSupply} from '../../../server/src/domain/supply';
 import type {Order} from '../../services/api.generated';
 import type {RootState} from '../../store';
-import {createLocationDocumentsSelector, searchDocuments} from '../documents/selectors';
-import {createRecordReader, selectRecords} from '../records/selectors';
+import {createLocationDocumentsSelector} from '../documents/selectors';
+import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId} from '../session/selectors';
 
 export const ORDER_FILTERS = ['all', ...FULFILLMENT_STATUSES, 'balanceDue', 'refundDue'] as const;
@@ -27,10 +27,16 @@ function matchesFilter(order: Order, filter: OrderFilter): boolean {
   }
 }
 
-/** Returns a new array on every call: compare it with `shallowEqual`. */
-export function selectMatchingOrders(state: RootState, filter: OrderFilter, query: string): readonly Order[] {
-  const orders = selectLocationOrders(state).filter(order => matchesFilter(order, filter));
-  return searchDocuments(orders, query, createRecordReader(state));
+export const selectFilteredOrders = createSelector(
+  [selectLocationOrders, (_state: RootState, filter: OrderFilter) => filter],
+  (orders, filter) => orders.filter(order => matchesFilter(order, filter)),
+);
+
+/** Paid in full while no goods are reserved or delivered, as after a counter sale without a connection. */
+export function isAwaitingHandover(order: Order): boolean {
+  return (
+    order.fulfillment === 'new' && order.paid > 0 && getBalanceDue(order) === 0 && hasUndeliveredGoods(order.lines)
+  );
 }
 
 /** The current location's orders with goods to deliver: those with reserved goods first, then oldest first. */

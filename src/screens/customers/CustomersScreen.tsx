@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {selectCustomersByName} from '../../features/customers/selectors';
@@ -9,6 +9,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import {Screen} from '../shared/Screen';
 import {SplitView} from '../shared/SplitView';
+import {useListSelection} from '../shared/useListSelection';
 import {CustomerDetail} from './components/CustomerDetail';
 import {CustomerFormSheet} from './components/CustomerFormSheet';
 import {CustomerList} from './components/CustomerList';
@@ -18,21 +19,19 @@ export function CustomersScreen() {
   const navigation = useNavigation();
   const {hasTwoPanes, isPhone} = useLayout();
   const form = useDisclosure();
-  const [selectedId, setSelectedId] = useState<string>();
-  const firstCustomer = useAppSelector(state => selectCustomersByName(state)[0]);
-  const customer = useRecord('customers', selectedId) ?? firstCustomer;
+  const firstCustomerId = useAppSelector(state => selectCustomersByName(state)[0]?.id);
+  const {selectedId, selectId} = useListSelection(firstCustomerId, 'all');
+  const customer = useRecord('customers', selectedId);
 
-  // The shown customer stays selected, with any open form, when a sync adds one that sorts before it.
-  if (customer && customer.id !== selectedId) {
-    setSelectedId(customer.id);
-  }
-
-  function openCustomer(customerId: string): void {
-    setSelectedId(customerId);
-    if (!hasTwoPanes) {
-      navigation.navigate('Customer', {customerId});
-    }
-  }
+  const openCustomer = useCallback(
+    (customerId: string) => {
+      selectId(customerId);
+      if (!hasTwoPanes) {
+        navigation.navigate('Customer', {customerId});
+      }
+    },
+    [selectId, hasTwoPanes, navigation],
+  );
 
   return (
     <Screen title={t('customers.title')}>

@@ -1,104 +1,96 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {shallowEqual} from 'react-redux';
-import {IconButton} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {ChipGroup} from '../../components/Chips';
-import {SearchField} from '../../components/SearchField';
-import {ORDER_FILTERS, selectMatchingOrders, type OrderFilter} from '../../features/orders/selectors';
+import {searchDocuments} from '../../features/documents/selectors';
+import {ORDER_FILTERS, selectFilteredOrders, type OrderFilter} from '../../features/orders/selectors';
 import {useRecord} from '../../features/records/hooks';
+import {createRecordReader} from '../../features/records/selectors';
 import {selectCurrentLocationId} from '../../features/session/selectors';
 import {useLayout} from '../../hooks/useLayout';
-import {useAppSelector} from '../../hooks/useStore';
+import {useNow} from '../../hooks/useNow';
+import {useAppSelector, useAppStore} from '../../hooks/useStore';
 import {useOpenTab} from '../../navigation/useOpenTab';
+import {DocumentListFrame} from '../shared/DocumentListFrame';
 import {RecordList} from '../shared/RecordList';
 import {Screen} from '../shared/Screen';
 import {SplitView} from '../shared/SplitView';
+import {useListSelection} from '../shared/useListSelection';
 import {OlderOrdersButton} from './components/OlderOrdersButton';
 import {OrderDetail} from './components/OrderDetail';
 import {OrderRow} from './components/OrderRow';
+
+function useOrderList(filter: OrderFilter, query: string) {
+  const store = useAppStore();
+  const orders = useAppSelector(state => selectFilteredOrders(state, filter));
+  return useMemo(() => searchDocuments(orders, query, createRecordReader(store.getState())), [orders, query, store]);
+}
 
 export function OrdersScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const {hasTwoPanes, isPhone} = useLayout();
+  const {hasTwoPanes} = useLayout();
+  const now = useNow();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<OrderFilter>('all');
-  const [selectedId, setSelectedId] = useState<string>();
   const locationId = useAppSelector(selectCurrentLocationId);
-  const orders = useAppSelector(state => selectMatchingOrders(state, filter, query), shallowEqual);
+  const orders = useOrderList(filter, query);
+  const {selectedId, selectId} = useListSelection(orders[0]?.id, `${locationId} ${filter} ${query}`);
   const selectedOrder = useRecord('orders', selectedId);
-  const shownOrder = selectedOrder?.locationId === locationId ? selectedOrder : orders[0];
   const isFiltered = filter !== 'all' || query !== '';
   const createAction = {label: t('orders.create'), onPress: () => openTab('Catalog')};
 
-  // The shown order stays selected when a new one arrives or when an action moves it out of the filter.
-  if (shownOrder && shownOrder.id !== selectedId) {
-    setSelectedId(shownOrder.id);
+  const openOrder = useCallback(
+    (orderId: string) => {
+      selectId(orderId);
+      if (!hasTwoPanes) {
+        navigation.navigate('Order', {orderId});
+      }
+    },
+    [selectId, hasTwoPanes, navigation],
+  );
+
+  function clearFilters(): void {
+    setFilter('all');
+    setQuery('');
   }
 
-  function applyCriteria(nextFilter: OrderFilter, nextQuery: string): void {
-    setFilter(nextFilter);
-    setQuery(nextQuery);
-    setSelectedId(undefined);
-  }
-
-  function openOrder(orderId: string): void {
-    setSelectedId(orderId);
-    if (!hasTwoPanes) {
-      navigation.navigate('Order', {orderId});
-    }
-  }
-
+  const filterOptions = ORDER_FILTERS.map(value => ({value, label: t(`orders.filters.${value}`)}));
   const olderOrdersButton = <OlderOrdersButton key={locationId + query} locationId={locationId} query={query.trim()} />;
   const list = (
-    <>
-      <View className="flex-row gap-2">
-        <SearchField
-          placeholder={t('orders.search')}
-          value={query}
-          onChange={text => applyCriteria(filter, text)}
-          className="flex-1"
-        />
-        <IconButton variant="primary" icon="plus" {...createAction} />
-      </View>
-      <ChipGroup
-        options={ORDER_FILTERS.map(value => ({value, label: t(`orders.filters.${value}`)}))}
-        value={filter}
-        onChange={value => applyCriteria(value, query)}
+    <DocumentListFrame
+      search={{placeholder: t('orders.search'), value: query, onChange: setQuery}}
+      createAction={createAction}
+      filterChips={<ChipGroup options={filterOptions} value={filter} onChange={setFilter} />}>
+      <RecordList
+        partitionName="orders"
+        data={orders}
+        emptyState={{
+          icon: 'package-variant-closed',
+          title: t('orders.empty.title'),
+          hint: t('orders.empty.hint'),
+          action: {...createAction, icon: 'plus'},
+        }}
+        onClearFilters={isFiltered ? clearFilters : undefined}
+        ListFooterComponent={olderOrdersButton}
+        renderItem={({item, index}) => (
+          <OrderRow
+            order={item}
+            now={now}
+            isFirst={index === 0}
+            isSelected={hasTwoPanes && item.id === selectedId}
+            onSelect={openOrder}
+          />
+        )}
       />
-      <Card className={`flex-1 ${isPhone ? 'mb-3' : ''}`}>
-        <RecordList
-          partitionName="orders"
-          data={orders}
-          extraData={selectedId}
-          emptyState={{
-            icon: 'package-variant-closed',
-            title: t('orders.empty.title'),
-            hint: t('orders.empty.hint'),
-            action: createAction,
-          }}
-          onClearFilters={isFiltered ? () => applyCriteria('all', '') : undefined}
-          ListFooterComponent={olderOrdersButton}
-          renderItem={({item, index}) => (
-            <OrderRow
-              order={item}
-              isFirst={index === 0}
-              isSelected={hasTwoPanes && item.id === selectedId}
-              onPress={() => openOrder(item.id)}
-            />
-          )}
-        />
-        {isFiltered && orders.length === 0 && olderOrdersButton}
-      </Card>
-    </>
+      {isFiltered && orders.length === 0 && olderOrdersButton}
+    </DocumentListFrame>
   );
+
   return (
     <Screen title={t('orders.title')}>
-      <SplitView list={list} detail={shownOrder && <OrderDetail key={shownOrder.id} order={shownOrder} />} />
+      <SplitView list={list} detail={selectedOrder && <OrderDetail key={selectedOrder.id} order={selectedOrder} />} />
     </Screen>
   );
 }

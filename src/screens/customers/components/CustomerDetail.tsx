@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -14,7 +15,7 @@ import {CustomerDocuments} from './CustomerDocuments';
 import {CustomerHeaderCard} from './CustomerHeaderCard';
 import {CustomerLogCard} from './CustomerLogCard';
 
-export function CustomerDetail({customer}: {customer: Customer}) {
+export const CustomerDetail = memo(function CustomerDetail({customer}: {customer: Customer}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
@@ -55,4 +56,4 @@ export function CustomerDetail({customer}: {customer: Customer}) {
       {leadForm.isOpen && <LeadFormSheet customerId={customer.id} onClose={leadForm.close} />}
     </View>
   );
-}
+});

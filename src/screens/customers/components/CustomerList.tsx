@@ -1,16 +1,14 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
 import {SearchField} from '../../../components/SearchField';
 import {searchCustomers} from '../../../features/customers/search';
 import {selectCustomersByName} from '../../../features/customers/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {RecordList} from '../../shared/RecordList';
-import {SyncBadge} from '../../shared/SyncBadge';
+import {CustomerRow} from './CustomerRow';
 
 interface CustomerListProps {
   selectedId?: string;
@@ -43,7 +41,6 @@ export function CustomerList({selectedId, onSelect, onQueryChange, onCreate}: Cu
         <RecordList
           partitionName="customers"
           data={customers}
-          extraData={selectedId}
           onClearFilters={query ? () => changeQuery('') : undefined}
           emptyState={{
             icon: 'account-multiple-outline',
@@ -52,14 +49,11 @@ export function CustomerList({selectedId, onSelect, onQueryChange, onCreate}: Cu
             action: createAction,
           }}
           renderItem={({item: customer, index}) => (
-            <ListRow
+            <CustomerRow
+              customer={customer}
               isFirst={index === 0}
               isSelected={customer.id === selectedId}
-              title={customer.name}
-              subtitle={customer.phone ?? customer.email ?? customer.address}
-              leading={<Avatar name={customer.name} size={40} />}
-              trailing={<SyncBadge recordId={customer.id} />}
-              onPress={() => onSelect(customer.id)}
+              onSelect={onSelect}
             />
           )}
         />

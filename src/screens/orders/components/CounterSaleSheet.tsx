@@ -15,19 +15,29 @@ import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {recordPayment} from '../../../features/orders/paymentCommands';
 import {useRecord} from '../../../features/records/hooks';
+import {selectIsOffline} from '../../../features/records/selectors';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppSelector} from '../../../hooks/useStore';
 import type {Order} from '../../../services/api.generated';
 import {parseDecimal, validateDecimal} from '../../../utils/validation';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {describeGoods} from '../formatting';
 import {useFulfillment, type ReservationRefusal} from '../useFulfillment';
+import {PaidNotDeliveredSheet, type TakenPayment} from './PaidNotDeliveredSheet';
 import {RefusalNotice} from './RefusalNotice';
 
-function CounterSaleForm({order, onClose}: {order: Order; onClose(): void}) {
+interface CounterSaleFormProps {
+  order: Order;
+  onPaidOnly(payment: TakenPayment): void;
+  onClose(): void;
+}
+
+function CounterSaleForm({order, onPaidOnly, onClose}: CounterSaleFormProps) {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const submitCommand = useSubmitCommand();
+  const isOffline = useAppSelector(selectIsOffline);
   const email = useRecord('customers', order.customerId)?.email;
   const [method, setMethod] = useState<ManualPaymentMethod>('cash');
   const [tenderedText, setTenderedText] = useState('');
@@ -46,25 +56,23 @@ function CounterSaleForm({order, onClose}: {order: Order; onClose(): void}) {
       (change < 0 ? t('orders.counterSale.tenderedTooLow') : undefined))
     : undefined;
 
-  async function takePayment(successMessage: string): Promise<void> {
+  async function takePayment(successMessage?: string): Promise<boolean> {
     const payment = recordPayment({id: createId(), orderId: order.id, method, amount, note: '', sendReceipt});
-    if (amount === 0 || (await submitCommand(payment, successMessage))) {
-      onClose();
-    }
+    return amount === 0 || submitCommand(payment, successMessage);
   }
 
   /** The stock check comes first, so that a shortage takes no money. */
   async function completeSale(overrules?: ReservationRefusal): Promise<void> {
     setIsSubmitted(true);
-    if (!tenderedError && (await fulfillment.submit(overrules))) {
-      await takePayment(t('orders.counterSale.done'));
+    if (!tenderedError && (await fulfillment.submit(overrules)) && (await takePayment(t('orders.counterSale.done')))) {
+      onClose();
     }
   }
 
   async function takePaymentOnly(): Promise<void> {
     setIsSubmitted(true);
-    if (!tenderedError) {
-      await takePayment(t('payments.record.saved'));
+    if (!tenderedError && (await takePayment())) {
+      onPaidOnly({amount, change});
     }
   }
 
@@ -79,7 +87,8 @@ function CounterSaleForm({order, onClose}: {order: Order; onClose(): void}) {
       />
       {fulfillment.needsConnection && (
         <Button
-          variant="secondary"
+          isLarge
+          variant={isOffline ? 'primary' : 'secondary'}
           label={t('orders.counterSale.paymentOnly')}
           isDisabled={fulfillment.isRunning}
           onPress={takePaymentOnly}
@@ -133,5 +142,9 @@ function CounterSaleForm({order, onClose}: {order: Order; onClose(): void}) {
 /** Takes the balance and hands over all goods in one step. The order may still be queued. */
 export function CounterSaleSheet({orderId, onClose}: {orderId: string; onClose(): void}) {
   const order = useRecord('orders', orderId);
-  return order ? <CounterSaleForm order={order} onClose={onClose} /> : null;
+  const [takenPayment, setTakenPayment] = useState<TakenPayment>();
+  if (takenPayment) {
+    return <PaidNotDeliveredSheet payment={takenPayment} onClose={onClose} />;
+  }
+  return order ? <CounterSaleForm order={order} onPaidOnly={setTakenPayment} onClose={onClose} /> : null;
 }

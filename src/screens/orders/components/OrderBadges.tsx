@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getRefundDue, summarizePayments} from '../../../../server/src/domain/payments';
 import {Badge} from '../../../components/Badge';
-import {useNow} from '../../../hooks/useNow';
 import type {Fulfillment, Order, PaymentStatus} from '../../../services/api.generated';
 import type {Tone} from '../../../theme/tones';
 
@@ -27,10 +26,10 @@ export function FulfillmentBadge({fulfillment}: {fulfillment: Fulfillment}) {
   return <Badge tone={FULFILLMENT_TONES[fulfillment]} label={t(`orders.fulfillment.${fulfillment}`)} />;
 }
 
-export function PaymentBadge({order}: {order: Order}) {
+export function PaymentBadge({order, now}: {order: Order; now: string}) {
   const {t} = useTranslation();
   // A link expires without a change on the server.
-  const {paymentStatus} = summarizePayments(order, useNow());
+  const {paymentStatus} = summarizePayments(order, now);
   if (getRefundDue(order) > 0) {
     return <Badge tone="danger" label={t('payments.status.refundDue')} />;
   }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView} from 'react-native';
 import type {Order} from '../../../services/api.generated';
 import {HistoryCard} from './HistoryCard';
@@ -5,7 +6,7 @@ import {ItemsCard} from './ItemsCard';
 import {OrderHeaderCard} from './OrderHeaderCard';
 import {PaymentCard} from './PaymentCard';
 
-export function OrderDetail({order}: {order: Order}) {
+export const OrderDetail = memo(function OrderDetail({order}: {order: Order}) {
   return (
     <ScrollView
       contentContainerClassName="gap-3"
@@ -17,4 +18,4 @@ export function OrderDetail({order}: {order: Order}) {
       <HistoryCard order={order} />
     </ScrollView>
   );
-}
+});

@@ -5,8 +5,10 @@ import {getNextFulfillmentAction} from '../../../../server/src/domain/fulfillmen
 import {getBalanceDue, getRefundDue} from '../../../../server/src/domain/payments';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
+import {isAwaitingHandover} from '../../../features/orders/selectors';
 import {useRecord} from '../../../features/records/hooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
@@ -73,6 +75,16 @@ export function OrderHeaderCard({order}: {order: Order}) {
         </View>
       </View>
       <FulfillmentTimeline timeline={order.timeline} />
+      {isAwaitingHandover(order) && (
+        <Notice
+          tone="warning"
+          icon="truck-delivery-outline"
+          message={t('orders.awaitingHandover')}
+          action={
+            <Button variant="link" label={t('orders.actions.deliver')} onPress={() => setGoodsAction('deliver')} />
+          }
+        />
+      )}
       {isPhone && actions}
       {goodsAction && <FulfillSheet goods={order} action={goodsAction} onClose={() => setGoodsAction(undefined)} />}
     </Card>

@@ -66,7 +66,7 @@ export function PaymentCard({order}: {order: Order}) {
     <Card>
       <View className={`gap-4 p-4 ${isPhone ? '' : 'flex-row'}`}>
         <View className={`-mt-2.5 gap-2 ${isPhone ? '' : 'flex-1'}`}>
-          <SectionTitle title={t('payments.title')} action={<PaymentBadge order={order} />} />
+          <SectionTitle title={t('payments.title')} action={<PaymentBadge order={order} now={now} />} />
           <BalanceSummary order={order} />
           {hasBalance && (
             <OnlineOnly reason={t('payments.request.needsConnection')} recordId={order.id} className="mt-2">

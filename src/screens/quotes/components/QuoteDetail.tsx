@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {getQuoteState} from '../../../features/quotes/quoteState';
 import {useRecord} from '../../../features/records/hooks';
@@ -17,7 +18,7 @@ interface QuoteDetailProps {
   onOpenSheet(name: QuoteSheetName): void;
 }
 
-export function QuoteDetail({quoteId, onOpenQuote, onOpenSheet}: QuoteDetailProps) {
+export const QuoteDetail = memo(function QuoteDetail({quoteId, onOpenQuote, onOpenSheet}: QuoteDetailProps) {
   const quote = useRecord('quotes', quoteId);
   const query = useGetQuoteQuery({id: quoteId}, {skip: quote !== undefined});
   const now = useNow();
@@ -37,4 +38,4 @@ export function QuoteDetail({quoteId, onOpenQuote, onOpenSheet}: QuoteDetailProp
       <QuoteActions quote={quote} state={state} onOpenQuote={onOpenQuote} onOpenSheet={onOpenSheet} />
     </View>
   );
-}
+});

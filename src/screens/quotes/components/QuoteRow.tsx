@@ -1,44 +1,26 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpenQuoteStatus} from '../../../../server/src/domain/quotes';
 import {addDaysToTime} from '../../../../server/src/domain/time';
 import {Badge} from '../../../components/Badge';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
-import {formatDocumentNumber} from '../../../features/documents/documentNumber';
-import {useRecord} from '../../../features/records/hooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Quote} from '../../../services/api.generated';
-import {joinDetails} from '../../../utils/formatters';
+import {DocumentListRow, type DocumentRowProps} from '../../shared/DocumentListRow';
 import {QuoteBadges} from './QuoteBadges';
 
 const EXPIRY_WARNING_DAYS = 5;
 
-interface QuoteRowProps {
-  quote: Quote;
-  now: string;
-  isFirst: boolean;
-  isSelected: boolean;
-  onPress(): void;
-}
-
-export function QuoteRow({quote, now, ...rowProps}: QuoteRowProps) {
+export const QuoteRow = memo(function QuoteRow({quote, now, ...rowProps}: DocumentRowProps & {quote: Quote}) {
   const {t} = useTranslation();
-  const {formatDay, formatMoney, formatShortDate} = useFormatters();
-  const customer = useRecord('customers', quote.customerId);
+  const {formatShortDate} = useFormatters();
   const expiresSoon =
     isOpenQuoteStatus(quote.status) &&
     now <= quote.expiresAt &&
     quote.expiresAt <= addDaysToTime(now, EXPIRY_WARNING_DAYS);
   return (
-    <ListRow
+    <DocumentListRow
       {...rowProps}
-      title={customer?.name ?? ''}
-      subtitle={joinDetails(formatDocumentNumber(quote, t), formatDay(quote.createdAt))}
-      trailing={
-        <Text variant="strong" isTabular>
-          {formatMoney(quote.total)}
-        </Text>
-      }
+      document={quote}
       badges={
         <>
           <QuoteBadges quote={quote} now={now} />
@@ -49,4 +31,4 @@ export function QuoteRow({quote, now, ...rowProps}: QuoteRowProps) {
       }
     />
   );
-}
+});
