@@ -57,7 +57,7 @@ test('keeps the form open with an error when storage is full', async ({openDevic
   await openCustomer(device, 'Joon Park');
   await device.page.evaluate(() => {
     globalThis.Storage.prototype.setItem = () => {
-      throw new Error('QuotaExceededError');
+      throw new Error('Simulated QuotaExceededError');
     };
   });
 

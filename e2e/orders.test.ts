@@ -179,7 +179,7 @@ test('remeasures a room and changes the discount and tax in a change order', asy
   await device.press('Update line');
   await device.press('Discount & job site');
   await device.fill('Discount', '20');
-  await device.fill('Tax rate', '5');
+  await device.fill('Tax rate at the job site', '5');
   await device.press('Apply');
   await device.fill('Reason', 'Remeasured');
   await device.press('Save change order');
@@ -195,7 +195,7 @@ test('replaces a product in a change order and releases its reservation', async 
 
   await device.press('Change order');
   await device.press('Edit Test Oak');
-  await device.press(/^Swap/);
+  await device.press('Swap product');
   await device.fill('Name, manufacturer or SKU', 'HW-1010');
   await device.press(/HW-1010/);
   await device.press('Update line');

@@ -1,9 +1,12 @@
 import {addNote, changePhone, openCustomer, openSync} from '../support/customers.ts';
-import {defineScreenshots} from '../support/screenshots.ts';
+import {captureFrom, captureSheet, defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
 defineScreenshots('customers', 'sales', async ({device, capture, api}) => {
   await device.openTab('Customers');
   await capture('list');
+  await device.fill('Search customers', 'Nobody');
+  await capture('no-results');
+  await device.press('Show everything');
   await device.press('New customer');
   await device.fill('Name', 'Maya Okafor');
   await capture('form-duplicate');
@@ -16,6 +19,7 @@ defineScreenshots('customers', 'sales', async ({device, capture, api}) => {
   await changePhone(device, '(555) 010-4471');
   await addNote(device, 'Wants samples on Friday');
   await changePhone(device, '(555) 010-4472');
+  await capture('pending-sync');
   await openSync(device);
   await capture('sync-offline');
   await api.admin.send('PATCH', `/customers/${(await api.getCustomer('Maya Okafor')).id}`, {phone: '(555) 010-9920'});
@@ -35,4 +39,12 @@ defineScreenshots('customers', 'admin', async ({device, capture}) => {
   await device.press('Close');
   await openSync(device);
   await capture('sync-idle');
+});
+
+defineLongTextScreenshots('customers', 'sales', async context => {
+  await context.device.openTab('Customers');
+  await context.device.press(/^The Residences/);
+  await context.capture('long-detail');
+  await captureSheet(context, 'long-form', 'Edit customer');
+  await captureFrom(context, 'long-documents', /^Q-1001$/);
 });

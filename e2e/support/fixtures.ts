@@ -9,13 +9,15 @@ import {createDevice, VIEWPORTS} from './device.ts';
 import {DEMO_DATA_DIRECTORY} from './globalSetup.ts';
 import {startNetworkLink} from './networkLink.ts';
 import {startPreviewHost} from './previewHost.ts';
-import {SIMULATED_ERROR_MESSAGE} from './renderFailure.ts';
 
 export {expect};
 
+/** An error that a test throws on purpose. */
+const SIMULATED_ERROR = /^Error: Simulated /;
+
 /** The preview's crash reporter calls `console.error`. The browser's own network messages have no arguments. */
 function isReportedError(message) {
-  return message.type() === 'error' && message.args().length > 0 && !message.text().includes(SIMULATED_ERROR_MESSAGE);
+  return message.type() === 'error' && message.args().length > 0 && !SIMULATED_ERROR.test(message.text());
 }
 
 export const test = baseTest.extend({

@@ -1,19 +1,17 @@
 import {VIEWPORTS} from './device.ts';
 
-export const SIMULATED_ERROR_MESSAGE = 'Simulated render error';
-
 /** Makes the amounts on the current screen throw while they render, as a bug would, until the error screen shows. */
 export async function causeRenderError({page, expectText}) {
   const viewport = page.viewportSize();
-  const originalDescriptor = await page.evaluateHandle(message => {
+  const originalDescriptor = await page.evaluateHandle(() => {
     const descriptor = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
       get() {
-        throw new Error(message);
+        throw new Error('Simulated render error');
       },
     });
     return descriptor;
-  }, SIMULATED_ERROR_MESSAGE);
+  });
   // A change of layout renders the screen again.
   await page.setViewportSize(viewport.width === VIEWPORTS.phone.width ? VIEWPORTS.tablet : VIEWPORTS.phone);
   await expectText('This screen stopped working');

@@ -41,3 +41,25 @@ export function defineLongTextScreenshots(area, role, visitScreens) {
     });
   }
 }
+
+/** Presses `buttonNames` in order, captures the sheet that opens, and closes it. */
+export async function captureSheet({device, capture}, name, ...buttonNames) {
+  for (const buttonName of buttonNames) {
+    await device.press(buttonName);
+  }
+  await capture(name);
+  await device.press('Close');
+}
+
+/** Captures the screen with the element that holds `text` scrolled to the top. */
+export async function captureFrom({device, capture}, name, text) {
+  await device.getByText(text).evaluate(element => element.scrollIntoView());
+  await capture(name);
+}
+
+/** Returns to the list, on the sizes that push a detail screen. */
+export async function closeDetail({device, size}) {
+  if (size !== 'tablet') {
+    await device.press('Back');
+  }
+}
