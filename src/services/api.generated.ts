@@ -1068,6 +1068,15 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/quotes/${queryArg.id}/revisions/${queryArg.revision}`,
       }),
     }),
+    activateQuoteLink: build.mutation<
+      ActivateQuoteLinkApiResponse,
+      ActivateQuoteLinkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/quotes/${queryArg.id}/link`,
+        method: "POST",
+      }),
+    }),
     sendQuote: build.mutation<SendQuoteApiResponse, SendQuoteApiArg>({
       query: (queryArg) => ({
         url: `/quotes/${queryArg.id}/send`,
@@ -2079,6 +2088,10 @@ export type GetQuoteRevisionApiArg = {
   id: string;
   revision: string;
 };
+export type ActivateQuoteLinkApiResponse = /** status 200 Success */ Quote;
+export type ActivateQuoteLinkApiArg = {
+  id: string;
+};
 export type SendQuoteApiResponse = /** status 200 Success */ Quote;
 export type SendQuoteApiArg = {
   id: string;
@@ -2874,6 +2887,8 @@ export type CreateCommEntryInput = {
   id?: string;
   channel?: "email" | "sms" | "call" | "note";
   summary: string;
+  /** The message left through the share sheet */
+  deliveryStatus?: "shared";
 };
 export type PickListLine = {
   id: string;
@@ -3539,6 +3554,8 @@ export type QuoteAtRevision = {
 export type SendQuoteInput = {
   channel: "email" | "sms";
   message?: string;
+  /** Answers 409 channel_not_connected instead of marking the quote as shared */
+  requireConnected?: boolean;
   contact?: {
     email?: string;
     phone?: string;
@@ -3549,6 +3566,8 @@ export type AcceptQuoteInput = {
   revisionId?: string;
   revision?: number;
   signature: Signature;
+  /** Stores the signature although another revision was accepted or ordered */
+  allowSuperseded?: boolean;
 };
 export type DeclineQuoteInput = {
   occurredAt?: string;
@@ -3906,6 +3925,7 @@ export const {
   useDuplicateQuoteMutation,
   useReviseQuoteMutation,
   useGetQuoteRevisionQuery,
+  useActivateQuoteLinkMutation,
   useSendQuoteMutation,
   useAcceptQuoteMutation,
   useDeclineQuoteMutation,

@@ -77,6 +77,7 @@ export function LineEditorSheet({line, onRemove, onClose}: LineEditorSheetProps)
           value={input.name}
           onChangeText={name => changeInput({name})}
           error={errors.name}
+          hint={t('orders.oneOffNameHint')}
           maxLength={LIMITS.nameLength}
         />
       )}
