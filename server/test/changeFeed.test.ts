@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 import {expect, test} from 'vitest';
-import {createBusinessContext} from '../src/context.ts';
-import {createCustomer} from '../src/modules/customers/service.ts';
+import {createBusinessContext, createRequestContext} from '../src/context.ts';
+import {createCustomer, updateCustomer} from '../src/modules/customers/service.ts';
+import {pullChanges} from '../src/modules/sync/service.ts';
 import {runTransaction} from '../src/transaction.ts';
 import {createBusinessFixture, createOrderFixture, createSaleFixture} from './support/business.ts';
 
@@ -128,4 +130,19 @@ test('returns an old closure to a device that was offline for over 90 days', asy
   server.setTime('2027-06-01T15:00:00Z');
 
   expect((await pullPage(salesClient, cursors)).changes.orders.records).toMatchObject([{fulfillment: 'cancelled'}]);
+});
+
+test('leaves a record that changes during a pull to the next pull', async () => {
+  const fixture = await createBusinessFixture();
+  const [firstId, lastId] = insertCustomers(fixture, 500).filter((_id, index) => index === 0 || index === 499);
+  const context = createRequestContext(fixture.server.app.runtime, fixture.adminClient.user);
+
+  const pendingPage = pullChanges(context, {});
+  await setImmediate();
+  runTransaction(context, () => [firstId, lastId].forEach(id => updateCustomer(context, id, {notes: 'Edited'})));
+  const firstPage = await pendingPage;
+
+  expect(firstPage.hasMore).toBe(true);
+  expect(firstPage.changes.customers.records).toHaveLength(499);
+  expect(listIds((await pullChanges(context, firstPage.cursors)).changes.customers)).toEqual([firstId, lastId]);
 });

@@ -2,7 +2,8 @@ import Big from 'big.js';
 
 /** Exact decimal arithmetic on numbers. Binary floating point gives 0.1 + 0.2 !== 0.3. */
 export function sumDecimals(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
+  // Most sums have one term or none, and those are already exact.
+  return values.length <= 1 ? (values[0] ?? 0) : values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
 }
 
 export function subtractDecimals(minuend: number, subtrahend: number): number {

@@ -3,6 +3,11 @@ import {roundToCents} from './decimal.ts';
 
 const CENT = new Big('0.01');
 
+/** A constructor whose division rounds up to an integer, instead of computing 20 decimals. */
+const CeilingBig = Big();
+CeilingBig.DP = 0;
+CeilingBig.RM = Big.roundUp;
+
 export interface BilledQuantity {
   boxes: number | null;
   qty: number;
@@ -41,7 +46,7 @@ export function calculateBilledQuantity(
   if (coveragePerBox === null) {
     return {boxes: null, qty: wastePercent === 0 ? requestedQty : qtyWithWaste.round(2, Big.roundUp).toNumber()};
   }
-  const boxes = qtyWithWaste.div(coveragePerBox).round(0, Big.roundUp);
+  const boxes = new CeilingBig(qtyWithWaste).div(coveragePerBox);
   return {boxes: boxes.toNumber(), qty: boxes.times(coveragePerBox).toNumber()};
 }
 

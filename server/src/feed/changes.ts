@@ -1,4 +1,5 @@
 import type {BusinessContext} from '../context.ts';
+import type {Database} from '../database/database.ts';
 import {getPartitionName} from '../domain/protocol.ts';
 
 /** Gives the record a new version in the change feed. Call it whenever any part of the record changes. */
@@ -22,4 +23,8 @@ export function getRecordVersion(context: BusinessContext, partitionName: string
     [recordId, partitionName],
   );
   return row?.version ?? 0;
+}
+
+export function getLastVersion(database: Database): number {
+  return database.getRow<{version: number}>('SELECT coalesce(max(version), 0) AS version FROM changes').version;
 }

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import type {AuthenticatedUser, BusinessContext, RequestContext} from '../context.ts';
 import type {Role} from '../domain/permissions.ts';
 import {getPartitionName} from '../domain/protocol.ts';
-import {ApiError, createNotFoundError} from '../http/apiError.ts';
+import {ApiError, requireRecord} from '../http/apiError.ts';
 import {getRecordVersion} from './changes.ts';
 
 /** A kind of record that the API returns. Routes and the change feed both read through it. */
@@ -14,6 +14,11 @@ export interface Collection<Entity extends {id: string} = {id: string}> {
   views: Partial<Record<Role, z.ZodType>>;
   findRecord(context: BusinessContext, id: string): Entity | undefined;
   isVisible?(record: Entity, user: AuthenticatedUser): boolean;
+  /**
+   * Required when an edit of the record can hide it. True when the caller may have read it before, and so gets a
+   * tombstone. A change of the caller's own role or locations needs none, because it resets the device's cache.
+   */
+  wasVisible?(context: RequestContext, record: Entity): boolean;
   /** True when the record cannot change without a new version, such as by the passing of time. Lists then reuse its JSON. */
   isCacheable?(record: Entity): boolean;
   /** Present when each location has its own partition. */
@@ -44,30 +49,12 @@ export function presentRecord(
   return isHidden ? undefined : collection.views[context.user.role]?.parse({...record, version});
 }
 
-export function findVisibleRecord(
-  context: RequestContext,
-  collection: Collection,
-  id: string,
-  version?: number,
-): unknown {
-  const record = collection.findRecord(context, id);
-  return (
-    record &&
-    presentRecord(
-      context,
-      collection,
-      record,
-      version ?? getRecordVersion(context, getRecordPartition(collection, id), id),
-    )
-  );
-}
-
 export function getVisibleRecord(context: RequestContext, collection: Collection, id: string): unknown {
-  const record = findVisibleRecord(context, collection, id);
-  if (record !== undefined) {
-    return record;
+  const record = requireRecord(collection.findRecord(context, id), collection.name, id);
+  const version = getRecordVersion(context, getRecordPartition(collection, id), id);
+  const visibleRecord = presentRecord(context, collection, record, version);
+  if (visibleRecord === undefined) {
+    throw new ApiError(403, 'forbidden', `userId=${context.user.id} may not read ${collection.name} id=${id}`);
   }
-  throw collection.findRecord(context, id)
-    ? new ApiError(403, 'forbidden', `userId=${context.user.id} may not read ${collection.name} id=${id}`)
-    : createNotFoundError(collection.name, id);
+  return visibleRecord;
 }

@@ -1,5 +1,6 @@
 import type {Database} from '../database/database.ts';
 import {DOCUMENT_PREFIXES, FIRST_DOCUMENT_NUMBER} from '../domain/documentNumbers.ts';
+import {getLastVersion} from '../feed/changes.ts';
 
 /** More documents of one kind than a business issues between two backups. */
 const DOCUMENT_NUMBER_GAP = 1000;
@@ -22,7 +23,7 @@ export function readSequences(database: Database): Sequences {
     documentCounters: database.listRows(
       'SELECT business_id AS businessId, prefix, last_number AS lastNumber FROM document_counters',
     ),
-    ...database.getRow<{lastVersion: number}>('SELECT coalesce(max(version), 0) AS lastVersion FROM changes'),
+    lastVersion: getLastVersion(database),
   };
 }
 

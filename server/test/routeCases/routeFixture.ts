@@ -69,8 +69,8 @@ async function notifyEveryRole({adminClient, salesClient, jobInput, product}, cl
 }
 
 /** One record of every kind at the showroom, staff who work there, and `remoteClients` who work only at an outlet. */
-export async function createRouteFixture(server) {
-  const fixture = await createJobFixture({server, onHand: 5000});
+export async function createRouteFixture(server, adminTokens = undefined) {
+  const fixture = await createJobFixture({server, adminTokens, onHand: 5000});
   const {adminClient, product, locationId} = fixture;
   const warehouse = await fixture.addLocation();
   const outlet = await fixture.addLocation('Outlet');

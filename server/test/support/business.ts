@@ -43,9 +43,7 @@ export function createClient(server, tokens) {
   return client;
 }
 
-/** Registers a business with one New York location at 8% tax, on `server` or on a new one. */
-export async function createBusinessFixture(server) {
-  server ??= await startTestServer();
+async function registerBusiness(server) {
   const {body: tokens} = await server.publicClient.post('/auth/register-business').send({
     businessName: 'Test Floors',
     locationName: 'Showroom',
@@ -55,6 +53,16 @@ export async function createBusinessFixture(server) {
     timeZone: 'America/New_York',
     taxRate: 0.08,
   });
+  return tokens;
+}
+
+/**
+ * Registers a business with one New York location at 8% tax, on `server` or on a new one. With the
+ * `tokens` of an Admin it uses their business instead.
+ */
+export async function createBusinessFixture(server, tokens = undefined) {
+  server ??= await startTestServer();
+  tokens ??= await registerBusiness(server);
   const adminClient = createClient(server, tokens);
   const [locationId] = tokens.user.locationIds;
 
@@ -98,8 +106,14 @@ export async function createBusinessFixture(server) {
 }
 
 /** A business with a Sales user, a customer and a $5 product. The default `documentInput` totals $972. */
-export async function createSaleFixture({onHand = 0, orderedQty = 200, productFields = {}, server = undefined} = {}) {
-  const business = await createBusinessFixture(server);
+export async function createSaleFixture({
+  onHand = 0,
+  orderedQty = 200,
+  productFields = {},
+  server = undefined,
+  adminTokens = undefined,
+} = {}) {
+  const business = await createBusinessFixture(server, adminTokens);
   const salesClient = await business.addUser('sales');
   const product = await business.addProduct(productFields);
   const customer = await business.addCustomer();

@@ -10,9 +10,8 @@ import {createApp} from '../../src/app.ts';
 import {openDatabase} from '../../src/database/database.ts';
 import {migrateDatabase} from '../../src/database/migrate.ts';
 
-/** Starts the real app on its own in-memory database and a clock that the test sets. Stops when the test ends. */
-export async function startTestServer({settings = {}, ...dependencies} = {}) {
-  const database = openDatabase(':memory:');
+/** Starts the real app with a clock that the caller sets, by default on its own in-memory database. */
+export async function startServer({settings = {}, database = openDatabase(':memory:'), ...dependencies} = {}) {
   migrateDatabase(database);
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'floorwright-test-'));
   const httpServer = createServer().listen(0, '127.0.0.1');
@@ -40,11 +39,6 @@ export async function startTestServer({settings = {}, ...dependencies} = {}) {
   });
   httpServer.on('request', app.requestHandler);
   const stopApp = app.start(httpServer);
-  onTestFinished(async () => {
-    await stopApp();
-    httpServer.close().closeAllConnections();
-    rmSync(dataDirectory, {recursive: true});
-  });
 
   return {
     url,
@@ -55,5 +49,17 @@ export async function startTestServer({settings = {}, ...dependencies} = {}) {
     publicClient: request(url),
     runDueJobs: app.jobRunner.runDueJobs,
     setTime: time => void (now = new Date(time)),
+    async stop() {
+      await stopApp();
+      httpServer.close().closeAllConnections();
+      rmSync(dataDirectory, {recursive: true});
+    },
   };
+}
+
+/** Stops when the test ends. */
+export async function startTestServer(options = {}) {
+  const server = await startServer(options);
+  onTestFinished(server.stop);
+  return server;
 }

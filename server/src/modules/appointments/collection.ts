@@ -8,7 +8,13 @@ import {findJobSite} from '../jobSites/queries.ts';
 import type {Order} from '../orders/schemas.ts';
 import {getOrder} from '../orders/service.ts';
 import {findProduct} from '../products/queries.ts';
-import {findAppointmentHeader, listJobEvents, listJobPhotos, type AppointmentHeader} from './queries.ts';
+import {
+  findAppointmentHeader,
+  listJobEvents,
+  listJobPhotos,
+  wasEverAssigned,
+  type AppointmentHeader,
+} from './queries.ts';
 import {appointmentSchema, type Appointment, type JobMaterial} from './schemas.ts';
 
 function listMaterials(context: BusinessContext, order: Order): JobMaterial[] {
@@ -54,5 +60,6 @@ export const appointmentCollection: Collection<Appointment> = {
   views: {admin: appointmentSchema, sales: appointmentSchema, installer: appointmentSchema},
   findRecord: findAppointment,
   isVisible: canReadAppointment,
+  wasVisible: (context, {id}) => wasEverAssigned(context, id, context.user.id),
   openCondition: `EXISTS (SELECT 1 FROM appointments WHERE id = record_id AND status NOT IN ('done', 'cancelled'))`,
 };

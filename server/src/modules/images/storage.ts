@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Request} from 'express';
-import sharp, {type Sharp} from 'sharp';
+import type {Sharp} from 'sharp';
 import type {Runtime} from '../../context.ts';
 import {LIMITS} from '../../domain/limits.ts';
 import {getThumbnailUrl} from '../../domain/protocol.ts';
@@ -28,6 +28,9 @@ function encodeJpeg(image: Sharp, maxPixels: number): Promise<Buffer> {
 }
 
 async function encodeSizes(upload: Buffer): Promise<[Buffer, Buffer]> {
+  // libvips takes 15 MB of memory, so it loads with the first upload. No image is decoded twice, so nothing is cached.
+  const {default: sharp} = await import('sharp');
+  sharp.cache(false);
   try {
     const image = sharp(upload, {limitInputPixels: LIMITS.imagePixels, autoOrient: true});
     const {format} = await image.metadata();

@@ -24,7 +24,7 @@ export const pullResponseSchema = z
     /** Names every partition that the caller may read. */
     cursors: cursorsSchema,
     hasMore: z.boolean(),
-    /** The number of changes in further pages. */
+    /** An upper bound of the number of records in further pages. */
     remainingCount: z.number(),
     /** The partitions that have further pages. */
     incompletePartitions: z.array(z.string()),

@@ -1,17 +1,35 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {RequestContext} from '../../context.ts';
 import {getPartitionName} from '../../domain/protocol.ts';
-import {findVisibleRecord, type Collection} from '../../feed/collection.ts';
+import {getLastVersion} from '../../feed/changes.ts';
+import {presentRecord, type Collection} from '../../feed/collection.ts';
 import {listLocations} from '../locations/queries.ts';
-import {createInitialCursor, formatCursor, parseCursor} from './cursor.ts';
-import {countChanges, listChanges, type ChangeQuery} from './queries.ts';
+import {createInitialCursor, formatCursor, parseCursor, type Cursor} from './cursor.ts';
+import {countChanges, listChanges, type Change} from './queries.ts';
 import type {PartitionPage, PullResponse} from './schemas.ts';
 
-/** Bounds the time for which one pull blocks other requests. */
 const RECORDS_PER_PULL = 1000;
+/** Bounds the time for which a pull blocks other requests. A pull of fewer changes reads one snapshot. */
+const CHANGES_PER_BATCH = 200;
 
 interface Partition {
   name: string;
   collection: Collection;
+}
+
+/** The position of the device in one partition. */
+interface Backlog extends Partition {
+  cursor: Cursor;
+  isReset: boolean;
+  changeCount: number;
+}
+
+interface Pull {
+  context: RequestContext;
+  /** The last version at the start. A record that changes during the pull is left to the next one. */
+  maxVersion: number;
+  /** The number of changes read since the last yield to the event loop. */
+  batchSize: number;
 }
 
 function listReadablePartitions(context: RequestContext): Partition[] {
@@ -26,47 +44,69 @@ function listReadablePartitions(context: RequestContext): Partition[] {
     );
 }
 
-function readPage(context: RequestContext, collection: Collection, query: ChangeQuery, limit: number) {
-  const page: Omit<PartitionPage, 'isReset'> = {records: [], deletedIds: [], version: query.afterVersion};
-  for (const {recordId, version} of limit > 0 ? listChanges(context, query, limit) : []) {
-    const record = findVisibleRecord(context, collection, recordId, version);
-    if (record) {
-      page.records.push(record as PartitionPage['records'][number]);
-    } else if (query.afterVersion > 0) {
-      page.deletedIds.push(recordId);
-    }
-    page.version = version;
-  }
-  return page;
-}
-
-/** The position of the device in each partition, with the fewest waiting changes first. */
-function listBacklogs(context: RequestContext, cursors: Record<string, string>) {
+/** Sorted by the number of waiting changes, fewest first. */
+function listBacklogs(context: RequestContext, cursors: Record<string, string>): Backlog[] {
   const initialCursor = createInitialCursor(context);
   return listReadablePartitions(context)
-    .map(({name, collection}) => {
-      const sentCursor = parseCursor(cursors[name]);
+    .map(partition => {
+      const sentCursor = parseCursor(cursors[partition.name]);
       const cursor = sentCursor?.scope === initialCursor.scope ? sentCursor : initialCursor;
-      const query = {
-        partitionName: name,
-        afterVersion: cursor.version,
-        historyStart: cursor.historyStart,
-        openCondition: collection.openCondition,
-      };
-      return {
-        name,
-        collection,
-        cursor,
-        query,
-        isReset: cursor === initialCursor,
-        changeCount: countChanges(context, query),
-      };
+      const changeCount = countChanges(context, partition.name, cursor.version);
+      return {...partition, cursor, isReset: cursor === initialCursor, changeCount};
     })
     .toSorted((left, right) => left.changeCount - right.changeCount);
 }
 
+function addChangeToPage(
+  context: RequestContext,
+  {collection, cursor}: Backlog,
+  page: PartitionPage,
+  change: Change,
+): void {
+  const record = collection.findRecord(context, change.recordId);
+  const visibleRecord = record && presentRecord(context, collection, record, change.version);
+  if (visibleRecord) {
+    page.records.push(visibleRecord as PartitionPage['records'][number]);
+  } else if (cursor.version > 0 && (!record || collection.wasVisible?.(context, record))) {
+    page.deletedIds.push(change.recordId);
+  }
+}
+
+/** Reads the backlog's changes up to `recordLimit` records. `changeCount` also counts those that add no record. */
+async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
+  const {name: partitionName, collection, cursor, isReset} = backlog;
+  const query = {
+    partitionName,
+    maxVersion: pull.maxVersion,
+    historyStart: cursor.historyStart,
+    openCondition: collection.openCondition,
+  };
+  const page: PartitionPage = {records: [], deletedIds: [], isReset, version: cursor.version};
+  let changeCount = 0;
+  while (changeCount < backlog.changeCount && page.records.length < recordLimit) {
+    if (pull.batchSize === CHANGES_PER_BATCH) {
+      await yieldToEventLoop();
+      pull.batchSize = 0;
+    }
+    const limit = Math.min(CHANGES_PER_BATCH - pull.batchSize, recordLimit - page.records.length);
+    const changes = listChanges(pull.context, {...query, afterVersion: page.version}, limit);
+    if (changes.length === 0) {
+      break;
+    }
+    for (const change of changes) {
+      if (change.isSynced) {
+        addChangeToPage(pull.context, backlog, page, change);
+      }
+      page.version = change.version;
+    }
+    changeCount += changes.length;
+    pull.batchSize += changes.length;
+  }
+  return {page, changeCount};
+}
+
 /** Shares a page evenly between the partitions, so that a large catalog delays no other collection. */
-export function pullChanges(context: RequestContext, cursors: Record<string, string>): PullResponse {
+export async function pullChanges(context: RequestContext, cursors: Record<string, string>): Promise<PullResponse> {
   const response: PullResponse = {
     cursors: {},
     hasMore: false,
@@ -74,20 +114,20 @@ export function pullChanges(context: RequestContext, cursors: Record<string, str
     incompletePartitions: [],
     changes: {},
   };
+  const pull = {context, maxVersion: getLastVersion(context.database), batchSize: 0};
   const backlogs = listBacklogs(context, cursors);
   let capacity = RECORDS_PER_PULL;
-  for (const [index, {name, collection, cursor, query, isReset, changeCount}] of backlogs.entries()) {
-    const limit = Math.min(changeCount, Math.ceil(capacity / (backlogs.length - index)));
-    const page = readPage(context, collection, query, limit);
-    capacity -= limit;
-    response.cursors[name] = formatCursor({...cursor, version: page.version});
-    if (isReset || limit > 0) {
-      response.changes[name] = {...page, isReset};
+  for (const [index, backlog] of backlogs.entries()) {
+    const {page, changeCount} = await readPage(pull, backlog, Math.ceil(capacity / (backlogs.length - index)));
+    capacity -= page.records.length;
+    response.cursors[backlog.name] = formatCursor({...backlog.cursor, version: page.version});
+    if (page.isReset || changeCount > 0) {
+      response.changes[backlog.name] = page;
     }
-    if (changeCount > limit) {
+    if (changeCount < backlog.changeCount) {
       response.hasMore = true;
-      response.remainingCount += changeCount - limit;
-      response.incompletePartitions.push(name);
+      response.remainingCount += backlog.changeCount - changeCount;
+      response.incompletePartitions.push(backlog.name);
     }
   }
   return response;

@@ -2,6 +2,7 @@ import type {Collection} from '../../feed/collection.ts';
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
 import {actionSchema, newestFirstQuerySchema} from '../../http/schemas.ts';
 import type {ServerModule} from '../../module.ts';
+import {wasTaskAssigned} from './formerAssignees.ts';
 import {findTask, listTaskPositions, type StoredTask} from './queries.ts';
 import {createTaskSchema, taskSchema, updateTaskSchema} from './schemas.ts';
 import {
@@ -20,6 +21,7 @@ const collection: Collection<StoredTask> = {
   views: {admin: taskSchema, sales: taskSchema, inventory: taskSchema, installer: taskSchema},
   findRecord: findTask,
   isVisible: canReadTask,
+  wasVisible: wasTaskAssigned,
   openCondition: 'EXISTS (SELECT 1 FROM tasks WHERE id = record_id AND completed_at IS NULL AND archived = 0)',
 };
 
