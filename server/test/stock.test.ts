@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {createSaleFixture} from './support/business.ts';
 import {createSupplyFixture} from './support/supply.ts';
 
 const MORNING = '2027-02-20T16:00:00Z';
@@ -160,4 +161,26 @@ test('names the user and the document of a movement', async () => {
   await receiveFirstLine(await sendPurchaseOrder(10), {qty: 10});
 
   expect(await listMovements()).toMatchObject([{reason: 'receipt', refNumber: 'PO-1001', by: inventoryClient.user.id}]);
+});
+
+test('an adjustment answers with the new stock level', async () => {
+  const {addStock, product, locationId} = await createSaleFixture({onHand: 10});
+
+  expect((await addStock(product.id, -2.5)).stockLevel).toMatchObject({locationId, onHand: 7.5, available: 7.5});
+});
+
+test('reads a product with its stock at each location', async () => {
+  const {adminClient, addLocation, addStock, product} = await createSaleFixture({onHand: 10});
+  await addStock(product.id, 4, {locationId: (await addLocation()).id});
+
+  expect((await adminClient.get(`/products/${product.id}/stock`)).body).toMatchObject({
+    ...product,
+    stockLevels: [{onHand: 10}, {onHand: 4}],
+  });
+});
+
+test('omits the cost of a product with its stock for a sales user', async () => {
+  const {salesClient, product} = await createSaleFixture();
+
+  expect((await salesClient.get(`/products/${product.id}/stock`)).body).not.toHaveProperty('cost');
 });

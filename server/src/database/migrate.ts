@@ -1,6 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {normalizeSearchText} from '../domain/search.ts';
 import type {Database} from './database.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -31,6 +32,7 @@ export function migrateDatabase(database: Database, migrationsDirectory = MIGRAT
   if (pendingNames[0] && appliedNames.length > 0) {
     backUpBeforeMigration(database, pendingNames[0]);
   }
+  database.connection.function('normalize_search_text', normalizeSearchText);
   for (const name of pendingNames) {
     database.runInTransaction(() => {
       database.connection.exec(readFileSync(path.join(migrationsDirectory, name), 'utf8'));

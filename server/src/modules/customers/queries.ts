@@ -1,5 +1,6 @@
 import type {BusinessContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
+import {normalizeSearchText} from '../../domain/search.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor, type PageQuery} from '../../http/schemas.ts';
@@ -22,13 +23,19 @@ export function listCustomerPositions(context: BusinessContext, query: PageQuery
 }
 
 function buildParameters(context: BusinessContext, customer: Customer): object {
-  return {...customer, taxExempt: Number(customer.taxExempt), businessId: context.businessId};
+  return {
+    ...customer,
+    taxExempt: Number(customer.taxExempt),
+    businessId: context.businessId,
+    searchText: normalizeSearchText(customer.name),
+  };
 }
 
 export function insertCustomer(context: BusinessContext, customer: Customer): void {
   context.database.run(
-    `INSERT INTO customers (id, business_id, name, phone, email, address, notes, tax_exempt, created_at)
-     VALUES (@id, @businessId, @name, @phone, @email, @address, @notes, @taxExempt, @createdAt)`,
+    `INSERT INTO customers (id, business_id, name, phone, email, address, notes, tax_exempt, created_at, search_text, search_key)
+     VALUES (@id, @businessId, @name, @phone, @email, @address, @notes, @taxExempt, @createdAt, @searchText,
+       (SELECT coalesce(max(search_key), 0) + 1 FROM customers))`,
     buildParameters(context, customer),
   );
   recordChange(context, 'customers', customer.id);
@@ -36,7 +43,8 @@ export function insertCustomer(context: BusinessContext, customer: Customer): vo
 
 export function saveCustomer(context: BusinessContext, customer: Customer): void {
   context.database.run(
-    `UPDATE customers SET name = @name, phone = @phone, email = @email, address = @address, notes = @notes, tax_exempt = @taxExempt
+    `UPDATE customers SET name = @name, phone = @phone, email = @email, address = @address, notes = @notes,
+       tax_exempt = @taxExempt, search_text = @searchText
      WHERE id = @id AND business_id = @businessId`,
     buildParameters(context, customer),
   );

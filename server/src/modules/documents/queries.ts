@@ -1,10 +1,7 @@
-import type {BusinessContext, RequestContext} from '../../context.ts';
+import type {BusinessContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
 import type {DocumentContent, DraftLine, PricedLine} from '../../domain/documentContent.ts';
 import {FIRST_DOCUMENT_NUMBER, type DocumentPrefix} from '../../domain/documentNumbers.ts';
-import type {ListPosition} from '../../http/recordRoutes.ts';
-import {parseRowidCursor} from '../../http/schemas.ts';
-import type {DocumentQuery} from './schemas.ts';
 
 export type CostedLine = DraftLine & {cost: number | null};
 export type StoredContent = DocumentContent<CostedLine>;
@@ -56,42 +53,4 @@ export function getContent({database}: BusinessContext, contentId: number): Stor
     [contentId],
   );
   return {...header, lines: rows.map(row => ({...row, taxable: row.taxable === 1, rooms: JSON.parse(row.rooms)}))};
-}
-
-/** Lists `columns` of a page of quotes or orders at the caller's locations, newest first. */
-export function listDocumentRows<Row extends ListPosition>(
-  context: RequestContext,
-  table: 'quotes' | 'orders',
-  columns: string,
-  query: DocumentQuery,
-): Row[] {
-  // A unary plus keeps SQLite from using that column's index, so that it takes the more selective one.
-  const conditions = [
-    '+business_id = @businessId',
-    'rowid < @cursor',
-    '+location_id IN (SELECT value FROM json_each(@locationIds))',
-    query.locationId && `${query.customerId ? '+' : ''}location_id = @locationId`,
-    query.customerId && 'customer_id = @customerId',
-    query.search &&
-      `(instr(lower(number), lower(@search))
-        OR instr(lower((SELECT name FROM customers WHERE id = customer_id)), lower(@search)))`,
-  ];
-  return context.database.listRows(
-    `SELECT ${columns}, rowid AS cursor FROM ${table}
-     WHERE ${conditions.filter(Boolean).join(' AND ')} ORDER BY rowid DESC LIMIT @limit`,
-    {
-      ...query,
-      businessId: context.businessId,
-      locationIds: JSON.stringify(context.user.locationIds),
-      cursor: parseRowidCursor(query.cursor),
-    },
-  );
-}
-
-export function listDocumentPositions(
-  context: RequestContext,
-  table: 'quotes' | 'orders',
-  query: DocumentQuery,
-): ListPosition[] {
-  return listDocumentRows(context, table, 'id', query);
 }

@@ -116,7 +116,8 @@ export type SalesDocumentInput = z.infer<typeof salesDocumentInputSchema>;
 export const documentQuerySchema = newestFirstQuerySchema.extend({
   locationId: idSchema.optional(),
   customerId: idSchema.optional(),
-  /** Part of the customer's name or of the document's number. */
-  search: nameSchema.optional(),
+  search: nameSchema
+    .optional()
+    .describe("Each word matches any part of the customer's name or the start of the number"),
 });
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;

@@ -7,7 +7,7 @@ import {createRecordResponse, defineGetRoute, defineListRoute} from '../../http/
 import {defineRoute, type CustomResponse} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {runTransaction} from '../../transaction.ts';
-import {listDocumentPositions} from '../documents/queries.ts';
+import {listDocumentPositions} from '../documents/listQueries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection} from '../orders/collection.ts';
 import {orderSchema} from '../orders/schemas.ts';

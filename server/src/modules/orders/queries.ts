@@ -1,14 +1,15 @@
 import type {BusinessContext, RequestContext} from '../../context.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
-import {allocateDocumentNumber, listDocumentRows} from '../documents/queries.ts';
+import {listDocumentRows} from '../documents/listQueries.ts';
+import {allocateDocumentNumber} from '../documents/queries.ts';
 import type {DocumentQuery} from '../documents/schemas.ts';
 import type {Order, OrderEvent, OrderSummary} from './schemas.ts';
 
 type NewOrder = Pick<Order, 'id' | 'quoteId' | 'customerId' | 'locationId' | 'salespersonId' | 'createdAt'> & {
   contentId: number;
 };
-export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'externalId'>;
+export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'externalId' | 'paymentTermsDays'>;
 export type OrderSummaryRow = ListPosition &
   Omit<OrderSummary, 'paymentStatus'> & {credit: number; hasPaymentRequests: number};
 
@@ -35,7 +36,8 @@ export function listCustomerOrderIds(context: BusinessContext, customerId: strin
 export function findOrderHeader(context: BusinessContext, id: string): OrderHeader | undefined {
   return context.database.findRow(
     `SELECT id, number, quote_id AS quoteId, customer_id AS customerId, location_id AS locationId,
-       salesperson_id AS salespersonId, content_id AS contentId, fulfillment, external_id AS externalId, created_at AS createdAt
+       salesperson_id AS salespersonId, content_id AS contentId, fulfillment, external_id AS externalId,
+       payment_terms_days AS paymentTermsDays, created_at AS createdAt
      FROM orders WHERE id = ? AND business_id = ?`,
     [id, context.businessId],
   );
@@ -60,8 +62,10 @@ export function listOrderEvents(context: BusinessContext, orderId: string): Orde
 
 export function insertOrder(context: BusinessContext, order: NewOrder): void {
   context.database.run(
-    `INSERT INTO orders (id, business_id, location_id, customer_id, salesperson_id, quote_id, number, content_id, fulfillment, created_at)
-     VALUES (@id, @businessId, @locationId, @customerId, @salespersonId, @quoteId, @number, @contentId, 'new', @createdAt)`,
+    `INSERT INTO orders (id, business_id, location_id, customer_id, salesperson_id, quote_id, number, content_id, fulfillment,
+       payment_terms_days, created_at)
+     VALUES (@id, @businessId, @locationId, @customerId, @salespersonId, @quoteId, @number, @contentId, 'new',
+       (SELECT payment_terms_days FROM businesses WHERE id = @businessId), @createdAt)`,
     {...order, businessId: context.businessId, number: allocateDocumentNumber(context, 'SO')},
   );
   recordChange(context, 'orders', order.id);

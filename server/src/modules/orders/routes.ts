@@ -2,7 +2,7 @@ import {createPageSchema} from '../../http/pages.ts';
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
-import {listDocumentPositions} from '../documents/queries.ts';
+import {listDocumentPositions} from '../documents/listQueries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection as collection} from './collection.ts';
 import {createOrderSchema, orderSummarySchema} from './schemas.ts';

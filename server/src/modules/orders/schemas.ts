@@ -38,6 +38,7 @@ export const orderWithoutCostSchema = salesDocumentSchema.extend({
   timeline: z.array(orderEventSchema),
   externalId: z.string().nullable(),
   lines: z.array(lineWithoutCostSchema.extend(lineProgressShape)),
+  paymentTermsDays: z.number().describe('The days from the order date to the due date'),
   paid: z.number(),
   amountOwed: z.number().describe('`total` minus the credits in `returns`'),
   paymentStatus: z.enum(PAYMENT_STATUSES).meta({id: 'PaymentStatus'}),

@@ -1,5 +1,6 @@
 import type {BusinessContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
+import {findSearchCandidates} from '../../database/searchIndex.ts';
 import {buildProductSearchText, splitSearchTerms} from '../../domain/search.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
@@ -38,18 +39,25 @@ export function findProductBySku(context: BusinessContext, sku: string): Product
 export function listProductPositions(context: BusinessContext, query: ProductQuery): ListPosition[] {
   const {cursor = '', search, limit} = query;
   const terms = splitSearchTerms(search);
+  const searchKeys = findSearchCandidates(context.database, 'products', terms);
+  // A unary plus keeps SQLite from scanning the business's index when there are candidates to look up.
+  const source = searchKeys
+    ? 'search_key IN (SELECT value FROM json_each(@searchKeys)) AND +business_id'
+    : 'business_id';
   return context.database.listRows(
     `SELECT id, id || name AS cursor FROM products
-     WHERE business_id = ? AND archived = ? AND (name, id) > (?, ?) ${'AND instr(search_text, ?) '.repeat(terms.length)}
-     ORDER BY name, id LIMIT ?`,
-    [
-      context.businessId,
-      Number(query.archived === 'true'),
-      cursor.slice(UUID_LENGTH),
-      cursor.slice(0, UUID_LENGTH),
-      ...terms,
+     WHERE ${source} = @businessId AND archived = @archived AND (name, id) > (@afterName, @afterId)
+       ${terms.map((_term, index) => `AND instr(search_text, @term${index})`).join(' ')}
+     ORDER BY name, id LIMIT @limit`,
+    {
+      ...Object.fromEntries(terms.map((term, index) => [`term${index}`, term])),
+      searchKeys: JSON.stringify(searchKeys),
+      businessId: context.businessId,
+      archived: Number(query.archived === 'true'),
+      afterName: cursor.slice(UUID_LENGTH),
+      afterId: cursor.slice(0, UUID_LENGTH),
       limit,
-    ],
+    },
   );
 }
 

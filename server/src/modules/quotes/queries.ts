@@ -3,7 +3,7 @@ import type {Database} from '../../database/database.ts';
 import {parseShortReference} from '../../domain/reference.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
-import {listDocumentPositions} from '../documents/queries.ts';
+import {listDocumentPositions} from '../documents/listQueries.ts';
 import type {DocumentQuery} from '../documents/schemas.ts';
 import type {Quote} from './schemas.ts';
 

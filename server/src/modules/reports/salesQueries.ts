@@ -44,7 +44,7 @@ export interface CreditRow {
 }
 
 const ORDER_COLUMNS = `orders.id AS orderId, orders.number, orders.created_at AS orderedAt,
-  0 AS paymentTermsDays,
+  orders.payment_terms_days AS paymentTermsDays,
   customers.name AS customerName, salesperson_id AS salespersonId, users.name AS salespersonName`;
 
 const ORDER_JOINS_AND_SCOPE = `
