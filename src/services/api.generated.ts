@@ -1724,6 +1724,7 @@ export type ListPickListsApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
+  /** Each word matches any part of the customer's name or the start of the number */
   search?: string;
 };
 export type GetPickListApiResponse = /** status 200 Success */ PickList;
@@ -1876,6 +1877,7 @@ export type ListOrdersApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
+  /** Each word matches any part of the customer's name or the start of the number */
   search?: string;
 };
 export type CreateOrderApiResponse = /** status 201 Success */ Order;
@@ -1891,6 +1893,7 @@ export type ListOrderSummariesApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
+  /** Each word matches any part of the customer's name or the start of the number */
   search?: string;
 };
 export type GetOrderApiResponse = /** status 200 Success */ Order;
@@ -2055,6 +2058,7 @@ export type ListQuotesApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
+  /** Each word matches any part of the customer's name or the start of the number */
   search?: string;
 };
 export type CreateQuoteApiResponse = /** status 201 Success */ Quote;
@@ -2833,6 +2837,8 @@ export type Order = {
   timeline: OrderEvent[];
   externalId: string | null;
   lines: OrderLine[];
+  /** The days from the order date to the due date */
+  paymentTermsDays: number;
   paid: number;
   /** `total` minus the credits in `returns` */
   amountOwed: number;

@@ -15,7 +15,7 @@ export const createOrder = defineCommand<NewDocument>({
   buildRequest: (order, meta) => buildNewDocumentRequest('/orders', order, meta),
   getWrittenIds: order => [order.id],
   apply: (view, order, meta) =>
-    view.insert('orders', predictNewOrder({...predictDocument(order, meta), quoteId: null})),
+    view.insert('orders', predictNewOrder(view, {...predictDocument(order, meta), quoteId: null})),
   describe: ({customerId}, records, t) => ({
     icon: 'package-variant-closed',
     title: t('orders.commands.create', {name: records.find('customers', customerId)?.name}),

@@ -27,15 +27,18 @@ const LINE: DraftLine = {
 
 /** A $972 order for 10 boxes. */
 function createReservedOrder(): Order {
-  const order = predictNewOrder({
-    ...priceContent({...TERMS, lines: [LINE]}),
-    id: 'order-1',
-    quoteId: null,
-    customerId: 'customer-1',
-    locationId: 'location-1',
-    salespersonId: META.userId,
-    createdAt: META.occurredAt,
-  });
+  const order = predictNewOrder(
+    {find: () => undefined},
+    {
+      ...priceContent({...TERMS, lines: [LINE]}),
+      id: 'order-1',
+      quoteId: null,
+      customerId: 'customer-1',
+      locationId: 'location-1',
+      salespersonId: META.userId,
+      createdAt: META.occurredAt,
+    },
+  );
   return {...order, version: 1, fulfillment: 'reserved', lines: order.lines.map(line => ({...line, reservedQty: 200}))};
 }
 

@@ -162,7 +162,7 @@ export const convertQuote = defineCommand<{quoteId: string; revisionId?: string}
     if (quote) {
       view.insert(
         'orders',
-        predictNewOrder({...quote, id: getConvertedOrderId(quoteId), quoteId, createdAt: occurredAt}),
+        predictNewOrder(view, {...quote, id: getConvertedOrderId(quoteId), quoteId, createdAt: occurredAt}),
       );
     }
   },
