@@ -12,6 +12,11 @@ export function renderEmailHtml(content: MessageContent, business: Business, pub
   const buttonStyle = `display:inline-block;padding:14px 24px;border-radius:14px;background:${business.color};color:#FFFFFF;font-weight:700;text-decoration:none`;
   return html`<!doctype html>
     <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${subject}</title>
+      </head>
       <body
         style="margin:0;padding:24px;background:#F8FAFC;color:#0F172A;font:16px/24px Inter,Helvetica,Arial,sans-serif">
         <div
