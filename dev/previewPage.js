@@ -13,6 +13,8 @@ const FONT_FILES = {
 
 // On a phone a covered screen keeps its layout. In a browser it collapses, and its list would render every row.
 const COVERED_SCREEN_STYLE = '[aria-hidden=true][style*="display: none"]{display:flex!important;visibility:hidden}';
+// In a browser an inactive tab only lies behind the active one, where it is still painted and focusable.
+const INACTIVE_TAB_STYLE = '[style*="z-index: -1"]>[aria-hidden=true]{visibility:hidden}';
 
 /** The page that hosts the preview. It expects each font at `/fonts/<family>`. */
 function renderPreviewPage({serverUrl, scriptUrl, styleSheetUrl}) {
@@ -21,7 +23,7 @@ function renderPreviewPage({serverUrl, scriptUrl, styleSheetUrl}) {
   );
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Floorwright</title>
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-<style>${fontFaces.join('')}html,body,#root{height:100%;margin:0;overflow:hidden}#root{display:flex}${COVERED_SCREEN_STYLE}</style>
+<style>${fontFaces.join('')}html,body,#root{height:100%;margin:0;overflow:hidden}#root{display:flex}${COVERED_SCREEN_STYLE}${INACTIVE_TAB_STYLE}</style>
 <body><div id="root"></div><script>globalThis.previewServerUrl=${JSON.stringify(serverUrl)}</script>
 <script src="${scriptUrl}"></script>${styleSheetUrl ? `<link rel="stylesheet" href="${styleSheetUrl}">` : ''}</body></html>`;
 }

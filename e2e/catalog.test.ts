@@ -112,3 +112,12 @@ test('shows a notice when camera access is denied', async ({openDevice}) => {
 
   await device.expectText(/Camera access is off/);
 });
+
+test('shows an Inventory user a product with its cost and no way to sell it', async ({openDevice}) => {
+  const device = await openDevice({role: 'inventory'});
+
+  await openProduct(device, 'HW-1010');
+
+  await device.expectText(/^Cost \$/);
+  await device.expectNoText(/^Add to cart/);
+});

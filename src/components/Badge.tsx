@@ -14,9 +14,9 @@ interface BadgeProps {
 export const Badge = memo(function Badge({label, tone = 'neutral', icon}: BadgeProps) {
   const {color, tintClassName} = TONES[tone];
   return (
-    <View className={`flex-row items-center gap-1 rounded-badge px-2 py-1 ${tintClassName}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-badge px-2 py-1 ${tintClassName}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="captionStrong" color={color}>
+      <Text variant="captionStrong" color={color} className="shrink">
         {label}
       </Text>
     </View>

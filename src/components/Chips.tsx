@@ -1,16 +1,25 @@
-import {Pressable, ScrollView, View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {Pressable, ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import {Text} from './Text';
 
-export function Chip({label, isSelected, onPress}: {label: string; isSelected: boolean; onPress(): void}) {
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  onLayout?(event: LayoutChangeEvent): void;
+}
+
+export function Chip({label, isSelected, onPress, onLayout}: ChipProps) {
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-11 justify-center active:opacity-70">
+      onLayout={onLayout}
+      className="min-h-11 max-w-full justify-center active:opacity-70">
       <View
         className={`rounded-full border px-3.5 py-2 ${isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card'}`}>
-        <Text variant="chip" color={isSelected ? 'background' : 'foreground'}>
+        <Text variant="chip" numberOfLines={2} color={isSelected ? 'background' : 'foreground'}>
           {label}
         </Text>
       </View>
@@ -23,6 +32,9 @@ export interface ChipOption<Value> {
   label: string;
 }
 
+/** Keeps part of the previous chip in view beside the selected one. */
+const SCROLL_MARGIN = 120;
+
 interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: Value;
@@ -32,6 +44,28 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<Value>({options, value, onChange, isWrapped}: ChipGroupProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>());
+
+  function scrollToChip(chipValue: Value): void {
+    const offset = offsetsByValue.current.get(chipValue) ?? 0;
+    scrollRef.current?.scrollTo({x: Math.max(0, offset - SCROLL_MARGIN)});
+  }
+
+  function handleChipLayout(chipValue: Value, event: LayoutChangeEvent): void {
+    offsetsByValue.current.set(chipValue, event.nativeEvent.layout.x);
+    if (chipValue === value) {
+      scrollToChip(value);
+    }
+  }
+
+  useEffect(() => {
+    // A first render has no offsets yet, and scrolling would force a layout.
+    if (offsetsByValue.current.size > 0) {
+      scrollToChip(value);
+    }
+  }, [value]);
+
   const group = (
     <View role="radiogroup" className={`flex-row gap-x-2 ${isWrapped ? 'flex-wrap' : ''}`}>
       {options.map(option => (
@@ -40,6 +74,7 @@ export function ChipGroup<Value>({options, value, onChange, isWrapped}: ChipGrou
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={isWrapped ? undefined : event => handleChipLayout(option.value, event)}
         />
       ))}
     </View>
@@ -48,7 +83,7 @@ export function ChipGroup<Value>({options, value, onChange, isWrapped}: ChipGrou
     group
   ) : (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         {group}
       </ScrollView>
     </View>

@@ -19,7 +19,7 @@ export function Notice({message, tone = 'neutral', icon = 'information-outline',
       role={tone === 'danger' ? 'alert' : undefined}
       className={`min-h-10 flex-row items-center gap-2 rounded-field px-3 ${tintClassName}`}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="chip" color={color} className="flex-1 py-2">
+      <Text variant="chip" color={color} className="w-0 flex-1 py-2">
         {message}
       </Text>
       {action}

@@ -27,6 +27,12 @@ export function selectBusiness(state: RootState): Business | undefined {
   return selectRecord(state, 'businesses', selectIdentity(state).businessId);
 }
 
+const NO_WASTE_PRESETS: Business['wastePresets'] = [];
+
+export function selectWastePresets(state: RootState): Business['wastePresets'] {
+  return selectBusiness(state)?.wastePresets ?? NO_WASTE_PRESETS;
+}
+
 export function selectCurrency(state: RootState): string {
   return selectBusiness(state)?.currency ?? 'USD';
 }

@@ -11,7 +11,7 @@ import {
 } from '../../features/cart/lineInput';
 import {calculateFloorArea} from '../../features/cart/measurements';
 import {replaceLine} from '../../features/cart/thunks';
-import {selectBusiness} from '../../features/session/selectors';
+import {selectWastePresets} from '../../features/session/selectors';
 import {useAction} from '../../hooks/useAction';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Product} from '../../services/api.generated';
@@ -29,7 +29,7 @@ export function useLineForm(initialLine: DraftLine, liveProduct?: Product) {
   const editor = useDocumentEditor();
   const {runAction} = useAction();
   const {content} = editor;
-  const presetWastePercent = useAppSelector(state => selectBusiness(state)?.wastePresets[0]?.percent ?? 0);
+  const presetWastePercent = useAppSelector(state => selectWastePresets(state)[0]?.percent ?? 0);
   const [initialState] = useState(() => ({
     baseLine: initialLine,
     input: content.lines.some(({id}) => id === initialLine.id)

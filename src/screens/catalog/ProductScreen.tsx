@@ -7,6 +7,7 @@ import {Button, IconButton} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
+import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {createProductLine} from '../../features/cart/lineInput';
 import {useRecord} from '../../features/records/hooks';
@@ -46,6 +47,11 @@ function ProductContent({product}: {product: Product}) {
 
   const priceAndFields = (
     <View className="gap-2">
+      {isPhone && (
+        <Text role="heading" variant="title">
+          {product.name}
+        </Text>
+      )}
       <ProductPrice product={product} />
       {product.archived && <Notice icon="archive-outline" message={t('catalog.archivedNotice')} />}
       {canSell && <LineQuantityFields form={form} />}
@@ -112,7 +118,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>) {
   const EditButton = isPhone ? IconButton : Button;
   return (
     <Screen
-      title={product.name}
+      title={isPhone ? t('catalog.product') : product.name}
       actions={
         canEdit && (
           <EditButton variant="secondary" icon="pencil-outline" label={t('common.edit')} onPress={editSheet.open} />

@@ -26,7 +26,7 @@ export function LocationSwitcher({isCompact}: {isCompact?: boolean}) {
         aria-label={t('navigation.location', {name: currentLocation.name})}
         onPress={menu.open}
         hitSlop={isCompact ? 14 : 0}
-        className={`flex-row items-center active:opacity-70 ${isCompact ? 'gap-1 self-start' : 'min-h-11 max-w-64 gap-2 rounded-button border border-border bg-card px-3'}`}>
+        className={`flex-row items-center active:opacity-70 ${isCompact ? 'max-w-full gap-1 self-start' : 'min-h-11 max-w-64 gap-2 rounded-button border border-border bg-card px-3'}`}>
         {!isCompact && <Icon name="map-marker-outline" />}
         <Text variant={isCompact ? 'caption' : 'strong'} numberOfLines={1} className="shrink">
           {currentLocation.name}

@@ -1,8 +1,7 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import type {DraftLine} from '../../../../server/src/domain/documentContent';
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Notice} from '../../../components/Notice';
 import {useToast} from '../../../components/Toast';
@@ -30,6 +29,15 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
   const editedQuote = useRecord('quotes', cart?.editedQuote?.id);
   const [editedLine, setEditedLine] = useState<DraftLine>();
   const servicePicker = useDisclosure();
+  const scrollRef = useRef<ScrollView>(null);
+  const shownLineCount = useRef(lines.length);
+
+  function showAddedLine(): void {
+    if (lines.length === shownLineCount.current + 1) {
+      scrollRef.current?.scrollToEnd();
+    }
+    shownLineCount.current = lines.length;
+  }
 
   const removeLine = useCallback(
     (line: DraftLine) =>
@@ -43,16 +51,22 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
   );
 
   return (
-    <View className="flex-1 gap-3">
-      {editedQuote && (
-        <Notice
-          tone="info"
-          icon="pencil-outline"
-          message={t('cart.editingQuote', {number: formatDocumentNumber(editedQuote, t)})}
-        />
-      )}
-      <CartCustomer />
-      <ScrollView className="flex-1" contentContainerClassName="grow">
+    <View className="flex-1">
+      <View className="gap-3 pb-3">
+        {editedQuote && (
+          <Notice
+            tone="info"
+            icon="pencil-outline"
+            message={t('cart.editingQuote', {number: formatDocumentNumber(editedQuote, t)})}
+          />
+        )}
+        <CartCustomer />
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={showAddedLine}
+        className="flex-1"
+        contentContainerClassName="grow">
         {lines.length === 0 && (
           <EmptyState
             icon="cart-outline"
@@ -64,17 +78,8 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
         {lines.map(line => (
           <CartLine key={line.id} line={line} onEdit={setEditedLine} onRemove={removeLine} />
         ))}
-        <View className="flex-row justify-center gap-6 border-t border-border">
-          <Button variant="link" icon="hammer-wrench" label={t('cart.addService')} onPress={servicePicker.open} />
-          <Button
-            variant="link"
-            icon="tag-plus-outline"
-            label={t('cart.addOneOff')}
-            onPress={() => setEditedLine(createOneOffLine())}
-          />
-        </View>
       </ScrollView>
-      <CartFooter />
+      <CartFooter onAddService={servicePicker.open} onAddOneOff={() => setEditedLine(createOneOffLine())} />
       {servicePicker.isOpen && (
         <ProductPickerSheet
           isServicesOnly

@@ -17,6 +17,7 @@ import {DocumentTotals} from '../../shared/DocumentTotals';
 import {SendCorrectionButton} from '../../sync/components/SendCorrectionButton';
 import {useCheckout} from '../useCheckout';
 import {CartDetailsSheet} from './CartDetailsSheet';
+import {CartToolbar} from './CartToolbar';
 
 function MarginLine() {
   const {t} = useTranslation();
@@ -33,7 +34,7 @@ function MarginLine() {
   );
 }
 
-export function CartFooter() {
+export function CartFooter({onAddService, onAddOneOff}: {onAddService(): void; onAddOneOff(): void}) {
   const {t} = useTranslation();
   const content = useAppSelector(selectPricedCart);
   const isEditingQuote = useAppSelector(state => Boolean(selectActiveCart(state)?.editedQuote));
@@ -41,22 +42,26 @@ export function CartFooter() {
   const canShowMargin = useCanShowInternal('margin.read');
   const detailsSheet = useDisclosure();
   const checkout = useCheckout();
+  const hasLines = content.lines.length > 0;
 
   return (
     <>
-      {content.lines.length > 0 && (
-        <View className="border-t border-border">
-          <View className="flex-row justify-between">
-            <Button variant="link" icon="tune-variant" label={t('cart.details.open')} onPress={detailsSheet.open} />
-            {!isEditingQuote && !correctedEntry && (
-              <Button
-                variant="link"
-                icon="cash-register"
-                label={t('cart.counterSale')}
-                onPress={() => checkout.start('counterSale')}
-              />
-            )}
-          </View>
+      <CartToolbar
+        tools={[
+          {icon: 'hammer-wrench', label: t('cart.addService'), onPress: onAddService},
+          {icon: 'tag-plus-outline', label: t('cart.addOneOff'), onPress: onAddOneOff},
+          hasLines && {icon: 'tune-variant', label: t('cart.details.open'), onPress: detailsSheet.open},
+          hasLines &&
+            !isEditingQuote &&
+            !correctedEntry && {
+              icon: 'cash-register',
+              label: t('cart.counterSale'),
+              onPress: () => checkout.start('counterSale'),
+            },
+        ]}
+      />
+      {hasLines && (
+        <View className="border-t border-border pt-3">
           <DocumentTotals content={content} totalVariant="display" />
           {canShowMargin && <MarginLine />}
           {correctedEntry ? (

@@ -4,14 +4,14 @@ import {View} from 'react-native';
 import {ChipGroup} from '../../../components/Chips';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
-import {selectBusiness} from '../../../features/session/selectors';
+import {selectWastePresets} from '../../../features/session/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 
 const CUSTOM_VALUE = 'custom';
 
 export function WasteField({value, onChange, error}: {value: string; onChange(value: string): void; error?: string}) {
   const {t} = useTranslation();
-  const presets = useAppSelector(selectBusiness)?.wastePresets ?? [];
+  const presets = useAppSelector(selectWastePresets);
   const labelsByPercent = new Map([
     ...presets.map(({name, percent}) => [String(percent), `${name} ${percent}%`] as const),
     ['0', t('cart.waste.none')],

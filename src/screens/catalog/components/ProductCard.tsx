@@ -17,16 +17,18 @@ export const ProductCard = memo(function ProductCard({product}: {product: Produc
   const navigation = useNavigation();
   const {isPhone} = useLayout();
   const {formatUnitPrice} = useFormatters();
-  const uri = useImageUri(product.imageUrls[0], 'thumbnail');
+  const [imageUrl] = product.imageUrls;
+  const uri = useImageUri(imageUrl, 'thumbnail');
   return (
     <Pressable
       role="button"
       onPress={() => navigation.navigate('Product', {productId: product.id})}
       className="mx-1.5 mb-3 grow overflow-hidden rounded-card border border-border bg-card active:opacity-80">
-      <View aria-hidden className={`h-[124px] items-center justify-center ${uri ? 'bg-muted' : 'bg-primary-tint'}`}>
-        {uri ? (
-          <Image source={{uri}} style={StyleSheet.absoluteFill} />
-        ) : (
+      <View
+        aria-hidden
+        className={`h-[124px] items-center justify-center ${imageUrl ? 'bg-muted' : 'bg-primary-tint'}`}>
+        {uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
+        {!imageUrl && (
           <Icon name={product.kind === 'service' ? 'hammer-wrench' : 'texture-box'} size={40} color="primary-text" />
         )}
       </View>
