@@ -1,5 +1,6 @@
 import {addNote, openCustomer} from './support/customers.ts';
 import {expect, test} from './support/fixtures.ts';
+import {createBusiness} from './support/newBusiness.ts';
 
 test('acceptance check 11: a note added offline shows pending sync, and is saved on reconnect', async ({
   openDevice,
@@ -90,4 +91,14 @@ test("opens the device's phone, messages and mail apps for a customer", async ({
   await expect
     .poll(() => openedUrls.jsonValue())
     .toEqual(['tel:7375550123', 'sms:7375550123', 'mailto:zoe@example.com']);
+});
+
+test('offers an Admin the import from the empty list', async ({openDevice}) => {
+  const device = await openDevice();
+  await createBusiness(device);
+  await device.openTab('Customers');
+
+  await device.press('Import customers');
+
+  await expect(device.getByRole('button', 'Choose file')).toBeVisible();
 });

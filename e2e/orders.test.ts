@@ -1,3 +1,4 @@
+import {VIEWPORTS} from './support/device.ts';
 import {expect, test} from './support/fixtures.ts';
 import {enterRooms} from './support/selling.ts';
 import {drawSignature} from './support/signature.ts';
@@ -219,6 +220,18 @@ test('leads from an offline counter sale to its delivery after reconnecting', as
   await device.press('Mark delivered');
 
   await expect.poll(getOrder).toMatchObject({paymentStatus: 'paid', fulfillment: 'delivered'});
+});
+
+test('keeps a half-filled change order when the tablet is rotated', async ({openDevice, api}) => {
+  await createOrder(api);
+  const device = await openOrder(openDevice);
+  await device.press('Change order');
+  await device.fill('Reason', 'Added the closet');
+
+  await device.page.setViewportSize(VIEWPORTS.portrait);
+
+  await expect(device.getByRole('heading', 'Items')).toHaveCount(0);
+  await expect(device.getField('Reason')).toHaveValue('Added the closet');
 });
 
 test('refunds the credit of a return, less its restocking fee', async ({openDevice, api}) => {

@@ -82,7 +82,7 @@ function renderThumbnail({imageUrl}: DocumentRow): SafeHtml {
   return imageUrl ? html`<img class="thumbnail" src="${imageUrl}" alt="" />` : TAG_ICON;
 }
 
-function renderTable({columns, rows}: PrintedDocument): SafeHtml {
+function renderTable({columns, rows, totals}: PrintedDocument): SafeHtml {
   const hasThumbnails = rows.some(row => row.imageUrl);
   const renderRow = (row: DocumentRow) =>
     html`<tr>
@@ -95,9 +95,9 @@ function renderTable({columns, rows}: PrintedDocument): SafeHtml {
           </div>
         </div>
       </td>
-      ${row.cells.map(cell => html`<td>${cell}</td>`)}
+      ${row.cells.map((cell, index) => html`<td data-column="${columns[index]}">${cell}</td>`)}
     </tr>`;
-  return html`<table class="${hasThumbnails && 'has-thumbnails'}">
+  return html`<table class="${hasThumbnails && 'has-thumbnails'} ${totals.length > 0 ? 'priced' : 'unpriced'}">
     <thead>
       <tr>
         ${['Item', ...columns].map(column => html`<th scope="col">${column}</th>`)}

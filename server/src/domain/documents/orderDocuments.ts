@@ -9,6 +9,7 @@ import {
   type PaymentMethod,
   type PaymentTotals,
 } from '../payments.ts';
+import {getDueDate} from '../reports.ts';
 import type {Signature} from '../signature.ts';
 import type {Branding} from './branding.ts';
 import type {LabeledValue, PrintedDocument} from './layout.ts';
@@ -31,6 +32,7 @@ interface PrintedPayment {
 interface PrintedOrder extends DocumentContent, PaymentTotals {
   number: string;
   createdAt: string;
+  paymentTermsDays: number;
   payments: readonly PrintedPayment[];
   returns: readonly {kind: 'return' | 'cancellation'; credit: number; restockingFee: number; at: string}[];
   changeOrders: readonly {
@@ -88,6 +90,10 @@ function buildLedgerRows({order, currency, location}: OrderDocumentInput): Label
   ];
 }
 
+function describeDueDate(order: PrintedOrder, timeZone: string): string {
+  return order.paymentTermsDays === 0 ? 'On receipt' : formatDate(`${getDueDate(order, timeZone)}T00:00:00Z`, 'UTC');
+}
+
 export function buildInvoice(input: OrderDocumentInput): PrintedDocument {
   const {order, customer, currency, location} = input;
   const table = buildSalesTable(order, currency, input.thumbnailUrls);
@@ -100,7 +106,10 @@ export function buildInvoice(input: OrderDocumentInput): PrintedDocument {
     ...buildHeader(input, 'Invoice', order.number),
     ...table,
     parties: buildCustomerParties('Bill to', customer, order.jobSiteAddress),
-    facts: [{label: 'Order date', value: formatDate(order.createdAt, location.timeZone)}],
+    facts: [
+      {label: 'Order date', value: formatDate(order.createdAt, location.timeZone)},
+      {label: 'Payment due', value: describeDueDate(order, location.timeZone)},
+    ],
     totals: [...table.totals, ...buildLedgerRows(input), buildBalanceRow(order, currency)],
     notes: [
       {title: 'Change orders', text: changeDescriptions.join('\n')},

@@ -20,7 +20,7 @@ export function renderEmailHtml(content: MessageContent, business: Business, pub
       <body
         style="margin:0;padding:24px;background:#F8FAFC;color:#0F172A;font:16px/24px Inter,Helvetica,Arial,sans-serif">
         <div
-          style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF">
+          style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF;border-top:4px solid ${business.color};overflow-wrap:anywhere">
           ${business.logoUrl && html`<img src="${publicUrl + business.logoUrl}" alt="" height="48" />`}
           <p style="margin:0 0 20px;color:${business.color};font-weight:800">${business.name}</p>
           <h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${subject}</h1>

@@ -53,6 +53,18 @@ function renderStateNotice(state: Exclude<LinkState, 'open'>, source: QuoteDocum
   }
 }
 
+/** Puts the total and the way to the form on the first screen of a phone. */
+function renderSummary({quote, business, location}: QuoteDocumentSource): SafeHtml {
+  return html`<div class="card stack screen-only">
+    <div>
+      <p class="label">Your quote from ${business.name}</p>
+      <p class="amount">${formatMoney(quote.total, business.currency)}</p>
+      <p class="detail">Valid through ${formatDate(quote.expiresAt, location.timeZone)}. The details are below.</p>
+    </div>
+    <a class="button secondary" href="#accept-form">Go to signature</a>
+  </div>`;
+}
+
 function renderAcceptForm(path: string, {quote, business, customer}: QuoteDocumentSource): SafeHtml {
   const total = formatMoney(quote.total, business.currency);
   return html`<form
@@ -106,7 +118,7 @@ export function createQuotePage(link: QuoteLink, {status, errorText}: PageOption
     styles: STYLES,
     script: isOpen ? PAGE_SCRIPT : undefined,
     body: html`${errorText && renderNotice('danger', 'That didn’t go through', errorText)}
-      ${link.state !== 'open' && renderStateNotice(link.state, source)}
+      ${link.state === 'open' ? renderSummary(source) : renderStateNotice(link.state, source)}
       <div class="card">${renderDocumentBody({...document, signatureBlock})}</div>
       ${isOpen && [renderAcceptForm(link.path, source), renderDeclineForm(link.path)]}`,
   });

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {AfterFirstFrame} from '../../../components/AfterFirstFrame';
 import {Button} from '../../../components/Button';
 import {startCart} from '../../../features/cart/thunks';
 import {useAction} from '../../../hooks/useAction';
@@ -32,9 +33,11 @@ export const CustomerDetail = memo(function CustomerDetail({customer}: {customer
       <ScrollView contentContainerClassName="gap-3" keyboardShouldPersistTaps="handled">
         <CustomerHeaderCard customer={customer} />
         <CustomerLogCard customerId={customer.id} />
-        <CustomerDocuments customerId={customer.id} />
-        <CustomerJobsCard customerId={customer.id} />
-        <JobSitesCard customerId={customer.id} />
+        <AfterFirstFrame>
+          <CustomerDocuments customerId={customer.id} />
+          <CustomerJobsCard customerId={customer.id} />
+          <JobSitesCard customerId={customer.id} />
+        </AfterFirstFrame>
       </ScrollView>
       <View className="flex-row gap-2">
         <Button

@@ -18,12 +18,16 @@ import {SyncBadge} from '../../shared/SyncBadge';
 import {CHANNEL_ICONS} from '../channelIcons';
 import {CustomerFormSheet} from './CustomerFormSheet';
 
-function ContactLine({icon, text}: {icon: IconName; text: string | null}) {
-  return text ? (
+/** Longer names take a smaller type size, because the header shows them in full. */
+const MAX_TITLE_LENGTH = 32;
+
+/** `missingText` says why the buttons that need this field are disabled. */
+function ContactLine({icon, text, missingText}: {icon: IconName; text: string | null; missingText?: string}) {
+  return text || missingText ? (
     <View className="max-w-full flex-row gap-2">
       <Icon name={icon} size={18} color="secondary" />
-      <Text selectable className="shrink">
-        {text}
+      <Text selectable color={text ? 'foreground' : 'secondary'} className="min-w-0 shrink">
+        {text ?? missingText}
       </Text>
     </View>
   ) : null;
@@ -82,7 +86,7 @@ export function CustomerHeaderCard({customer}: {customer: Customer}) {
         <View className="flex-row gap-3">
           <Avatar name={customer.name} size={52} />
           <View className="flex-1 justify-center gap-0.5">
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={customer.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
               {customer.name}
             </Text>
             <View className="flex-row flex-wrap items-center gap-1.5">
@@ -94,8 +98,8 @@ export function CustomerHeaderCard({customer}: {customer: Customer}) {
           <IconButton icon="pencil-outline" label={t('customers.form.editTitle')} onPress={form.open} />
         </View>
         <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-          <ContactLine icon="phone-outline" text={customer.phone} />
-          <ContactLine icon="email-outline" text={customer.email} />
+          <ContactLine icon="phone-outline" text={customer.phone} missingText={t('customers.contact.noPhone')} />
+          <ContactLine icon="email-outline" text={customer.email} missingText={t('customers.contact.noEmail')} />
           <ContactLine icon="map-marker-outline" text={customer.address} />
         </View>
         <ContactButtons customer={customer} />

@@ -7,6 +7,7 @@ import {SearchField} from '../../../components/SearchField';
 import {searchCustomers} from '../../../features/customers/search';
 import {selectCustomersByName} from '../../../features/customers/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
+import {useImportAction} from '../../import/useImportAction';
 import {RecordList} from '../../shared/RecordList';
 import {CustomerRow} from './CustomerRow';
 
@@ -24,6 +25,7 @@ export function CustomerList({selectedId, onSelect, onQueryChange, onCreate}: Cu
   const [query, setQuery] = useState('');
   const allCustomers = useAppSelector(selectCustomersByName);
   const customers = useMemo(() => searchCustomers(allCustomers, query), [allCustomers, query]);
+  const importAction = useImportAction('customers');
   const createAction = onCreate && {label: t('customers.new'), onPress: onCreate};
 
   function changeQuery(text: string): void {
@@ -46,7 +48,8 @@ export function CustomerList({selectedId, onSelect, onQueryChange, onCreate}: Cu
             icon: 'account-multiple-outline',
             title: t('customers.empty.title'),
             hint: t('customers.empty.hint'),
-            action: createAction,
+            action: createAction && {...createAction, icon: 'plus'},
+            secondaryAction: createAction && importAction,
           }}
           renderItem={({item: customer, index}) => (
             <CustomerRow

@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {View} from 'react-native';
 import {subtractDecimals} from '../../../../server/src/domain/decimal';
 import {LIMITS} from '../../../../server/src/domain/limits';
 import {Button} from '../../../components/Button';
-import {FigureRow} from '../../../components/FigureRow';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
@@ -29,14 +29,20 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
   const draft = useChangeOrderDraft(order);
   const [reason, setReason] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const reasonRef = useRef<TextInput>(null);
   const signatureSheet = useDisclosure();
   const {formatMoney} = formatters;
   const {total} = draft.editor.content;
+  const contentError =
+    draft.rows.find(row => row.error)?.error ?? (draft.formError && t(`orders.change.${draft.formError}`));
   const isReasonMissing = reason.trim() === '';
 
   function validate(): boolean {
     setIsSubmitted(true);
-    return !isReasonMissing && !draft.formError && draft.rows.every(row => !row.error);
+    if (isReasonMissing && !contentError) {
+      reasonRef.current?.focus();
+    }
+    return !isReasonMissing && !contentError;
   }
 
   async function save(signature: Signature | null): Promise<void> {
@@ -53,19 +59,22 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
   }
 
   const totals = (
-    <View className="gap-1 rounded-button bg-muted p-4">
-      <FigureRow label={t('orders.change.previousTotal')} value={formatMoney(draft.previousTotal)} />
-      <FigureRow
-        label={joinDetails(t('orders.change.newTotal'), describeTerms(draft.editor.content, formatters, t))}
-        value={formatMoney(total)}
-      />
-      <FigureRow
-        label={t('orders.change.difference')}
-        value={formatDifference(subtractDecimals(total, draft.previousTotal), formatters)}
-        variant="title"
-      />
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="strong">{t('orders.change.newTotal', {total: formatMoney(total)})}</Text>
+        <Text variant="caption">
+          {joinDetails(
+            t('orders.change.previousTotal', {total: formatMoney(draft.previousTotal)}),
+            describeTerms(draft.editor.content, formatters, t),
+          )}
+        </Text>
+      </View>
+      <Text variant="title" isTabular>
+        {formatDifference(subtractDecimals(total, draft.previousTotal), formatters)}
+      </Text>
     </View>
   );
+
   return (
     <Sheet
       isWide
@@ -73,20 +82,32 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
       isDirty={draft.isChanged || reason !== ''}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            isLarge
-            variant="secondary"
-            label={t('orders.change.sign')}
-            onPress={() => validate() && signatureSheet.open()}
-            className="flex-1"
-          />
-          <Button isLarge label={t('orders.change.save')} onPress={() => validate() && save(null)} className="flex-1" />
-        </>
+        <View className="flex-1 gap-3">
+          {isSubmitted && contentError ? (
+            <Notice tone="danger" icon="alert-circle-outline" message={contentError} />
+          ) : null}
+          {totals}
+          <View className="flex-row gap-2">
+            <Button
+              isLarge
+              variant="secondary"
+              label={t('orders.change.sign')}
+              onPress={() => validate() && signatureSheet.open()}
+              className="flex-1"
+            />
+            <Button
+              isLarge
+              label={t('orders.change.save')}
+              onPress={() => validate() && save(null)}
+              className="flex-1"
+            />
+          </View>
+        </View>
       }>
       <Text color="secondary">{t('orders.change.hint')}</Text>
       <ChangeOrderItems draft={draft} />
       <TextField
+        ref={reasonRef}
         label={t('orders.change.reason')}
         placeholder={t('orders.change.reasonPlaceholder')}
         maxLength={LIMITS.textLength}
@@ -95,10 +116,6 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
         onChangeText={setReason}
         onSubmit={validate}
       />
-      {isSubmitted && draft.formError ? (
-        <Notice tone="danger" icon="alert-circle-outline" message={t(`orders.change.${draft.formError}`)} />
-      ) : null}
-      {totals}
       {signatureSheet.isOpen && (
         <SignatureSheet
           title={t('orders.change.signTitle')}
@@ -107,7 +124,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
           onSign={save}
           onClose={signatureSheet.close}>
           <Text>{reason}</Text>
-          {totals}
+          <View className="rounded-button bg-muted p-4">{totals}</View>
         </SignatureSheet>
       )}
     </Sheet>

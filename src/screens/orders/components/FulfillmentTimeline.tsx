@@ -55,8 +55,11 @@ export function FulfillmentTimeline({timeline}: {timeline: OrderEvent[]}) {
   const furthestIndex = events.map(Boolean).lastIndexOf(true);
   const cancellation = timeline.find(({fulfillment}) => fulfillment === 'cancelled');
 
+  // A cancelled order has no steps ahead.
+  const steps = cancellation ? FULFILLMENT_STEPS.slice(0, furthestIndex + 1) : FULFILLMENT_STEPS;
+
   function getConnector(index: number): StepProps['connector'] {
-    if (index === FULFILLMENT_STEPS.length - 1) {
+    if (index === steps.length - 1) {
       return 'none';
     }
     return index < furthestIndex ? 'reached' : 'open';
@@ -65,7 +68,7 @@ export function FulfillmentTimeline({timeline}: {timeline: OrderEvent[]}) {
   return (
     <View className="gap-3">
       <View role="list" className={isPhone ? '' : 'flex-row'}>
-        {FULFILLMENT_STEPS.map((step, index) => (
+        {steps.map((step, index) => (
           <Step
             key={step}
             name={step === 'new' ? t('orders.placed') : t(`orders.fulfillment.${step}`)}

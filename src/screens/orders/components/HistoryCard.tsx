@@ -81,7 +81,16 @@ export function HistoryCard({order}: {order: Order}) {
         <View key={entry.key} className="flex-row gap-3 border-t border-border px-4 py-3">
           <IconBox name={entry.icon} size={36} />
           <View className="flex-1 gap-0.5">
-            <Text variant="strong">{entry.title}</Text>
+            <View className="flex-row gap-3">
+              <Text variant="strong" className="flex-1">
+                {entry.title}
+              </Text>
+              {entry.difference !== undefined && (
+                <Text variant="strong" isTabular>
+                  {formatDifference(entry.difference, formatters)}
+                </Text>
+              )}
+            </View>
             {entry.details ? <Text color="secondary">{entry.details}</Text> : null}
             <Text variant="caption">{describeEvent(entry)}</Text>
             {entry.signature && (
@@ -90,11 +99,6 @@ export function HistoryCard({order}: {order: Order}) {
               </View>
             )}
           </View>
-          {entry.difference !== undefined && (
-            <Text variant="strong" isTabular>
-              {formatDifference(entry.difference, formatters)}
-            </Text>
-          )}
         </View>
       ))}
     </SectionCard>

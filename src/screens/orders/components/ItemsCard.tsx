@@ -7,7 +7,6 @@ import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useDisclosure} from '../../../hooks/useDisclosure';
-import {useFormatters} from '../../../hooks/useFormatters';
 import type {Order} from '../../../services/api.generated';
 import {LineSupplyBadge} from '../../inventory/components/LineSupplyBadge';
 import {ReserveButton} from '../../inventory/components/ReserveButton';
@@ -26,7 +25,6 @@ function DetailRow({label, text}: {label: string; text: string}) {
 
 export function ItemsCard({order}: {order: Order}) {
   const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
   const changeSheet = useDisclosure();
   const isActive = order.fulfillment !== 'cancelled';
   // The header offers Reserve only when it is the next step.
@@ -49,13 +47,7 @@ export function ItemsCard({order}: {order: Order}) {
       title={t('orders.items.title')}
       action={isActive && <Button variant="link" label={t('orders.actions.change')} onPress={changeSheet.open} />}>
       {order.lines.map(line => (
-        <GoodsRow
-          key={line.id}
-          line={line}
-          deliveries={order.deliveries}
-          badge={renderBadge(line)}
-          amount={formatMoney(line.amount)}
-        />
+        <GoodsRow key={line.id} line={line} deliveries={order.deliveries} badge={renderBadge(line)} pricing={line} />
       ))}
       {offersReserve && (
         <View className="items-end border-t border-border px-4 py-3">

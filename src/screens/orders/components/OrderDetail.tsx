@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {ScrollView} from 'react-native';
+import {AfterFirstFrame} from '../../../components/AfterFirstFrame';
 import type {Order} from '../../../services/api.generated';
 import {HistoryCard} from './HistoryCard';
 import {ItemsCard} from './ItemsCard';
@@ -14,8 +15,10 @@ export const OrderDetail = memo(function OrderDetail({order}: {order: Order}) {
       keyboardShouldPersistTaps="handled">
       <OrderHeaderCard order={order} />
       <ItemsCard order={order} />
-      <PaymentCard order={order} />
-      <HistoryCard order={order} />
+      <AfterFirstFrame>
+        <PaymentCard order={order} />
+        <HistoryCard order={order} />
+      </AfterFirstFrame>
     </ScrollView>
   );
 });

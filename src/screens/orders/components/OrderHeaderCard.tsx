@@ -10,8 +10,10 @@ import {Text} from '../../../components/Text';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {isAwaitingHandover} from '../../../features/orders/selectors';
 import {useRecord} from '../../../features/records/hooks';
+import {selectIsOffline} from '../../../features/records/selectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
+import {useAppSelector} from '../../../hooks/useStore';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {ScheduleInstallButton} from '../../calendar/components/ScheduleInstallButton';
@@ -31,6 +33,9 @@ function OpenAmount({order}: {order: Order}) {
   if (getRefundDue(order) > 0) {
     return <Text color="danger">{t('payments.summary.refundDue', {amount: formatMoney(getRefundDue(order))})}</Text>;
   }
+  if (getBalanceDue(order) === 0) {
+    return <Text color="secondary">{t(order.paid > 0 ? 'payments.paidInFull' : 'payments.nothingOwed')}</Text>;
+  }
   return <Text color="secondary">{t('payments.summary.balance', {amount: formatMoney(getBalanceDue(order))})}</Text>;
 }
 
@@ -41,13 +46,18 @@ export function OrderHeaderCard({order}: {order: Order}) {
   const quote = useRecord('quotes', order.quoteId);
   const [goodsAction, setGoodsAction] = useState<GoodsAction>();
   const nextAction = getNextFulfillmentAction(order);
+  const isOffline = useAppSelector(selectIsOffline);
+  // Offline, Reserve stock carries its explanation, which does not fit beside the name.
+  const areActionsBelow = isPhone || (isOffline && nextAction === 'reserve');
   const showsOpenAmount = isPhone || order.lines.length > MAX_LINES_ABOVE_PAYMENT;
   const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
 
   const actions = (canScheduleInstall || nextAction !== null) && (
     <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
       {canScheduleInstall && <ScheduleInstallButton order={order} />}
-      {nextAction === 'reserve' && <ReserveButton order={order} />}
+      {nextAction === 'reserve' && (
+        <ReserveButton order={order} className={areActionsBelow && !isPhone ? 'flex-1' : ''} />
+      )}
       {(nextAction === 'pick' || nextAction === 'deliver') && (
         <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
       )}
@@ -70,7 +80,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
           <SyncBadge recordId={order.id} />
         </View>
         <View className="flex-row items-end gap-2">
-          {!isPhone && actions}
+          {!areActionsBelow && actions}
           <OrderMenu order={order} onSelectGoodsAction={setGoodsAction} />
         </View>
       </View>
@@ -85,7 +95,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
           }
         />
       )}
-      {isPhone && actions}
+      {areActionsBelow && actions}
       {goodsAction && <FulfillSheet goods={order} action={goodsAction} onClose={() => setGoodsAction(undefined)} />}
     </Card>
   );

@@ -49,7 +49,14 @@ export function PaymentRow({order, payment, onRefund}: {order: Order; payment: P
       <ListRow
         hasChevron
         title={title}
-        subtitle={joinDetails(describeEvent(payment), payment.note)}
+        subtitle={describeEvent(payment)}
+        badges={
+          payment.note ? (
+            <Text variant="caption" numberOfLines={2} className="flex-1">
+              {payment.note}
+            </Text>
+          ) : undefined
+        }
         leading={<IconBox name={ICONS[payment.method]} tone={isRefund ? 'danger' : 'success'} size={36} />}
         trailing={
           <Text variant="strong" isTabular>

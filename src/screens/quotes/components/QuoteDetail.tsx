@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
+import {AfterFirstFrame} from '../../../components/AfterFirstFrame';
 import {getQuoteState} from '../../../features/quotes/quoteState';
 import {useRecord} from '../../../features/records/hooks';
 import {useNow} from '../../../hooks/useNow';
@@ -32,8 +33,10 @@ export const QuoteDetail = memo(function QuoteDetail({quoteId, onOpenQuote, onOp
       <ScrollView contentContainerClassName="gap-3">
         <QuoteHeaderCard quote={quote} now={now} />
         <QuoteItemsCard quote={quote} canEdit={state.isNegotiable} />
-        {quote.acceptance && <QuoteSignatureCard acceptance={quote.acceptance} />}
-        <QuoteHistoryCard quote={quote} onDecline={canDecline ? () => onOpenSheet('decline') : undefined} />
+        <AfterFirstFrame>
+          {quote.acceptance && <QuoteSignatureCard acceptance={quote.acceptance} />}
+          <QuoteHistoryCard quote={quote} onDecline={canDecline ? () => onOpenSheet('decline') : undefined} />
+        </AfterFirstFrame>
       </ScrollView>
       <QuoteActions quote={quote} state={state} onOpenQuote={onOpenQuote} onOpenSheet={onOpenSheet} />
     </View>
