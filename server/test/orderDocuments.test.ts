@@ -24,6 +24,17 @@ test('an invoice lists the payments between the total and the balance', async ()
   ]);
 });
 
+test.each([
+  [0, 'On receipt'],
+  [30, 'Mar 22, 2027'],
+])('an invoice with paymentTermsDays=%i is due %s', async (paymentTermsDays, value) => {
+  const input = await createPartPaidInput();
+
+  const invoice = buildInvoice({...input, order: {...input.order, paymentTermsDays}});
+
+  expect(invoice.facts).toContainEqual({label: 'Payment due', value});
+});
+
 test('a receipt shows the balance after its own payment', async () => {
   const input = await createPartPaidInput();
 

@@ -59,7 +59,9 @@ td:last-child { font-weight: 700; }
   td { padding: 0; border: 0; font-size: .9em; }
   td:first-child { font-size: 1em; }
   .has-thumbnails td:nth-child(2) { margin-left: 4.78em; }
-  td:nth-child(3):not(:last-child)::before { content: '× '; }
+  .priced td:nth-child(3):not(:last-child)::before { content: '× '; }
+  .unpriced td[data-column] { flex: 1; margin: 0; font-size: 1em; text-align: left; }
+  .unpriced td[data-column]::before { content: attr(data-column); display: block; color: #5B6B82; font-size: .9em; font-weight: 400; }
   td:last-child { margin-left: auto; font-size: 1em; }
   .totals { width: 100%; }
 }

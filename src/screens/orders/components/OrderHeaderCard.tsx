@@ -10,7 +10,7 @@ import {Text} from '../../../components/Text';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {isAwaitingHandover} from '../../../features/orders/selectors';
 import {useRecord} from '../../../features/records/hooks';
-import {selectIsOffline} from '../../../features/records/selectors';
+import {selectIsOffline, selectRecordSyncStatus} from '../../../features/records/selectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -46,9 +46,11 @@ export function OrderHeaderCard({order}: {order: Order}) {
   const quote = useRecord('quotes', order.quoteId);
   const [goodsAction, setGoodsAction] = useState<GoodsAction>();
   const nextAction = getNextFulfillmentAction(order);
-  const isOffline = useAppSelector(selectIsOffline);
-  // Offline, Reserve stock carries its explanation, which does not fit beside the name.
-  const areActionsBelow = isPhone || (isOffline && nextAction === 'reserve');
+  // Reserve stock then carries an explanation, which does not fit beside the name.
+  const isReserveBlocked = useAppSelector(
+    state => selectIsOffline(state) || selectRecordSyncStatus(state, order.id) === 'rejected',
+  );
+  const areActionsBelow = isPhone || (isReserveBlocked && nextAction === 'reserve');
   const showsOpenAmount = isPhone || order.lines.length > MAX_LINES_ABOVE_PAYMENT;
   const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
 

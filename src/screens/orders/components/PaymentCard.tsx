@@ -98,7 +98,7 @@ export function PaymentCard({order}: {order: Order}) {
             />
           )}
         </View>
-        <View className={`justify-center gap-1 rounded-button bg-muted p-4 ${isPhone ? '' : 'w-[250px]'}`}>
+        <View className={`justify-center gap-1 rounded-button bg-muted p-4 ${isPhone ? '' : 'min-w-[250px]'}`}>
           <DocumentTotals content={order} totalVariant="heading" />
           {order.returns.length > 0 && (
             <>
