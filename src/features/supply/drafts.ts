@@ -1,4 +1,5 @@
 import {v4 as createId} from 'uuid';
+import {LIMITS} from '../../../server/src/domain/limits';
 import {groupByVendor, type TransferPlan} from '../../../server/src/domain/supplyPlanning';
 import type {Vendor} from '../../services/api.generated';
 import type {Command} from '../../sync/command';
@@ -23,26 +24,35 @@ export function buildTransferDraft({fromLocationId, lines}: TransferPlan, {locat
   });
 }
 
-/** One draft for each vendor. A Sales device has no `cost`, so the server fills it in. */
+function splitIntoDocuments(items: readonly PurchaseItem[]): PurchaseItem[][] {
+  const {linesPerDocument} = LIMITS;
+  return Array.from({length: Math.ceil(items.length / linesPerDocument)}, (_unused, index) =>
+    items.slice(index * linesPerDocument, (index + 1) * linesPerDocument),
+  );
+}
+
+/** One draft for each vendor, or several when one cannot hold the lines. A Sales device has no `cost`, so the server fills it in. */
 export function buildPurchaseOrderDrafts(
   items: readonly PurchaseItem[],
   vendors: readonly Vendor[],
   destination: Destination,
 ): Command[] {
-  return groupByVendor(items, vendors).map(group =>
-    createPurchaseOrder({
-      ...destination,
-      id: createId(),
-      vendorId: group.vendorId,
-      expectedAt: null,
-      notes: '',
-      lines: group.items.map(({product, qty}) => ({
+  return groupByVendor(items, vendors).flatMap(group =>
+    splitIntoDocuments(group.items).map(documentItems =>
+      createPurchaseOrder({
+        ...destination,
         id: createId(),
-        productId: product.id,
-        qtyOrdered: qty,
-        qtyReceived: 0,
-        unitCost: product.cost,
-      })),
-    }),
+        vendorId: group.vendorId,
+        expectedAt: null,
+        notes: '',
+        lines: documentItems.map(({product, qty}) => ({
+          id: createId(),
+          productId: product.id,
+          qtyOrdered: qty,
+          qtyReceived: 0,
+          unitCost: product.cost,
+        })),
+      }),
+    ),
   );
 }

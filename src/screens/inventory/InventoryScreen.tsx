@@ -10,6 +10,7 @@ import {
   selectLocationPurchaseOrders,
   selectLocationTransfers,
 } from '../../features/supply/selectors';
+import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {joinDetails} from '../../utils/formatters';
@@ -26,6 +27,7 @@ export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
   const {t} = useTranslation();
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Inventory'>>();
   const {section = 'stock', isLowOnly = false} = route.params ?? {};
+  const {isPhone} = useLayout();
   const locationId = useAppSelector(selectCurrentLocationId);
   const documents = {
     incoming: useAppSelector(selectIncomingShipments),
@@ -64,7 +66,7 @@ export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
 
   return (
     <Screen title={t('stock.title')}>
-      <View className="flex-1 gap-2">
+      <View className={`flex-1 gap-2 ${isPhone ? 'pb-3' : ''}`}>
         <ChipGroup
           options={sectionOptions}
           value={section}

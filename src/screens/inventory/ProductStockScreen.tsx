@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {getPartitionName} from '../../../server/src/domain/protocol';
 import {EmptyState} from '../../components/EmptyState';
 import {useRecord} from '../../features/records/hooks';
@@ -9,6 +9,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {LoadedContent} from '../shared/LoadedContent';
+import {RefreshableScrollView} from '../shared/RefreshableScrollView';
 import {Screen} from '../shared/Screen';
 import {MovementHistoryCard} from './components/MovementHistoryCard';
 import {StockByLocationCard} from './components/StockByLocationCard';
@@ -38,16 +39,18 @@ export function ProductStockScreen({route}: ScreenProps<'ProductStock'>) {
   return (
     <Screen title={product.name}>
       <LoadedContent partitionName={getPartitionName('stock', locationId)}>
-        <ScrollView contentContainerClassName={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
-          <View className={`gap-4 ${hasTwoPanes ? 'flex-[5]' : ''}`}>
-            <StockSummaryCard product={product} locationId={locationId} />
-            {level && <StockLevelCards product={product} level={level} />}
-            <StockByLocationCard product={product} />
+        <RefreshableScrollView>
+          <View className={`gap-4 ${hasTwoPanes ? 'flex-row items-start' : ''}`}>
+            <View className={`gap-4 ${hasTwoPanes ? 'flex-1' : ''}`}>
+              <StockSummaryCard product={product} locationId={locationId} />
+              {level && <StockLevelCards product={product} level={level} />}
+            </View>
+            <View className={`gap-4 ${hasTwoPanes ? 'flex-1' : ''}`}>
+              <StockByLocationCard product={product} />
+              <MovementHistoryCard key={locationId} product={product} locationId={locationId} />
+            </View>
           </View>
-          <View className={hasTwoPanes ? 'flex-[4]' : ''}>
-            <MovementHistoryCard key={locationId} product={product} locationId={locationId} />
-          </View>
-        </ScrollView>
+        </RefreshableScrollView>
       </LoadedContent>
     </Screen>
   );

@@ -4,7 +4,7 @@ import type {Tone} from '../../theme/tones';
 
 export const TYPE_STYLES: Record<AppointmentType, {icon: IconName; tone: Tone}> = {
   consultation: {icon: 'account-voice', tone: 'success'},
-  measurement: {icon: 'tape-measure', tone: 'info'},
+  measurement: {icon: 'ruler', tone: 'info'},
   installation: {icon: 'hammer-wrench', tone: 'primary'},
 };
 

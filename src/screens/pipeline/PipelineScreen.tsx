@@ -6,6 +6,7 @@ import {useRecord} from '../../features/records/hooks';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
+import type {LeadStage} from '../../services/api.generated';
 import {HeaderAction} from '../shared/HeaderAction';
 import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
@@ -20,6 +21,7 @@ export function PipelineScreen() {
   const {isPhone} = useLayout();
   const columns = useAppSelector(selectPipelineColumns);
   const form = useDisclosure();
+  const [selectedStage, setSelectedStage] = useState<LeadStage>();
   const [openLeadId, setOpenLeadId] = useState<string>();
   const openLead = useRecord('leads', openLeadId);
   const {requestMove, openMoveMenu, moveSheet} = useLeadMoves();
@@ -37,7 +39,14 @@ export function PipelineScreen() {
       );
     }
     return isPhone ? (
-      <StageList columns={columns} onOpen={setOpenLeadId} onOpenMoveMenu={openMoveMenu} />
+      <StageList
+        columns={columns}
+        selectedStage={selectedStage}
+        onSelectStage={setSelectedStage}
+        onAdd={form.open}
+        onOpen={setOpenLeadId}
+        onOpenMoveMenu={openMoveMenu}
+      />
     ) : (
       <Board columns={columns} onOpen={setOpenLeadId} onOpenMoveMenu={openMoveMenu} onDrop={requestMove} />
     );
@@ -46,7 +55,7 @@ export function PipelineScreen() {
   return (
     <Screen title={t('pipeline.title')} actions={<HeaderAction icon="plus" {...addAction} />}>
       <LoadedContent partitionName="leads">{renderLeads()}</LoadedContent>
-      {form.isOpen && <LeadFormSheet onClose={form.close} />}
+      {form.isOpen && <LeadFormSheet onAdded={() => setSelectedStage('consultation')} onClose={form.close} />}
       {openLead && <LeadSheet lead={openLead} onOpenMoveMenu={openMoveMenu} onClose={() => setOpenLeadId(undefined)} />}
       {moveSheet}
     </Screen>

@@ -14,6 +14,7 @@ export function Agenda({columns, emptyState}: {columns: CalendarColumn[]; emptyS
   const {t} = useTranslation();
   const today = useToday();
   const bookedColumns = columns.filter(column => column.appointments.length > 0);
+  const todayIndex = bookedColumns.findIndex(column => column.date >= today);
   const formatTitle = ({assigneeIds, title, date}: CalendarColumn) =>
     assigneeIds ? title : joinDetails(date === today && t('common.today'), formatLocalDate(date, 'EEEE, MMM d'));
   const deviceCalendarCard = (
@@ -25,6 +26,9 @@ export function Agenda({columns, emptyState}: {columns: CalendarColumn[]; emptyS
   return (
     <View className="flex-1">
       <RecordList
+        // Each period opens at today, or else at its first day.
+        key={`${columns[0]?.id} ${columns[0]?.date} ${columns.length}`}
+        initialScrollIndex={todayIndex > 0 ? todayIndex : undefined}
         partitionName="appointments"
         data={bookedColumns}
         emptyState={emptyState}

@@ -75,7 +75,9 @@ export const AppointmentBlock = memo(function AppointmentBlock({
       <View className="flex-row items-center gap-1">
         {isWide ? (
           <Text variant="label" color={color} className="shrink">
-            {width >= MIN_FULL_LABEL_WIDTH ? joinDetails(typeLabel, statusLabel) : statusLabel || typeLabel}
+            {width >= MIN_FULL_LABEL_WIDTH || height === undefined
+              ? joinDetails(typeLabel, statusLabel)
+              : statusLabel || typeLabel}
           </Text>
         ) : (
           <>

@@ -79,7 +79,15 @@ export function AppointmentFormSheet({appointment, draft = {}, onBooked, onClose
     setValue('address', selectRecord(store.getState(), 'customers', customerId)?.address ?? '', editOptions);
   }
 
-  const save = handleSubmit(async validValues => {
+  function changeOrder(orderId: string | null): void {
+    setValue('orderId', orderId, editOptions);
+    const jobSiteAddress = selectRecord(store.getState(), 'orders', orderId)?.jobSiteAddress;
+    if (jobSiteAddress) {
+      setValue('address', jobSiteAddress, editOptions);
+    }
+  }
+
+  const saveAppointment = handleSubmit(async validValues => {
     const fields = buildAppointmentFields(validValues, timeZone, original);
     if (original) {
       const update = createFieldUpdate(original, fields);
@@ -107,7 +115,7 @@ export function AppointmentFormSheet({appointment, draft = {}, onBooked, onClose
         <Button
           isLarge
           label={warnings.length > 0 ? t('calendar.form.despiteWarnings', {action: saveLabel}) : saveLabel}
-          onPress={save}
+          onPress={saveAppointment}
           className="flex-1"
         />
       }>
@@ -124,11 +132,7 @@ export function AppointmentFormSheet({appointment, draft = {}, onBooked, onClose
         onChange={original || draft.customerId ? undefined : changeCustomer}
       />
       {values.type === 'installation' && (
-        <OrderChips
-          customerId={values.customerId}
-          orderId={values.orderId}
-          onChange={orderId => setValue('orderId', orderId, editOptions)}
-        />
+        <OrderChips customerId={values.customerId} orderId={values.orderId} onChange={changeOrder} />
       )}
       <FormTextField control={control} name="address" label={t('calendar.form.address')} autoCapitalize="words" />
       <ScheduleFields control={control} locationId={locationId} />

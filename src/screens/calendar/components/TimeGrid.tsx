@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, ScrollView, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Text} from '../../../components/Text';
@@ -76,6 +76,17 @@ function SizedTimeGrid({columns, size, onCreate, onOpenDay}: TimeGridProps & {si
   const timeZone = useAppSelector(selectTimeZone);
   const today = useToday();
   const {scale, gridColumns} = useMemo(() => layOutGrid(columns, timeZone, size), [columns, timeZone, size]);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsets = gridColumns.flatMap(({blocks}) => blocks.map(block => block.offsetMinutes));
+  const firstBlockTop = offsets.length > 0 ? (Math.min(...offsets) / 60) * scale.hourHeight : 0;
+  const isFirstBlockVisible = firstBlockTop + scale.hourHeight <= size.height - HEADER_HEIGHT;
+  const scrollY = isFirstBlockVisible ? 0 : firstBlockTop - scale.hourHeight;
+
+  // A day with only evening appointments would otherwise look empty.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: scrollY, animated: false});
+  }, [scrollY]);
+
   return (
     <ScrollView horizontal>
       <View>
@@ -90,7 +101,7 @@ function SizedTimeGrid({columns, size, onCreate, onOpenDay}: TimeGridProps & {si
             />
           ))}
         </View>
-        <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="flex-row">
+        <ScrollView ref={scrollViewRef} tabIndex={0} className="flex-1" contentContainerClassName="flex-row">
           <HourAxis scale={scale} />
           {gridColumns.map(gridColumn => (
             <TimeColumn

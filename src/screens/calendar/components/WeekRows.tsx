@@ -120,7 +120,7 @@ export function WeekRows({columns, ...rowProps}: WeekRowsProps) {
               {...rowProps}
               column={item}
               blockWidth={Math.floor(blocksWidth / blocksPerRow) - BLOCK_GAP}
-              minHeight={Math.floor(size.height / (columns.length + 1))}
+              minHeight={Math.floor(size.height / columns.length)}
               isFirst={index === 0}
             />
           )}

@@ -71,7 +71,7 @@ export function AdjustStockSheet({product, onClose}: {product: Product; onClose(
   const fillField = (name: 'lot' | 'note', value: string) =>
     setValue(name, value, {shouldDirty: true, shouldValidate: true});
 
-  const save = handleSubmit(async values => {
+  const saveAdjustment = handleSubmit(async values => {
     const delta = calculateAdjustmentDelta(values, level, pendingDelta) ?? 0;
     const adjustment = {productId: product.id, locationId, delta, lot: values.lot || null, note: values.note};
     const command =
@@ -88,7 +88,7 @@ export function AdjustStockSheet({product, onClose}: {product: Product; onClose(
       title={t('stock.adjust.title')}
       onClose={onClose}
       isDirty={formState.isDirty}
-      footer={<Button isLarge label={t('common.save')} onPress={save} className="flex-1" />}>
+      footer={<Button isLarge label={t('common.save')} onPress={saveAdjustment} className="flex-1" />}>
       <Card>
         <ProductRow
           isFirst
@@ -131,7 +131,7 @@ export function AdjustStockSheet({product, onClose}: {product: Product; onClose(
         )}
       </View>
       <View className="gap-1">
-        <FormTextField control={control} name="note" label={t('stock.adjust.reason')} onSubmit={save} />
+        <FormTextField control={control} name="note" label={t('stock.adjust.reason')} onSubmit={saveAdjustment} />
         <ChipGroup isWrapped options={reasonOptions} value={note} onChange={value => fillField('note', value)} />
       </View>
       {previewDelta !== undefined && (

@@ -37,8 +37,8 @@ function MovementRow({movement, product}: {movement: StockMovement; product: Pro
   return (
     <ListRow
       leading={<IconBox name={ICONS_BY_REASON[reason]} tone={delta > 0 ? 'success' : 'neutral'} size={36} />}
-      title={joinDetails(t(`stock.history.reasons.${reason}`), refNumber, note)}
-      subtitle={joinDetails(formatDayAndTime(movement.at), user?.name, lot !== null && formatLot(lot))}
+      title={joinDetails(t(`stock.history.reasons.${reason}`), refNumber)}
+      subtitle={joinDetails(note, formatDayAndTime(movement.at), user?.name, lot !== null && formatLot(lot))}
       trailing={
         <Text variant="strong" color={delta > 0 ? 'success' : 'foreground'}>
           {formatStockDelta(delta, product)}

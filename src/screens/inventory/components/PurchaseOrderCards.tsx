@@ -11,7 +11,7 @@ import {joinDetails} from '../../../utils/formatters';
 import {useStockFormatters} from '../useStockFormatters';
 import {ProductRow} from './ProductRow';
 
-function LineRow({line, showsCost}: {line: PurchaseOrderLine; showsCost: boolean}) {
+function LineRow({line, showsCost, isPartial}: {line: PurchaseOrderLine; showsCost: boolean; isPartial: boolean}) {
   const {t} = useTranslation();
   const {formatStock, formatQuantity, formatUnitPrice, formatMoney} = useStockFormatters();
   const unitCost = showsCost ? (line.unitCost ?? null) : null;
@@ -31,8 +31,13 @@ function LineRow({line, showsCost}: {line: PurchaseOrderLine; showsCost: boolean
         <View className="items-end">
           <Text variant="strong">{formatStock(line.qtyOrdered, product)}</Text>
           {line.qtyReceived > 0 && (
-            <Text variant="captionStrong" color={getUnreceivedQty(line) > 0 ? 'warning' : 'success'}>
+            <Text variant="captionStrong" color={getUnreceivedQty(line) > 0 ? 'secondary' : 'success'}>
               {t('supply.purchaseOrder.receivedQuantity', {quantity: formatStock(line.qtyReceived, product)})}
+            </Text>
+          )}
+          {isPartial && getUnreceivedQty(line) > 0 && (
+            <Text variant="captionStrong" color="warning">
+              {t('supply.purchaseOrder.dueQuantity', {quantity: formatStock(getUnreceivedQty(line), product)})}
             </Text>
           )}
         </View>
@@ -58,7 +63,7 @@ function ReceiptRow({receipt}: {receipt: GoodsReceipt}) {
 }
 
 /** The lines of a purchase order, and what has arrived. */
-export function PurchaseOrderCards({purchaseOrder: {lines, receipts}}: {purchaseOrder: PurchaseOrder}) {
+export function PurchaseOrderCards({purchaseOrder: {lines, receipts, status}}: {purchaseOrder: PurchaseOrder}) {
   const {t} = useTranslation();
   const {formatMoney} = useStockFormatters();
   const showsCost = useCanShowInternal('cost.read');
@@ -66,7 +71,7 @@ export function PurchaseOrderCards({purchaseOrder: {lines, receipts}}: {purchase
     <>
       <SectionCard title={t('supply.items')}>
         {lines.map(line => (
-          <LineRow key={line.id} line={line} showsCost={showsCost} />
+          <LineRow key={line.id} line={line} showsCost={showsCost} isPartial={status === 'partial'} />
         ))}
         {showsCost && (
           <View className="border-t border-border bg-muted px-4 py-3">

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 import {isAwaitingReceipt, isOpenSupply} from '../../../../server/src/domain/supply';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
@@ -10,6 +9,7 @@ import {usePermission} from '../../../features/session/hooks';
 import {cancelPurchaseOrder, closePurchaseOrder} from '../../../features/supply/purchaseOrderCommands';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import type {PurchaseOrder} from '../../../services/api.generated';
+import {RefreshableScrollView} from '../../shared/RefreshableScrollView';
 import {PurchaseOrderCards} from './PurchaseOrderCards';
 import {PurchaseOrderFormSheet} from './PurchaseOrderFormSheet';
 import {PurchaseOrderPdfSheet} from './PurchaseOrderPdfSheet';
@@ -24,7 +24,7 @@ function EndingSheet({id, ending, onClose}: {id: string; ending: Ending; onClose
   const {t} = useTranslation();
   const submitCommand = useSubmitCommand();
 
-  async function confirm(): Promise<void> {
+  async function confirmEnding(): Promise<void> {
     if (await submitCommand(ENDING_COMMANDS[ending]({id}), t(`supply.purchaseOrder.${ending}.done`))) {
       onClose();
     }
@@ -37,7 +37,7 @@ function EndingSheet({id, ending, onClose}: {id: string; ending: Ending; onClose
       message={t(`supply.purchaseOrder.${ending}.message`)}
       confirmLabel={t(`supply.purchaseOrder.${ending}.action`)}
       cancelLabel={t('supply.keep')}
-      onConfirm={confirm}
+      onConfirm={confirmEnding}
       onClose={onClose}
     />
   );
@@ -65,7 +65,7 @@ export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrd
   }
 
   return (
-    <ScrollView contentContainerClassName="gap-4">
+    <RefreshableScrollView>
       <SupplyHeaderCard
         document={purchaseOrder}
         title={vendor?.name ?? t('supply.purchaseOrder.noVendor')}
@@ -101,6 +101,6 @@ export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrd
       {(openSheet === 'cancel' || openSheet === 'close') && (
         <EndingSheet id={id} ending={openSheet} onClose={closeSheet} />
       )}
-    </ScrollView>
+    </RefreshableScrollView>
   );
 }

@@ -60,7 +60,7 @@ export function PurchaseOrderFormSheet(props: SupplyFormProps<PurchaseOrder>) {
     setValue('vendorId', getValues('vendorId') ?? findVendorOfManufacturer(vendors, product.manufacturer)?.id ?? null);
   }
 
-  const save = handleSubmit(async values => {
+  const savePurchaseOrder = handleSubmit(async values => {
     const terms = parseTerms(values);
     const draftFields = {...terms, vendorId: values.vendorId, lines: parseLines(values)};
     if (original) {
@@ -76,7 +76,7 @@ export function PurchaseOrderFormSheet(props: SupplyFormProps<PurchaseOrder>) {
       title={t(original ? 'supply.purchaseOrder.edit' : 'supply.purchaseOrder.new')}
       control={control}
       isDraft={isDraft}
-      onSave={save}
+      onSave={savePurchaseOrder}
       onClose={props.onClose}>
       <VendorField control={control} />
       {lineArray.fields.map(({id, product}, index) => (

@@ -102,7 +102,7 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
     }
   }
 
-  const save = handleSubmit(async values => {
+  const saveReceipt = handleSubmit(async values => {
     const lines = parseReceiptLines(purchaseOrder, values.lines);
     const overReceivedLines = applyReceipt(purchaseOrder, lines).lines.filter(
       line => line.qtyReceived > line.qtyOrdered && lines.some(({lineId}) => lineId === line.id),
@@ -131,7 +131,7 @@ export function ReceivePurchaseOrderSheet({purchaseOrder, onClose}: {purchaseOrd
       title={t('supply.receive.title', {number: original.number})}
       onClose={onClose}
       isDirty={formState.isDirty}
-      footer={<Button isLarge label={t('supply.receive.submit')} onPress={save} className="flex-1" />}>
+      footer={<Button isLarge label={t('supply.receive.submit')} onPress={saveReceipt} className="flex-1" />}>
       {orderedLines.map(line => (
         <LineFieldset
           key={line.id}

@@ -48,7 +48,7 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
   const receiptLots = useReceiptLots(transfer, listReceivedTransferGoods(receivedLines));
   const isAlreadyReceived = transfer.status === 'received' && !formState.isSubmitting;
 
-  const save = handleSubmit(async ({lines, shortReason}) => {
+  const saveReceipt = handleSubmit(async ({lines, shortReason}) => {
     const excessIndex = lines.findIndex(line => getArrivedQty(line) > line.sentQty);
     if (excessIndex >= 0) {
       setError(`lines.${excessIndex}.quantity`, {message: t('supply.receive.moreThanSent')}, {shouldFocus: true});
@@ -80,7 +80,7 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
           isLarge
           label={t('supply.receive.submit')}
           isDisabled={isAlreadyReceived}
-          onPress={save}
+          onPress={saveReceipt}
           className="flex-1"
         />
       }>
@@ -104,7 +104,12 @@ export function ReceiveTransferSheet({transfer, onClose}: {transfer: Transfer; o
         </LineFieldset>
       ))}
       {isShort && (
-        <FormTextField control={control} name="shortReason" label={t('supply.receive.shortReason')} onSubmit={save} />
+        <FormTextField
+          control={control}
+          name="shortReason"
+          label={t('supply.receive.shortReason')}
+          onSubmit={saveReceipt}
+        />
       )}
       <MixedLotsField {...receiptLots.fieldProps} />
     </Sheet>

@@ -25,7 +25,7 @@ export function ReorderPointSheet({product, onClose}: {product: Product; onClose
     resolver: yupResolver(reorderPointSchema),
     defaultValues: {quantity: createQuantityEntry(product.coveragePerBox, level?.reorderPoint ?? undefined)},
   });
-  const save = handleSubmit(async ({quantity}) => {
+  const saveReorderPoint = handleSubmit(async ({quantity}) => {
     const command = setReorderPoint({
       productId: product.id,
       locationId,
@@ -40,13 +40,13 @@ export function ReorderPointSheet({product, onClose}: {product: Product; onClose
       title={t('stock.reorderPoint.title')}
       onClose={onClose}
       isDirty={formState.isDirty}
-      footer={<Button isLarge label={t('common.save')} onPress={save} className="flex-1" />}>
+      footer={<Button isLarge label={t('common.save')} onPress={saveReorderPoint} className="flex-1" />}>
       <FormQuantityField
         control={control}
         name="quantity"
         packaging={product}
         label={t('stock.reorderPoint.field')}
-        onSubmit={save}
+        onSubmit={saveReorderPoint}
       />
       <Text color="secondary">{t('stock.reorderPoint.hint')}</Text>
     </Sheet>

@@ -13,7 +13,11 @@ import {selectReorderItems, selectVendors} from '../../../features/supply/select
 import {useAction} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector, useAppStore} from '../../../hooks/useStore';
+import type {Command} from '../../../sync/command';
+import {EmptyRow} from '../../shared/EmptyRow';
 import {ProductRow} from './ProductRow';
+
+const MAX_ROWS_PER_VENDOR = 10;
 
 export function ReorderSheet({onDrafted, onClose}: {onDrafted(): void; onClose(): void}) {
   const {t} = useTranslation();
@@ -25,11 +29,17 @@ export function ReorderSheet({onDrafted, onClose}: {onDrafted(): void; onClose()
   const locationId = useAppSelector(selectCurrentLocationId);
   const vendors = useAppSelector(selectVendors);
   // Read once, because each queued draft removes its products from the selector's result.
-  const [items] = useState(() => selectReorderItems(store.getState()));
-  const groups = groupByVendor(items, vendors);
+  const [{groups, draftCount}] = useState(() => ({
+    groups: groupByVendor(selectReorderItems(store.getState()), vendors),
+    draftCount: buildDrafts().length,
+  }));
+
+  function buildDrafts(): Command[] {
+    return buildPurchaseOrderDrafts(selectReorderItems(store.getState()), vendors, {locationId, orderId: null});
+  }
 
   async function submitDrafts(): Promise<void> {
-    const drafts = buildPurchaseOrderDrafts(selectReorderItems(store.getState()), vendors, {locationId, orderId: null});
+    const drafts = buildDrafts();
     for (const draft of drafts) {
       await engine.submitCommand(draft);
     }
@@ -45,7 +55,7 @@ export function ReorderSheet({onDrafted, onClose}: {onDrafted(): void; onClose()
       footer={
         <Button
           isLarge
-          label={t('supply.reorder.submit', {count: groups.length})}
+          label={t('supply.reorder.submit', {count: draftCount})}
           isBusy={isRunning}
           onPress={() => runAction(submitDrafts)}
           className="flex-1"
@@ -54,7 +64,7 @@ export function ReorderSheet({onDrafted, onClose}: {onDrafted(): void; onClose()
       <Text color="secondary">{t('supply.reorder.hint')}</Text>
       {groups.map(({vendorId, name, items: vendorItems}) => (
         <SectionCard key={vendorId ?? name} title={vendorId === null ? t('supply.reorder.noVendor', {name}) : name}>
-          {vendorItems.map(({product, qty}) => (
+          {vendorItems.slice(0, MAX_ROWS_PER_VENDOR).map(({product, qty}) => (
             <ProductRow
               key={product.id}
               productId={product.id}
@@ -62,6 +72,9 @@ export function ReorderSheet({onDrafted, onClose}: {onDrafted(): void; onClose()
               renderTrailing={() => <Text variant="strong">{formatStock(qty, product)}</Text>}
             />
           ))}
+          {vendorItems.length > MAX_ROWS_PER_VENDOR && (
+            <EmptyRow message={t('supply.reorder.more', {count: vendorItems.length - MAX_ROWS_PER_VENDOR})} />
+          )}
         </SectionCard>
       ))}
     </Sheet>

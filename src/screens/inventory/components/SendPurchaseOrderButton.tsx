@@ -14,7 +14,7 @@ export function SendPurchaseOrderButton({purchaseOrderId, vendor}: {purchaseOrde
   const [sendPurchaseOrder] = useSendPurchaseOrderMutation();
   const prompt = useDisclosure();
 
-  async function send(): Promise<void> {
+  async function submitPurchaseOrder(): Promise<void> {
     const {emailedTo} = await sendPurchaseOrder({id: purchaseOrderId, body: {}}).unwrap();
     showToast(emailedTo ? t('supply.purchaseOrder.emailed', {email: emailedTo}) : t('supply.purchaseOrder.markedSent'));
   }
@@ -33,7 +33,7 @@ export function SendPurchaseOrderButton({purchaseOrderId, vendor}: {purchaseOrde
               : t('supply.purchaseOrder.sendWithoutEmail', {name: vendor.name})
           }
           confirmLabel={t('supply.purchaseOrder.send')}
-          onConfirm={() => runAction(send)}
+          onConfirm={() => runAction(submitPurchaseOrder)}
           onClose={prompt.close}
         />
       )}

@@ -26,7 +26,7 @@ export function SendTransferButton({transfer}: {transfer: Transfer}) {
   const source = useRecord('locations', transfer.fromLocationId);
   const canOversell = usePermission('stock.oversell');
 
-  async function send(allowNegative: boolean): Promise<void> {
+  async function submitTransfer(allowNegative: boolean): Promise<void> {
     try {
       await sendTransfer({id: transfer.id, sendTransferInput: {allowNegative}}).unwrap();
       showToast(t('supply.transfer.sent'));
@@ -45,7 +45,7 @@ export function SendTransferButton({transfer}: {transfer: Transfer}) {
       variant="danger"
       label={t('supply.transfer.shortage.confirm')}
       isBusy={isRunning}
-      onPress={() => runAction(() => send(true))}
+      onPress={() => runAction(() => submitTransfer(true))}
       className="flex-1"
     />
   );
@@ -57,7 +57,7 @@ export function SendTransferButton({transfer}: {transfer: Transfer}) {
             label={t('supply.transfer.send')}
             isDisabled={isDisabled}
             isBusy={isRunning}
-            onPress={() => runAction(() => send(false))}
+            onPress={() => runAction(() => submitTransfer(false))}
           />
         )}
       </OnlineOnly>

@@ -25,20 +25,20 @@ import {useStockFormatters} from '../useStockFormatters';
 function ShortItemRow({item, isFirst}: {item: ShortItem; isFirst: boolean}) {
   const {t} = useTranslation();
   const {formatStock} = useStockFormatters();
-  const format = (qty: number) => formatStock(qty, item.product);
+  const formatQty = (qty: number) => formatStock(qty, item.product);
   return (
     <ListRow
       isFirst={isFirst}
       leading={<ProductThumbnail productId={item.productId} />}
       title={item.product.name}
       subtitle={joinDetails(
-        t('stock.shortage.figures', {required: format(item.requiredQty), available: format(item.available)}),
-        item.requestedQty > 0 && t('stock.shortage.alreadyRequested', {quantity: format(item.requestedQty)}),
+        t('stock.shortage.figures', {required: formatQty(item.requiredQty), available: formatQty(item.available)}),
+        item.requestedQty > 0 && t('stock.shortage.alreadyRequested', {quantity: formatQty(item.requestedQty)}),
       )}
       trailing={
         <Badge
           tone="danger"
-          label={t('stock.short', {quantity: format(subtractDecimals(item.requiredQty, item.reservableQty))})}
+          label={t('stock.short', {quantity: formatQty(subtractDecimals(item.requiredQty, item.reservableQty))})}
         />
       }
     />

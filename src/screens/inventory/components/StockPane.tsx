@@ -22,7 +22,7 @@ import {ScanButton} from '../../shared/ScanButton';
 import {StockAgeNotice} from '../../shared/StockAgeNotice';
 import {AdjustStockSheet} from './AdjustStockSheet';
 import {ReorderSheet} from './ReorderSheet';
-import {StockTableHeader, StockTableRow} from './StockTable';
+import {StockTableHeader, StockTableRow, useHasStockColumns} from './StockTable';
 
 const NO_PRODUCTS: readonly Product[] = [];
 
@@ -37,6 +37,7 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const {isPhone, hasTwoPanes} = useLayout();
+  const hasColumns = useHasStockColumns();
   const reorderCount = useAppSelector(state => selectReorderItems(state).length);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<StockSortOrder>('name');
@@ -59,11 +60,11 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
       <StockTableRow
         product={item}
         locationIds={locationIds}
-        isFirst={isPhone && index === 0}
+        isFirst={!hasColumns && index === 0}
         onAdjust={setAdjustedProduct}
       />
     ),
-    [locationIds, isPhone],
+    [locationIds, hasColumns],
   );
 
   function clearFilters(): void {
@@ -90,11 +91,7 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
     </>
   );
   const reorderButton = reorderCount > 0 && (
-    <Button
-      label={t('supply.reorder.action', {count: reorderCount})}
-      onPress={reorderSheet.open}
-      className={isPhone ? 'mb-3' : ''}
-    />
+    <Button label={t('supply.reorder.action', {count: reorderCount})} onPress={reorderSheet.open} />
   );
 
   return (
@@ -113,12 +110,12 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
       {!hasTwoPanes && (
         <View className="flex-row gap-2">
           {filterButtons}
-          {isPhone && <IconButton icon="sort" label={t('stock.list.sort')} onPress={sortMenu.open} />}
+          {!hasColumns && <IconButton icon="sort" label={t('stock.list.sort')} onPress={sortMenu.open} />}
         </View>
       )}
       <StockAgeNotice />
       <Card className="flex-1">
-        {!isPhone && products.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
+        {hasColumns && products.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
         <RecordList
           // A new order or filter starts at the top of the list.
           key={`${sortOrder} ${isLowOnly}`}

@@ -17,10 +17,19 @@ import {useStockFormatters} from '../useStockFormatters';
 import {StockFigureCell, StockFlags} from './StockFigureCell';
 
 const FLAG_COLUMN_CLASS_NAME = 'w-[168px]';
-const ACTION_COLUMN_CLASS_NAME = 'min-w-[104px]';
+const MIN_COLUMNS_WINDOW_WIDTH = 800;
+
+/** In a narrower window the four figure columns would leave no room for the name. */
+export function useHasStockColumns(): boolean {
+  return useLayout().width >= MIN_COLUMNS_WINDOW_WIDTH;
+}
 
 function getFigureClassName(hasTwoPanes: boolean): string {
-  return hasTwoPanes ? 'w-[116px]' : 'w-[92px]';
+  return hasTwoPanes ? 'w-[116px] pl-2' : 'w-[104px] pl-1';
+}
+
+function getActionClassName(hasTwoPanes: boolean): string {
+  return hasTwoPanes ? 'min-w-[104px] pr-4' : 'w-16 pr-3';
 }
 
 export function StockTableHeader({
@@ -59,7 +68,7 @@ export function StockTableHeader({
         </Pressable>
       ))}
       {hasTwoPanes && <View className={FLAG_COLUMN_CLASS_NAME} />}
-      <View className={ACTION_COLUMN_CLASS_NAME} />
+      <View className={getActionClassName(hasTwoPanes)} />
     </View>
   );
 }
@@ -72,7 +81,7 @@ interface StockTableRowProps {
   onAdjust(product: Product): void;
 }
 
-/** A table row on tablets, and lines under the name on phones. It reads its own levels, so a stock change renders one row. */
+/** A table row, or lines under the name in a narrow window. It reads its own levels, so a stock change renders one row. */
 export const StockTableRow = memo(function StockTableRow({
   product,
   locationIds,
@@ -81,7 +90,8 @@ export const StockTableRow = memo(function StockTableRow({
 }: StockTableRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isPhone, hasTwoPanes} = useLayout();
+  const {hasTwoPanes} = useLayout();
+  const hasColumns = useHasStockColumns();
   const {formatStock, formatFullStock} = useStockFormatters();
   const figureClassName = getFigureClassName(hasTwoPanes);
   const levels = useAppSelector(
@@ -89,9 +99,11 @@ export const StockTableRow = memo(function StockTableRow({
     shallowEqual,
   );
   const row = buildStockRow(product, levels);
+  // On hand equals available unless something is reserved.
+  const otherFigures = row.reserved === 0 ? (['incoming'] as const) : (['onHand', 'reserved', 'incoming'] as const);
   const formatOtherFigures = () =>
-    STOCK_FIGURES.filter(figure => figure !== 'available' && row[figure] !== 0).map(
-      figure => `${t(`stock.figures.${figure}`)} ${formatStock(row[figure], product)}`,
+    otherFigures.map(
+      figure => row[figure] !== 0 && `${t(`stock.figures.${figure}`)} ${formatStock(row[figure], product)}`,
     );
 
   return (
@@ -107,15 +119,15 @@ export const StockTableRow = memo(function StockTableRow({
           <Text variant="strong" numberOfLines={2}>
             {product.name}
           </Text>
-          {isPhone && (
+          {!hasColumns && (
             <Text variant="captionStrong" color={row.available < 0 ? 'danger' : 'foreground'}>
               {t('stock.list.availableQuantity', {quantity: formatFullStock(row.available, product)})}
             </Text>
           )}
-          <Text variant="caption">
-            {isPhone
-              ? joinDetails(product.sku, ...formatOtherFigures())
-              : joinDetails(hasTwoPanes && product.manufacturer, product.sku)}
+          <Text variant="caption" numberOfLines={hasColumns ? 2 : undefined}>
+            {hasColumns
+              ? joinDetails(product.sku, hasTwoPanes && product.manufacturer)
+              : joinDetails(product.sku, ...formatOtherFigures())}
           </Text>
           {!hasTwoPanes && (
             <View className="flex-row flex-wrap gap-1 pt-0.5">
@@ -123,7 +135,7 @@ export const StockTableRow = memo(function StockTableRow({
             </View>
           )}
         </View>
-        {!isPhone &&
+        {hasColumns &&
           STOCK_FIGURES.map(figure => (
             <StockFigureCell
               key={figure}
@@ -139,18 +151,13 @@ export const StockTableRow = memo(function StockTableRow({
           </View>
         )}
       </Pressable>
-      {isPhone ? (
-        <IconButton
-          icon="plus-minus-variant"
-          label={t('stock.adjust.action')}
-          onPress={() => onAdjust(product)}
-          className="ml-2 mr-3"
-        />
-      ) : (
-        <View className={`items-end pr-4 ${ACTION_COLUMN_CLASS_NAME}`}>
+      <View className={`items-end ${getActionClassName(hasTwoPanes)}`}>
+        {hasTwoPanes ? (
           <Button variant="secondary" label={t('stock.adjust.action')} onPress={() => onAdjust(product)} />
-        </View>
-      )}
+        ) : (
+          <IconButton icon="plus-minus-variant" label={t('stock.adjust.action')} onPress={() => onAdjust(product)} />
+        )}
+      </View>
     </View>
   );
 });

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {subtractDecimals} from '../../../../server/src/domain/decimal';
 import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
@@ -15,6 +15,7 @@ import {useSubmitCommand} from '../../../hooks/useAction';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Transfer, TransferLine} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
+import {RefreshableScrollView} from '../../shared/RefreshableScrollView';
 import {useStockFormatters} from '../useStockFormatters';
 import {ProductRow} from './ProductRow';
 import {ReceiveTransferSheet} from './ReceiveTransferSheet';
@@ -65,14 +66,14 @@ export function TransferDetail({transfer}: {transfer: Transfer}) {
   const canReceive = canManage && locationIds.includes(transfer.toLocationId);
   const closeSheet = () => setOpenSheet(undefined);
 
-  async function cancel(): Promise<void> {
+  async function confirmCancellation(): Promise<void> {
     if (await submitCommand(cancelTransfer({id: transfer.id}), t('supply.transfer.cancel.done'))) {
       closeSheet();
     }
   }
 
   return (
-    <ScrollView contentContainerClassName="gap-4">
+    <RefreshableScrollView>
       <SupplyHeaderCard
         document={transfer}
         title={t('supply.transfer.route', {from: sourceName, to: targetName})}
@@ -128,10 +129,10 @@ export function TransferDetail({transfer}: {transfer: Transfer}) {
           }
           confirmLabel={t('supply.transfer.cancel.action')}
           cancelLabel={t('supply.keep')}
-          onConfirm={cancel}
+          onConfirm={confirmCancellation}
           onClose={closeSheet}
         />
       )}
-    </ScrollView>
+    </RefreshableScrollView>
   );
 }

@@ -51,7 +51,7 @@ export function TransferFormSheet(props: SupplyFormProps<Transfer>) {
   const lineArray = useFieldArray({control, name: 'lines'});
   const locationOptions = locations.map(({id, name}) => ({value: id, label: name}));
 
-  const save = handleSubmit(async values => {
+  const saveTransfer = handleSubmit(async values => {
     const {fromLocationId, toLocationId} = values;
     const terms = parseTerms(values);
     if (original) {
@@ -78,7 +78,7 @@ export function TransferFormSheet(props: SupplyFormProps<Transfer>) {
       title={t(original ? 'supply.transfer.edit' : 'supply.transfer.new')}
       control={control}
       isDraft={isDraft}
-      onSave={save}
+      onSave={saveTransfer}
       onClose={props.onClose}>
       {!original && (
         <>

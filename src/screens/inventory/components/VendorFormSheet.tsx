@@ -71,7 +71,7 @@ export function VendorFormSheet({vendor, onCreated, onClose}: VendorFormSheetPro
   });
   const {field: manufacturersField} = useController({control, name: 'manufacturers'});
 
-  const save = handleSubmit(async values => {
+  const saveVendor = handleSubmit(async values => {
     const fields = {...values, email: values.email || null, phone: values.phone || null};
     const update = vendor && createFieldUpdate(vendor, fields);
     const command = vendor ? update && updateVendor(update) : createVendor({...fields, id: newId});
@@ -88,7 +88,7 @@ export function VendorFormSheet({vendor, onCreated, onClose}: VendorFormSheetPro
       title={t(vendor ? 'supply.vendor.edit' : 'supply.vendor.new')}
       onClose={onClose}
       isDirty={formState.isDirty}
-      footer={<Button isLarge label={t('common.save')} onPress={save} className="flex-1" />}>
+      footer={<Button isLarge label={t('common.save')} onPress={saveVendor} className="flex-1" />}>
       <FormTextField control={control} name="name" label={t('supply.vendor.name')} autoCapitalize="words" />
       <FormTextField
         control={control}
@@ -99,7 +99,13 @@ export function VendorFormSheet({vendor, onCreated, onClose}: VendorFormSheetPro
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="phone" label={t('supply.vendor.phone')} inputMode="tel" onSubmit={save} />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('supply.vendor.phone')}
+        inputMode="tel"
+        onSubmit={saveVendor}
+      />
       <ManufacturerSwitches selectedNames={manufacturersField.value} onChange={manufacturersField.onChange} />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconBox} from '../../../components/Icon';
@@ -11,10 +10,32 @@ import {searchVendors} from '../../../features/supply/search';
 import {selectVendors} from '../../../features/supply/selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Vendor} from '../../../services/api.generated';
-import {joinDetails} from '../../../utils/formatters';
 import {RecordList} from '../../shared/RecordList';
 import {SyncBadge} from '../../shared/SyncBadge';
 import {VendorFormSheet} from './VendorFormSheet';
+
+function VendorRow({vendor, isFirst, onPress}: {vendor: Vendor; isFirst: boolean; onPress(): void}) {
+  const {t} = useTranslation();
+  const {name, email, phone, manufacturers} = vendor;
+  const suppliesOthers = manufacturers.some(manufacturer => manufacturer !== name);
+  const details = [
+    email,
+    phone,
+    !email && !phone && t('supply.vendor.noContact'),
+    suppliesOthers && t('supply.vendor.supplies', {names: manufacturers.join(', ')}),
+  ];
+  return (
+    <ListRow
+      hasChevron
+      isFirst={isFirst}
+      leading={<IconBox name="factory" />}
+      title={name}
+      subtitle={details.filter(Boolean).join('\n')}
+      trailing={<SyncBadge recordId={vendor.id} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function VendorsPane() {
   const {t} = useTranslation();
@@ -40,22 +61,7 @@ export function VendorsPane() {
             action: createAction,
           }}
           renderItem={({item: vendor, index}) => (
-            <ListRow
-              hasChevron
-              isFirst={index === 0}
-              leading={<IconBox name="factory" />}
-              title={vendor.name}
-              subtitle={joinDetails(vendor.email, vendor.phone) || t('supply.vendor.noContact')}
-              badges={
-                <>
-                  {vendor.manufacturers.map(name => (
-                    <Badge key={name} label={name} />
-                  ))}
-                  <SyncBadge recordId={vendor.id} />
-                </>
-              }
-              onPress={() => setForm({vendor})}
-            />
+            <VendorRow vendor={vendor} isFirst={index === 0} onPress={() => setForm({vendor})} />
           )}
         />
       </Card>

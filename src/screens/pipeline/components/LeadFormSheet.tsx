@@ -35,10 +35,11 @@ interface LeadFormSheetProps {
   lead?: Lead;
   /** The customer of the new lead. Without it the form asks for one. */
   customerId?: string;
+  onAdded?(): void;
   onClose(): void;
 }
 
-export function LeadFormSheet({lead, customerId, onClose}: LeadFormSheetProps) {
+export function LeadFormSheet({lead, customerId, onAdded, onClose}: LeadFormSheetProps) {
   const {t} = useTranslation();
   const submitCommand = useSubmitCommand();
   const locationId = useAppSelector(selectCurrentLocationId);
@@ -62,7 +63,7 @@ export function LeadFormSheet({lead, customerId, onClose}: LeadFormSheetProps) {
   const sources = Object.values(t('pipeline.sources', {returnObjects: true}));
   const hasDocumentTotal = Boolean(original?.quoteId ?? original?.orderId);
 
-  const save = handleSubmit(async ({source, value, notes}) => {
+  const saveLead = handleSubmit(async ({source, value, notes}) => {
     const fields = {source, notes, value: parseDecimal(value) ?? 0};
     const update = original && createFieldUpdate(original, fields);
     const command = original
@@ -70,6 +71,7 @@ export function LeadFormSheet({lead, customerId, onClose}: LeadFormSheetProps) {
       : createLead({...fields, id, locationId, customerId: values.customerId});
     if (!command || (await submitCommand(command, t(original ? 'pipeline.saved' : 'pipeline.added')))) {
       onClose();
+      onAdded?.();
     }
   });
 
@@ -78,7 +80,7 @@ export function LeadFormSheet({lead, customerId, onClose}: LeadFormSheetProps) {
       title={t(original ? 'pipeline.editLead' : 'pipeline.addLead')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button isLarge label={t('common.save')} onPress={save} className="flex-1" />}>
+      footer={<Button isLarge label={t('common.save')} onPress={saveLead} className="flex-1" />}>
       <CustomerField
         label={t('calendar.form.customer')}
         customerId={values.customerId}

@@ -78,7 +78,13 @@ export function LeadSheet({lead, onOpenMoveMenu, onClose}: LeadSheetProps) {
       }>
       <View className="gap-1">
         <View className="flex-row items-center justify-between gap-2">
-          <Text variant="display">{formatMoney(lead.value)}</Text>
+          {lead.value > 0 ? (
+            <Text variant="display">{formatMoney(lead.value)}</Text>
+          ) : (
+            <Text variant="heading" color="secondary">
+              {t('pipeline.detail.noValue')}
+            </Text>
+          )}
           <Badge tone={lead.stage === 'lost' ? 'danger' : 'primary'} label={t(`pipeline.stages.${lead.stage}`)} />
         </View>
         <Text color="secondary">

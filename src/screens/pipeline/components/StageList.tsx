@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {IconButton} from '../../../components/Button';
@@ -12,15 +11,19 @@ import {LeadCard} from './LeadCard';
 
 interface StageListProps {
   columns: PipelineColumn[];
+  /** Defaults to the first stage that has a lead. */
+  selectedStage: LeadStage | undefined;
+  onSelectStage(stage: LeadStage): void;
+  onAdd(): void;
   onOpen(leadId: string): void;
   onOpenMoveMenu(lead: Lead): void;
 }
 
 /** The pipeline on a phone: one stage at a time. */
-export function StageList({columns, onOpen, onOpenMoveMenu}: StageListProps) {
+export function StageList({columns, selectedStage, onSelectStage, onAdd, onOpen, onOpenMoveMenu}: StageListProps) {
   const {t} = useTranslation();
   const {formatWholeMoney} = useFormatters();
-  const [stage, setStage] = useState<LeadStage>('consultation');
+  const stage = selectedStage ?? columns.find(column => column.leads.length > 0)?.stage ?? 'consultation';
   const {leads = [], totalValue = 0} = columns.find(column => column.stage === stage) ?? {};
   const options = columns.map(column => ({
     value: column.stage,
@@ -29,9 +32,13 @@ export function StageList({columns, onOpen, onOpenMoveMenu}: StageListProps) {
 
   return (
     <View className="flex-1 gap-2">
-      <ChipGroup options={options} value={stage} onChange={setStage} />
+      <ChipGroup options={options} value={stage} onChange={onSelectStage} />
       <Text variant="label">
-        {t('pipeline.stageSummary', {count: leads.length, value: formatWholeMoney(totalValue)})}
+        {t('pipeline.stageSummary', {
+          stage: t(`pipeline.stages.${stage}`),
+          count: leads.length,
+          value: formatWholeMoney(totalValue),
+        })}
       </Text>
       <RecordList
         partitionName="leads"
@@ -40,6 +47,7 @@ export function StageList({columns, onOpen, onOpenMoveMenu}: StageListProps) {
           icon: 'view-column-outline',
           title: t('pipeline.emptyStage.title', {stage: t(`pipeline.stages.${stage}`)}),
           hint: t('pipeline.emptyStage.hint'),
+          action: stage === 'consultation' ? {label: t('pipeline.addLead'), onPress: onAdd} : undefined,
         }}
         renderItem={({item: lead}) => (
           <View className="flex-row items-center gap-2 pb-2">

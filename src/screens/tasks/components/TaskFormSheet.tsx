@@ -64,7 +64,7 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
   const isReadByInstaller =
     appointmentId !== null || users.find(user => user.id === values.assigneeId)?.role === 'installer';
 
-  const save = handleSubmit(async fields => {
+  const saveTask = handleSubmit(async fields => {
     const update = original && createFieldUpdate(original, fields);
     const command = original
       ? update && updateTask(update)
@@ -97,7 +97,7 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
           {original && (
             <Button isLarge variant="danger" label={t('common.remove')} onPress={() => archiveTask(original)} />
           )}
-          <Button isLarge label={t('common.save')} onPress={save} className="flex-1" />
+          <Button isLarge label={t('common.save')} onPress={saveTask} className="flex-1" />
         </>
       }>
       <FormTextField
@@ -106,7 +106,7 @@ export function TaskFormSheet({task, appointment, onClose}: TaskFormSheetProps) 
         label={t('tasks.form.title')}
         hint={isReadByInstaller ? t('jobs.installerHint') : undefined}
         autoFocus={!original}
-        onSubmit={save}
+        onSubmit={saveTask}
       />
       <FormChips control={control} name="assigneeId" label={t('tasks.form.assignee')} options={assigneeOptions} />
       <DateTimeField
