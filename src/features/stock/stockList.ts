@@ -9,7 +9,7 @@ import {searchCatalog} from '../catalog/search';
 import {selectCatalogIndex} from '../catalog/selectors';
 import {selectLoadStatus} from '../records/selectors';
 import {selectLocationStock} from './selectors';
-import {STOCK_FIGURES, sumLevels, type StockFigure, type StockSortOrder} from './stockRows';
+import {STOCK_FIGURES, type StockFigure, type StockSortOrder} from './stockRows';
 
 export interface StockFilter {
   query: string;
@@ -42,11 +42,15 @@ function listLevels(productId: string, stocks: readonly LocationStock[]): StockL
 /** Compares the figures as shown, in boxes for boxed goods: least available first, otherwise most first. */
 function sortByFigure(products: readonly Product[], stocks: readonly LocationStock[], figure: StockFigure): Product[] {
   const direction = figure === 'available' ? 1 : -1;
+  // Floating-point sums are precise enough for an order, and far faster than exact ones.
+  const qtysByProductId = new Map<string, number>();
+  for (const {levels} of stocks) {
+    for (const level of Object.values(levels)) {
+      qtysByProductId.set(level.productId, (qtysByProductId.get(level.productId) ?? 0) + level[figure]);
+    }
+  }
   return products
-    .map(product => ({
-      product,
-      shownQty: sumLevels(listLevels(product.id, stocks), figure) / (product.coveragePerBox ?? 1),
-    }))
+    .map(product => ({product, shownQty: (qtysByProductId.get(product.id) ?? 0) / (product.coveragePerBox ?? 1)}))
     .sort((left, right) => direction * (left.shownQty - right.shownQty))
     .map(({product}) => product);
 }
@@ -61,10 +65,8 @@ export function createStockListSelector({
   sortOrder,
   locationIds,
 }: StockFilter): (state: RootState) => readonly Product[] {
-  const [selectActiveGoods, selectArchivedGoods] = [
-    createGoodsSelector(query, false),
-    createGoodsSelector(query, true),
-  ];
+  const selectActiveGoods = createGoodsSelector(query, false);
+  const selectArchivedGoods = createGoodsSelector(query, true);
   const selectStocks = createSelector(
     locationIds.map(locationId => (state: RootState) => selectLocationStock(state, locationId)),
     (...levelMaps): LocationStock[] =>

@@ -14,8 +14,8 @@ export interface StockRow extends Record<StockFigure | 'outgoing', number> {
   isLow: boolean;
 }
 
-export function sumLevels(levels: readonly StockLevel[], figure: StockFigure | 'outgoing'): number {
-  // Exact arithmetic is slow on a large catalog, and a single level needs none.
+function sumLevels(levels: readonly StockLevel[], figure: StockFigure | 'outgoing'): number {
+  // Exact arithmetic is slow, and a single level needs none.
   return levels.length > 1 ? sumDecimals(levels.map(level => level[figure])) : (levels[0]?.[figure] ?? 0);
 }
 

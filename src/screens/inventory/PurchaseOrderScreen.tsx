@@ -4,7 +4,7 @@ import type {ScreenProps} from '../../navigation/screenDefinition';
 import {useGetPurchaseOrderQuery} from '../../services/api.generated';
 import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
-import {MissingDocument} from './components/MissingDocument';
+import {UncachedDocument} from '../shared/UncachedDocument';
 import {PurchaseOrderDetail} from './components/PurchaseOrderDetail';
 
 export function PurchaseOrderScreen({route}: ScreenProps<'PurchaseOrder'>) {
@@ -12,7 +12,7 @@ export function PurchaseOrderScreen({route}: ScreenProps<'PurchaseOrder'>) {
   const id = route.params.purchaseOrderId;
   const purchaseOrder = useRecord('purchaseOrders', id);
   // A purchase order older than the cache is fetched on demand; the response enters the cache.
-  const {isError, refetch} = useGetPurchaseOrderQuery({id}, {skip: purchaseOrder !== undefined});
+  const query = useGetPurchaseOrderQuery({id}, {skip: purchaseOrder !== undefined});
   return (
     <Screen title={t('supply.purchaseOrder.title')}>
       {purchaseOrder ? (
@@ -20,7 +20,7 @@ export function PurchaseOrderScreen({route}: ScreenProps<'PurchaseOrder'>) {
           <PurchaseOrderDetail key={id} purchaseOrder={purchaseOrder} />
         </LoadedContent>
       ) : (
-        <MissingDocument isError={isError} onRetry={refetch} />
+        <UncachedDocument kind="supply" query={query} />
       )}
     </Screen>
   );

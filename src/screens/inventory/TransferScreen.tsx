@@ -4,7 +4,7 @@ import type {ScreenProps} from '../../navigation/screenDefinition';
 import {useGetTransferQuery} from '../../services/api.generated';
 import {LoadedContent} from '../shared/LoadedContent';
 import {Screen} from '../shared/Screen';
-import {MissingDocument} from './components/MissingDocument';
+import {UncachedDocument} from '../shared/UncachedDocument';
 import {TransferDetail} from './components/TransferDetail';
 
 export function TransferScreen({route}: ScreenProps<'Transfer'>) {
@@ -12,7 +12,7 @@ export function TransferScreen({route}: ScreenProps<'Transfer'>) {
   const id = route.params.transferId;
   const transfer = useRecord('transfers', id);
   // A transfer older than the cache is fetched on demand; the response enters the cache.
-  const {isError, refetch} = useGetTransferQuery({id}, {skip: transfer !== undefined});
+  const query = useGetTransferQuery({id}, {skip: transfer !== undefined});
   return (
     <Screen title={t('supply.transfer.title')}>
       {transfer ? (
@@ -20,7 +20,7 @@ export function TransferScreen({route}: ScreenProps<'Transfer'>) {
           <TransferDetail key={id} transfer={transfer} />
         </LoadedContent>
       ) : (
-        <MissingDocument isError={isError} onRetry={refetch} />
+        <UncachedDocument kind="supply" query={query} />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import {describeError} from '../../locales/describeError';
 import {getProblem} from '../../services/requestError';
 
 interface UncachedDocumentProps {
-  kind: 'quotes' | 'orders';
+  kind: 'quotes' | 'orders' | 'supply';
   /** The request for the document. Its response enters the cache, which replaces this view. */
   query: {error?: unknown; isFetching: boolean; refetch(): unknown};
 }

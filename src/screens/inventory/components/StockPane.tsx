@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
@@ -67,6 +68,13 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
     [locationIds, hasColumns],
   );
 
+  const listRef = useRef<FlashListRef<Product>>(null);
+
+  // A new order or filter starts at the top of the list.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [selectProducts]);
+
   function clearFilters(): void {
     setQuery('');
     onLowOnlyChange(false);
@@ -117,8 +125,7 @@ export function StockPane({isLowOnly, onLowOnlyChange, onReordered}: StockPanePr
       <Card className="flex-1">
         {hasColumns && products.length > 0 && <StockTableHeader sortOrder={sortOrder} onSort={setSortOrder} />}
         <RecordList
-          // A new order or filter starts at the top of the list.
-          key={`${sortOrder} ${isLowOnly}`}
+          listRef={listRef}
           data={products}
           partitionName={unloadedLocationId ? getPartitionName('stock', unloadedLocationId) : 'products'}
           onClearFilters={query || isLowOnly ? clearFilters : undefined}
