@@ -54,6 +54,7 @@ test('restores the leading zero of a New England ZIP code', async () => {
 
 test.each([
   ['Name,Email\n,maya@example.com', {rowNumber: 2, code: 'missing_value'}],
+  ['Name,Email\n-----,', {rowNumber: 2, code: 'missing_value'}],
   ['Name,Email\nMaya,maya at example', {rowNumber: 2, code: 'invalid_email'}],
   ['Name,Phone\nMaya,ask Dan', {rowNumber: 2, code: 'invalid_phone'}],
   ['Name,Phone\nMaya,2025550143\nMaya,202-555-0143', {rowNumber: 3, code: 'duplicate', firstRowNumber: 2}],

@@ -19,6 +19,7 @@ describe('units and prices', () => {
     ['sku,name,box price\nA-1,Spacers,12.00', {unit: 'unit', price: 12}],
     ["sku,name,price/sy,roll width\nA-1,Loop,35.91,12'", {unit: 'sqft', price: 3.99, rollWidth: 12}],
     ['sku,name,price\nA-1,Oak 12" x 24",4.10', {name: 'Oak 12" x 24"'}],
+    ['sku,name,price\nA-1,"Oak \r\nNatural",4.10', {name: 'Oak Natural'}],
     ['sku,name,price,wear_layer\n="A-1",Oak,4.10,3 mm', {specs: {'Wear layer': '3 mm'}}],
   ])('reads %j as %o', async (content, expectedFields) => {
     const {products} = await importIntoNewBusiness(content);

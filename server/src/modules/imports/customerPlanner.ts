@@ -29,7 +29,7 @@ function assertLength(row: ImportRow, field: ImportField, text: string, maxLengt
 function readName(row: ImportRow): string {
   const personName = joinTexts([row.readText('firstName'), row.readText('lastName')], ' ');
   const name = row.readText('name') || personName || row.readText('company');
-  if (!name) {
+  if (!name || !/[\p{L}\p{N}]/u.test(name)) {
     throw row.createError('missing_value', 'name');
   }
   assertLength(row, 'name', name, LIMITS.nameLength);

@@ -43,6 +43,15 @@ interface IssueDetails {
   firstRowNumber?: number;
 }
 
+/** Spreadsheet users break a long cell into lines to fit its column. */
+export function joinLines(text: string): string {
+  return text
+    .split(/[\n\t]/)
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** Refuses one row. The import continues with the next. */
 export class RowError extends Error {
   readonly issue: RowIssue;
@@ -132,9 +141,10 @@ export class ImportRow {
     return text !== '' && !NO_VALUE_PATTERN.test(text);
   }
 
-  readText(field: ImportField, maxLength: number = LIMITS.nameLength): string | undefined {
-    const text = String(this.#getCell(field));
-    if (text.length > maxLength) {
+  /** Reads a field of one line. */
+  readText(field: ImportField): string | undefined {
+    const text = joinLines(String(this.#getCell(field)));
+    if (text.length > LIMITS.nameLength) {
       throw this.createError('too_long', field);
     }
     return text || undefined;

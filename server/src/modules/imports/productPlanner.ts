@@ -6,7 +6,7 @@ import {listLocations} from '../locations/queries.ts';
 import {findProductBySku, hasStock, insertProduct, saveProduct} from '../products/queries.ts';
 import type {Product} from '../products/schemas.ts';
 import {postMovement} from '../stock/ledger.ts';
-import type {ImportRow} from './importRow.ts';
+import {joinLines, type ImportRow} from './importRow.ts';
 import {readOpeningStock, readPackaging, readPrices, type Packaging} from './productAmounts.ts';
 import {hasMovements} from './queries.ts';
 import {chooseAction, createDuplicateCheck, type RowPlanner} from './rowPlanner.ts';
@@ -31,7 +31,7 @@ function readName(row: ImportRow, existing: Product | undefined): string {
     }
     return existing.name;
   }
-  const variantNames = row.listTexts('variant').map(({text}) => text);
+  const variantNames = row.listTexts('variant').map(({text}) => joinLines(text));
   const name = [baseName, ...variantNames.filter(text => text !== NO_VARIANT_NAME)].join(' ');
   if (name.length > LIMITS.nameLength) {
     throw row.createError('too_long', 'name');
@@ -44,7 +44,7 @@ function formatSpecName(title: string): string {
   if (SPEC_TITLE_PREFIX.test(title)) {
     return title.replace(SPEC_TITLE_PREFIX, '');
   }
-  const words = title.replaceAll('_', ' ').toLowerCase();
+  const words = joinLines(title).replaceAll('_', ' ').toLowerCase();
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -10,8 +10,10 @@ import {Notice} from '../../../components/Notice';
 import {ConfirmSheet} from '../../../components/Sheet';
 import {RowSkeletons} from '../../../components/Skeleton';
 import {useToast} from '../../../components/Toast';
+import {selectIsOffline} from '../../../features/records/selectors';
 import {useAction} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppSelector} from '../../../hooks/useStore';
 import {describeError} from '../../../locales/describeError';
 import {useSignOutDeviceMutation, type SignedInDevice} from '../../../services/api.generated';
 
@@ -26,6 +28,7 @@ export function DevicesCard({devices, error, onReload}: DevicesCardProps) {
   const {formatDayAndTime} = useFormatters();
   const {runAction} = useAction();
   const showToast = useToast();
+  const isOffline = useAppSelector(selectIsOffline);
   const [signOutDevice] = useSignOutDeviceMutation();
   const [selectedDevice, setSelectedDevice] = useState<SignedInDevice>();
 
@@ -42,7 +45,7 @@ export function DevicesCard({devices, error, onReload}: DevicesCardProps) {
         <View className="px-4 pb-4">
           <Notice
             icon="cloud-off-outline"
-            message={describeError(error, t)}
+            message={isOffline ? t('account.profile.offline') : describeError(error, t)}
             action={<Button variant="link" label={t('common.retry')} onPress={onReload} />}
           />
         </View>
@@ -58,7 +61,12 @@ export function DevicesCard({devices, error, onReload}: DevicesCardProps) {
             device.isCurrent ? (
               <Badge tone="success" label={t('account.devices.current')} />
             ) : (
-              <Button variant="link" label={t('common.remove')} onPress={() => setSelectedDevice(device)} />
+              <Button
+                variant="link"
+                label={t('common.remove')}
+                isDisabled={isOffline}
+                onPress={() => setSelectedDevice(device)}
+              />
             )
           }
         />

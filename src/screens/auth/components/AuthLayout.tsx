@@ -10,7 +10,7 @@ import {useLayout} from '../../../hooks/useLayout';
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
-  /** Shows the picture above the form in a one-pane layout. */
+  /** Shows the picture on a phone too, where it takes room from the form. */
   hasPicture?: boolean;
   children: ReactNode;
 }
@@ -22,29 +22,35 @@ const styles = StyleSheet.create({
 });
 
 export function AuthLayout({title, subtitle, hasPicture, children}: AuthLayoutProps) {
-  const {hasTwoPanes} = useLayout();
+  const {hasTwoPanes, isPhone} = useLayout();
   const insets = useSafeAreaInsets();
   const picture = <Image source={herringboneImage} style={styles.picture} />;
   return (
     <View className="flex-1 flex-row bg-background" style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       {hasTwoPanes && <View className="my-5 ml-5 flex-1 overflow-hidden rounded-card">{picture}</View>}
-      <KeyboardAwareScrollView
-        bottomOffset={24}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}>
-        <View className="w-full max-w-[440px] gap-3 p-5">
-          {hasPicture && !hasTwoPanes && <View className="mb-2 h-52 overflow-hidden rounded-card">{picture}</View>}
-          <View className="flex-row items-center gap-3">
-            <Logo />
-            <Text role="heading" variant="display" className="flex-1">
-              {title}
+      <View className="flex-1">
+        <KeyboardAwareScrollView
+          bottomOffset={24}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
+          <View className="w-full max-w-[440px] gap-3 p-5">
+            {(hasPicture || !isPhone) && !hasTwoPanes && (
+              <View className="mb-2 h-52 overflow-hidden rounded-card">{picture}</View>
+            )}
+            <View className="flex-row items-center gap-3">
+              <Logo />
+              <Text role="heading" variant="display" className="flex-1">
+                {title}
+              </Text>
+            </View>
+            <Text color="secondary" className="mb-2">
+              {subtitle}
             </Text>
+            {children}
           </View>
-          <Text color="secondary">{subtitle}</Text>
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
+        </KeyboardAwareScrollView>
+      </View>
     </View>
   );
 }
