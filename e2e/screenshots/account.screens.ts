@@ -38,6 +38,9 @@ defineScreenshots('account', 'admin', async ({device, capture}) => {
   await openProfile(device);
   await device.expectText('This device');
   await capture('profile');
+  await device.press(/^Change name/);
+  await capture('change-name');
+  await device.press('Close');
   await device.press(/^Change password/);
   await device.press('Save');
   await capture('change-password');

@@ -1,7 +1,9 @@
 import {defineScreenshots} from '../support/screenshots.ts';
 import {openConnection, startCheckout, submitFakeControl} from '../support/syncSystems.ts';
 
-const SERVER_ERROR = {status: 500, headers: {'access-control-allow-origin': '*'}};
+async function answerServerError(route) {
+  await route.fulfill({response: await route.fetch(), status: 500});
+}
 
 defineScreenshots('connections', 'admin', async ({device, capture, size, server, api}) => {
   async function switchConnection(name) {
@@ -49,8 +51,9 @@ defineScreenshots('connections/unavailable', 'admin', async ({device, capture}) 
   await device.openTab('Settings');
   await device.press(/^Connections/);
   await capture('loading');
-  await device.page.route('**/integrations', route => route.fulfill(SERVER_ERROR));
-  await (await heldRequest).fulfill(SERVER_ERROR);
+  await device.page.route('**/integrations', answerServerError);
+  await answerServerError(await heldRequest);
+  await device.expectText('Try again');
   await capture('error');
   await device.goOffline();
   await capture('offline');

@@ -24,6 +24,9 @@ defineScreenshots('import', 'admin', async ({device, capture}) => {
   await chooseImportFixture(device, 'price-book.xlsx');
   await device.expectText('Check the columns');
   await capture('columns');
+  await device.press('Change row');
+  await capture('header-row');
+  await device.press('Close');
   await device.press('Preview');
   await device.expectText('Rounded to 4 decimals');
   await capture('preview');

@@ -1,44 +1,32 @@
 import {createInvite} from '../support/accounts.ts';
-import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
+import {captureSheet, closeDetail, defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
-function createSettingsActions({device, capture, size}) {
-  return {
-    async captureSheet(buttonName, captureName) {
-      await device.press(buttonName);
-      await capture(captureName);
-      await device.press('Close');
-    },
-    async switchSection(name) {
-      if (size !== 'tablet') {
-        await device.press('Back');
-      }
-      await device.press(name);
-    },
-  };
+async function switchSection(context, name) {
+  await closeDetail(context);
+  await context.device.press(name);
 }
 
 defineScreenshots('settings', 'admin', async context => {
   const {device, capture, api} = context;
-  const {captureSheet, switchSection} = createSettingsActions(context);
   await createInvite(api, 'noor.haddad@example.com');
   await device.openTab('Settings');
   await capture('menu');
   await device.press(/^Business/);
   await capture('business');
-  await captureSheet('Edit business', 'branding');
-  await captureSheet('Edit terms', 'terms');
-  await captureSheet('Edit presets', 'waste');
-  await switchSection(/^Locations/);
-  await captureSheet(/^Riverside Showroom/, 'location');
-  await switchSection(/^Staff/);
+  await captureSheet(context, 'branding', 'Edit business');
+  await captureSheet(context, 'terms', 'Edit terms');
+  await captureSheet(context, 'waste', 'Edit presets');
+  await switchSection(context, /^Locations/);
+  await captureSheet(context, 'location', /^Riverside Showroom/);
+  await switchSection(context, /^Staff/);
   await capture('staff');
-  await captureSheet('Invite', 'invite');
-  await captureSheet(/Sam Moreno/, 'member');
-  await captureSheet(/noor.haddad/, 'invitation');
+  await captureSheet(context, 'invite', 'Invite');
+  await captureSheet(context, 'member', /Sam Moreno/);
+  await captureSheet(context, 'invitation', /noor.haddad/);
 
   await device.goOffline();
   await capture('staff-offline');
-  await switchSection(/^Locations/);
+  await switchSection(context, /^Locations/);
   await device.press(/^North Warehouse/);
   await device.fill('Sales tax', '45');
   await device.press('Save');
@@ -50,15 +38,14 @@ defineScreenshots('settings', 'admin', async context => {
 
 defineLongTextScreenshots('settings', 'admin', async context => {
   const {device, capture} = context;
-  const {captureSheet, switchSection} = createSettingsActions(context);
   await device.openTab('Settings');
   await device.press(/^Business/);
   await capture('business-long-text');
-  await switchSection(/^Locations/);
+  await switchSection(context, /^Locations/);
   await capture('locations-long-text');
-  await switchSection(/^Staff/);
+  await switchSection(context, /^Staff/);
   await capture('staff-long-text');
-  await captureSheet(/Bartholomew/, 'member-long-text');
-  await switchSection(/^Your profile/);
+  await captureSheet(context, 'member-long-text', /Bartholomew/);
+  await switchSection(context, /^Your profile/);
   await capture('profile-long-text');
 });

@@ -4,7 +4,6 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormTextField} from '../../components/FormFields';
 import {IconBox} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
@@ -16,8 +15,8 @@ import {useAcceptInviteMutation, usePreviewInviteMutation, type InvitePreview} f
 import {getProblem} from '../../services/requestError';
 import {joinDetails} from '../../utils/formatters';
 import {AuthLayout} from '../auth/components/AuthLayout';
+import {NewPasswordField, UserNameField} from './components/AccountFields';
 import {LinkFooter} from './components/LinkFooter';
-import {NewPasswordField} from './components/NewPasswordField';
 import {acceptInviteSchema} from './schemas';
 import {useLinkSignIn} from './useLinkSignIn';
 
@@ -43,13 +42,7 @@ function AcceptInviteForm({link, invite}: {link: AccountLink; invite: InvitePrev
           subtitle={joinDetails(t(`common.roles.${invite.role}`), invite.email)}
         />
       </Card>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('auth.yourName')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <UserNameField control={control} name="name" />
       <NewPasswordField control={control} name="password" label={t('auth.password')} onSubmit={submit} />
       {errorMessage && <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />}
       <Button

@@ -4,12 +4,12 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {PASSWORD_RESET_LIFETIME_MINUTES} from '../../../server/src/domain/settings';
 import {Button} from '../../components/Button';
-import {FormTextField} from '../../components/FormFields';
 import {Notice} from '../../components/Notice';
 import {describeError} from '../../locales/describeError';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {useRequestPasswordResetMutation} from '../../services/api.generated';
 import {AuthLayout} from '../auth/components/AuthLayout';
+import {UserEmailField} from './components/AccountFields';
 import {forgotPasswordSchema} from './schemas';
 
 export function ForgotPasswordScreen({route}: ScreenProps<'ForgotPassword'>) {
@@ -20,15 +20,7 @@ export function ForgotPasswordScreen({route}: ScreenProps<'ForgotPassword'>) {
   const submit = handleSubmit(body => requestPasswordReset({body}));
   return (
     <AuthLayout title={t('account.forgot.title')} subtitle={t('account.forgot.hint')}>
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        onSubmit={submit}
-      />
+      <UserEmailField control={control} name="email" onSubmit={submit} />
       {error && <Notice tone="danger" icon="alert-circle-outline" message={describeError(error, t)} />}
       {isSuccess && (
         <Notice

@@ -33,10 +33,12 @@ export function ProfileScreen() {
     <Screen title={t('account.profile.title')}>
       <ScrollView contentContainerClassName="w-full max-w-[720px] gap-4 self-center pb-4">
         <Card>
-          <View className="flex-row items-center gap-4 p-4">
+          <View className="flex-row items-start gap-4 p-4">
             <Avatar name={user.name} size={64} />
             <View className="flex-1 gap-0.5">
-              <Text variant="title">{user.name}</Text>
+              <Text variant="title" numberOfLines={2}>
+                {user.name}
+              </Text>
               <Text color="secondary">{user.email}</Text>
               <View className="mt-1 flex-row flex-wrap gap-1.5">
                 <Badge tone="primary" label={t(`common.roles.${user.role}`)} />

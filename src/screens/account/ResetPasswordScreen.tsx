@@ -7,8 +7,8 @@ import {useDevice} from '../../context/DeviceContext';
 import type {AccountLink} from '../../features/account/accountLink';
 import {useResetPasswordMutation} from '../../services/api.generated';
 import {AuthLayout} from '../auth/components/AuthLayout';
+import {NewPasswordField} from './components/AccountFields';
 import {LinkFooter} from './components/LinkFooter';
-import {NewPasswordField} from './components/NewPasswordField';
 import {resetPasswordSchema} from './schemas';
 import {useLinkSignIn} from './useLinkSignIn';
 

@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {LIMITS} from '../../../server/src/domain/limits';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormFields';
 import {Notice} from '../../components/Notice';
 import {useDevice} from '../../context/DeviceContext';
 import {useRegisterBusinessMutation} from '../../services/api.generated';
 import {parseTaxPercent} from '../../utils/validation';
+import {NewPasswordField, UserEmailField, UserNameField} from '../account/components/AccountFields';
 import {AuthLayout} from './components/AuthLayout';
 import {createBusinessSchema} from './schemas';
 import {useSignIn} from './useSignIn';
@@ -55,31 +55,9 @@ export function CreateBusinessScreen() {
           className="flex-1"
         />
       </View>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('auth.yourName')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        hint={t('common.validation.password', {limit: LIMITS.minPasswordLength})}
-        secureTextEntry
-        autoComplete="new-password"
-        autoCapitalize="none"
-        onSubmit={submit}
-      />
+      <UserNameField control={control} name="name" />
+      <UserEmailField control={control} name="email" />
+      <NewPasswordField control={control} name="password" label={t('auth.password')} onSubmit={submit} />
       {errorMessage && <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />}
       <Button
         isLarge

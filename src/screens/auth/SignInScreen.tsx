@@ -9,6 +9,7 @@ import {Notice} from '../../components/Notice';
 import {useDevice} from '../../context/DeviceContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLogInMutation} from '../../services/api.generated';
+import {UserEmailField} from '../account/components/AccountFields';
 import {PasteLinkSheet} from '../account/components/PasteLinkSheet';
 import {AuthLayout} from './components/AuthLayout';
 import {ServerAddressSheet} from './components/ServerAddressSheet';
@@ -40,15 +41,7 @@ export function SignInScreen() {
   return (
     <AuthLayout hasPicture title={t('auth.appName')} subtitle={t('auth.tagline')}>
       {wasRevoked && !errorMessage && <Notice tone="info" message={t('auth.sessionEnded')} />}
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-      />
+      <UserEmailField control={control} name="email" placeholder={t('auth.emailPlaceholder')} />
       <FormTextField
         control={control}
         name="password"

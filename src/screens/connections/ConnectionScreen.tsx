@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
 import type {ScreenProps} from '../../navigation/screenDefinition';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
 import {Screen} from '../shared/Screen';
@@ -15,7 +16,9 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
       {integration ? (
         <ConnectionDetail integration={integration} onChange={refetch} />
       ) : (
-        <QueryPlaceholder error={error} offlineTitle={t('connections.offline')} onRetry={refetch} />
+        <Card className="flex-1">
+          <QueryPlaceholder error={error} offlineTitle={t('connections.offline')} onRetry={refetch} />
+        </Card>
       )}
     </Screen>
   );

@@ -60,7 +60,9 @@ export function ConnectionsScreen() {
           detail={<ConnectionDetail key={selectedKind} integration={selectedIntegration} onChange={refetch} />}
         />
       ) : (
-        <QueryPlaceholder error={error} offlineTitle={t('connections.offline')} onRetry={refetch} />
+        <Card className="flex-1">
+          <QueryPlaceholder error={error} offlineTitle={t('connections.offline')} onRetry={refetch} />
+        </Card>
       )}
     </Screen>
   );

@@ -1,3 +1,7 @@
+import {BUSINESS_COLORS} from '../../theme/businessPalette';
+
+export const COLOR_NAMES = Object.keys(BUSINESS_COLORS) as (keyof typeof BUSINESS_COLORS)[];
+
 export const CURRENCIES = ['USD', 'CAD', 'GBP', 'EUR', 'AUD', 'NZD', 'MXN', 'ZAR'] as const;
 
 export const TIME_ZONES = [

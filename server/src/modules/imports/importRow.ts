@@ -1,6 +1,6 @@
 import type {ImportField} from '../../domain/imports.ts';
 import {LIMITS} from '../../domain/limits.ts';
-import type {Cell, SheetRow} from './files/sheet.ts';
+import {hasUndefinedCharacter, type Cell, type SheetRow} from './files/sheet.ts';
 import {parseNumberReadings} from './numbers.ts';
 import type {RowIssue} from './schemas.ts';
 import type {Table} from './table.ts';
@@ -33,8 +33,6 @@ const BOOLEANS = new Map([
 ]);
 const NO_VALUE_PATTERN = /^([-–—]+|n\/?a|null)$/i;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|NAME\?)$/;
-/** A decoder writes a C1 control or the replacement character for a byte that the encoding does not define. */
-const UNDEFINED_CHARACTER_PATTERN = /[\u0080-\u009F\uFFFD]/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 interface IssueDetails {
@@ -123,7 +121,7 @@ export class ImportRow {
       if (!field || typeof cell !== 'string') {
         return;
       }
-      if (UNDEFINED_CHARACTER_PATTERN.test(cell)) {
+      if (hasUndefinedCharacter(cell)) {
         throw new RowError(this.#createIssue('unreadable_character', field, {columnIndex: index}));
       }
       if (FORMULA_ERROR_PATTERN.test(cell)) {

@@ -1,4 +1,5 @@
 import type {BusinessContext} from '../../context.ts';
+import {getDueDate} from '../../domain/reports.ts';
 import {getLocalDate} from '../../domain/time.ts';
 import {getBusiness} from '../businesses/queries.ts';
 import {findCustomer} from '../customers/queries.ts';
@@ -26,7 +27,17 @@ function buildInvoiceItem(order: Order, currency: string, timeZone: string): Syn
   return {
     resource: 'invoices',
     label: number,
-    payload: {id, number, customerId, locationId, date, dueDate: date, currency, lines, ...totals},
+    payload: {
+      id,
+      number,
+      customerId,
+      locationId,
+      date,
+      dueDate: getDueDate(order, timeZone),
+      currency,
+      lines,
+      ...totals,
+    },
   };
 }
 

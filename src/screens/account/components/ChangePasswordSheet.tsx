@@ -1,7 +1,6 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
@@ -9,9 +8,9 @@ import {useToast} from '../../../components/Toast';
 import {describeError} from '../../../locales/describeError';
 import {useChangePasswordMutation} from '../../../services/api.generated';
 import {getProblem} from '../../../services/requestError';
-import {OnlineOnly} from '../../shared/OnlineOnly';
+import {OnlineSubmitButton} from '../../shared/OnlineSubmitButton';
 import {changePasswordSchema} from '../schemas';
-import {NewPasswordField} from './NewPasswordField';
+import {NewPasswordField} from './AccountFields';
 
 export function ChangePasswordSheet({onChanged, onClose}: {onChanged(): unknown; onClose(): void}) {
   const {t} = useTranslation();
@@ -39,11 +38,12 @@ export function ChangePasswordSheet({onChanged, onClose}: {onChanged(): unknown;
       onClose={onClose}
       isDirty={formState.isDirty}
       footer={
-        <OnlineOnly reason={t('account.profile.offline')} className="flex-1">
-          {isDisabled => (
-            <Button isLarge label={t('common.save')} onPress={save} isBusy={isLoading} isDisabled={isDisabled} />
-          )}
-        </OnlineOnly>
+        <OnlineSubmitButton
+          offlineReason={t('account.profile.offline')}
+          label={t('common.save')}
+          onPress={save}
+          isBusy={isLoading}
+        />
       }>
       <Text color="secondary">{t('account.reset.hint')}</Text>
       <FormTextField

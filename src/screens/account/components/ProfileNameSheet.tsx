@@ -1,14 +1,13 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
 import {useToast} from '../../../components/Toast';
 import {useAction} from '../../../hooks/useAction';
 import {useUpdateProfileMutation} from '../../../services/api.generated';
-import {OnlineOnly} from '../../shared/OnlineOnly';
+import {OnlineSubmitButton} from '../../shared/OnlineSubmitButton';
 import {profileNameSchema} from '../schemas';
+import {UserNameField} from './AccountFields';
 
 export function ProfileNameSheet({name, onClose}: {name: string; onClose(): void}) {
   const {t} = useTranslation();
@@ -28,20 +27,14 @@ export function ProfileNameSheet({name, onClose}: {name: string; onClose(): void
       onClose={onClose}
       isDirty={formState.isDirty}
       footer={
-        <OnlineOnly reason={t('account.profile.offline')} className="flex-1">
-          {isDisabled => (
-            <Button isLarge label={t('common.save')} onPress={save} isBusy={isRunning} isDisabled={isDisabled} />
-          )}
-        </OnlineOnly>
+        <OnlineSubmitButton
+          offlineReason={t('account.profile.offline')}
+          label={t('common.save')}
+          onPress={save}
+          isBusy={isRunning}
+        />
       }>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('auth.yourName')}
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmit={save}
-      />
+      <UserNameField control={control} name="name" onSubmit={save} />
     </Sheet>
   );
 }

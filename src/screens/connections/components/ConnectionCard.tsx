@@ -98,7 +98,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
             isBusy={isSyncing}
             isDisabled={isOffline}
             onPress={() => runAction(startSync)}
-            className="grow"
+            className="grow basis-32"
           />
         )}
         {url && (
@@ -109,7 +109,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
             isBusy={isTesting}
             isDisabled={isOffline}
             onPress={() => runAction(testConnection)}
-            className="grow"
+            className="grow basis-32"
           />
         )}
         <Button
@@ -118,7 +118,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
           label={t('common.edit')}
           isDisabled={isOffline}
           onPress={onEdit}
-          className="grow"
+          className="grow basis-32"
         />
         <Button
           variant="danger"
@@ -126,7 +126,7 @@ export function ConnectionCard({integration, onEdit, onChange}: ConnectionCardPr
           label={t('connections.disconnect')}
           isDisabled={isOffline}
           onPress={disconnectPrompt.open}
-          className="grow"
+          className="grow basis-32"
         />
       </View>
       {disconnectPrompt.isOpen && (

@@ -1,14 +1,13 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
 import {useToast} from '../../../components/Toast';
 import {useAction} from '../../../hooks/useAction';
 import {useSaveIntegrationMutation, type Integration, type SavedIntegration} from '../../../services/api.generated';
 import {getProblem} from '../../../services/requestError';
-import {OnlineOnly} from '../../shared/OnlineOnly';
+import {OnlineSubmitButton} from '../../shared/OnlineSubmitButton';
 import {createConnectionSchema} from '../schemas';
 
 interface ConnectionFormSheetProps {
@@ -59,17 +58,13 @@ export function ConnectionFormSheet({integration, onSaved, onClose}: ConnectionF
       onClose={onClose}
       isDirty={formState.isDirty}
       footer={
-        <OnlineOnly reason={t('connections.offlineActions')} className="flex-1">
-          {isDisabled => (
-            <Button
-              isLarge
-              label={t(isNew ? 'connections.connect' : 'common.save')}
-              isBusy={isRunning}
-              isDisabled={isDisabled}
-              onPress={submit}
-            />
-          )}
-        </OnlineOnly>
+        <OnlineSubmitButton
+          offlineReason={t('connections.offlineActions')}
+          label={t(isNew ? 'connections.connect' : 'common.save')}
+          isBusy={isRunning}
+
+          onPress={submit}
+        />
       }>
       <FormTextField
         control={control}

@@ -43,7 +43,9 @@ function ColumnsCard({kind, columns, columnFields, onChange}: ColumnsCardProps) 
         return isEmpty ? null : (
           <View key={index} className="flex-row items-center gap-3 border-t border-border px-4 py-3">
             <View className="flex-1 gap-0.5">
-              <Text variant="strong">{label}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {label}
+              </Text>
               <Text variant="caption" numberOfLines={2}>
                 {joinDetails(...samples) || t('imports.columns.empty')}
               </Text>

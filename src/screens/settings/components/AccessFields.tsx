@@ -47,7 +47,7 @@ export function AccessFields({value, onChange, error}: AccessFieldsProps) {
       {role !== 'admin' && locations.length > 1 && (
         <View className="gap-1.5">
           <Text variant="strong">{t('staff.worksAt')}</Text>
-          <View className={`rounded-field border px-3 py-1 ${error ? 'border-danger' : 'border-border'}`}>
+          <View className={`gap-1 rounded-field border px-3 py-2 ${error ? 'border-danger' : 'border-border'}`}>
             {locations.map(({id, name}) => (
               <SwitchRow
                 key={id}

@@ -11,7 +11,9 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useImageUri} from '../../../hooks/useImageUri';
 import {usePhotoPicker} from '../../../hooks/usePhotoPicker';
 import type {Business} from '../../../services/api.generated';
+import {BUSINESS_COLORS} from '../../../theme/businessPalette';
 import {SyncBadge} from '../../shared/SyncBadge';
+import {COLOR_NAMES} from '../choices';
 import {BrandingSheet} from './BrandingSheet';
 
 function BusinessLogo({business}: {business: Business}) {
@@ -37,6 +39,7 @@ export function BrandingCard({business}: {business: Business}) {
   const pickLogo = usePhotoPicker(photoPath => setBusinessLogo({businessId: business.id, photoPath}));
   const brandingSheet = useDisclosure();
   const logoMenu = useDisclosure();
+  const colorName = COLOR_NAMES.find(name => BUSINESS_COLORS[name] === business.color);
   const removeLogo = () =>
     submitCommand(setBusinessLogo({businessId: business.id, photoPath: null}), t('settings.business.logoRemoved'));
   return (
@@ -44,10 +47,19 @@ export function BrandingCard({business}: {business: Business}) {
       <View className="grow-[100] basis-64 flex-row items-center gap-4">
         <BusinessLogo business={business} />
         <View className="flex-1 gap-1">
-          <Text variant="title">{business.name}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {business.name}
+          </Text>
           <View className="flex-row flex-wrap gap-1.5">
-            <Badge tone="primary" icon="palette-outline" label={business.color} />
-            <Badge icon="cash" label={business.currency} />
+            <Badge
+              tone="primary"
+              icon="palette-outline"
+              label={colorName ? t(`settings.colors.${colorName}`) : t('settings.business.customColor')}
+            />
+            <Badge
+              icon="cash"
+              label={t(`settings.currencies.${business.currency}`, {defaultValue: business.currency})}
+            />
             <SyncBadge recordId={business.id} />
           </View>
         </View>

@@ -11,18 +11,17 @@ import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import type {Business} from '../../../services/api.generated';
 import {BUSINESS_COLORS} from '../../../theme/businessPalette';
-import {CURRENCIES} from '../choices';
+import {COLOR_NAMES, CURRENCIES} from '../choices';
 import {brandingSchema, normalizeColor} from '../schemas';
 import {useSaveBusiness} from '../useSaveBusiness';
 
 function ColorSwatches({value, onChange}: {value: string; onChange(color: string): void}) {
   const {t} = useTranslation();
-  const colorNames = Object.keys(BUSINESS_COLORS) as (keyof typeof BUSINESS_COLORS)[];
   return (
     <View className="gap-1.5">
       <Text variant="strong">{t('settings.business.color')}</Text>
       <View role="radiogroup" className="flex-row flex-wrap gap-2">
-        {colorNames.map(colorName => (
+        {COLOR_NAMES.map(colorName => (
           <Pressable
             key={colorName}
             role="radio"

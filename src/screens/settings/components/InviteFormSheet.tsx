@@ -2,7 +2,6 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {INVITE_LIFETIME_DAYS} from '../../../../server/src/domain/settings';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormFields';
 import {Sheet} from '../../../components/Sheet';
 import {useToast} from '../../../components/Toast';
@@ -11,7 +10,7 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {describeError} from '../../../locales/describeError';
 import {useCreateInviteMutation, type Role} from '../../../services/api.generated';
 import {getProblem} from '../../../services/requestError';
-import {OnlineOnly} from '../../shared/OnlineOnly';
+import {OnlineSubmitButton} from '../../shared/OnlineSubmitButton';
 import {inviteSchema} from '../schemas';
 import {AccessFields} from './AccessFields';
 
@@ -59,18 +58,13 @@ export function InviteFormSheet({onSharingNeeded, onClose}: InviteFormSheetProps
       onClose={onClose}
       isDirty={formState.isDirty}
       footer={
-        <OnlineOnly reason={t('staff.offline')} className="flex-1">
-          {isDisabled => (
-            <Button
-              isLarge
-              icon="send-outline"
-              label={t('staff.invite.send')}
-              onPress={send}
-              isBusy={isLoading}
-              isDisabled={isDisabled}
-            />
-          )}
-        </OnlineOnly>
+        <OnlineSubmitButton
+          offlineReason={t('staff.offline')}
+          icon="send-outline"
+          label={t('staff.invite.send')}
+          onPress={send}
+          isBusy={isLoading}
+        />
       }>
       <FormTextField
         control={control}

@@ -39,7 +39,10 @@ export function LocationsPane({business}: {business: Business}) {
           badges={
             <>
               <Badge label={t('settings.locations.tax', {rate: formatTaxRate(location.taxRate)})} />
-              <Badge icon="clock-outline" label={getTimeZoneCity(location.timeZone)} />
+              <Badge
+                icon="clock-outline"
+                label={t('settings.locations.cityTime', {city: getTimeZoneCity(location.timeZone)})}
+              />
               <SyncBadge recordId={location.id} />
             </>
           }

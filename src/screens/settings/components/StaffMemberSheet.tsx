@@ -19,7 +19,7 @@ import {
   type UpdateUserInput,
   type User,
 } from '../../../services/api.generated';
-import {OnlineOnly} from '../../shared/OnlineOnly';
+import {OnlineSubmitButton} from '../../shared/OnlineSubmitButton';
 import {accessSchema} from '../schemas';
 import {AccessFields} from './AccessFields';
 
@@ -58,17 +58,12 @@ export function StaffMemberSheet({user, onClose}: {user: User; onClose(): void})
       onClose={onClose}
       isDirty={formState.isDirty}
       footer={
-        <OnlineOnly reason={t('staff.offline')} className="flex-1">
-          {isDisabled => (
-            <Button
-              isLarge
-              label={t(isActive ? 'common.save' : 'staff.reactivate')}
-              onPress={save}
-              isBusy={isLoading}
-              isDisabled={isDisabled}
-            />
-          )}
-        </OnlineOnly>
+        <OnlineSubmitButton
+          offlineReason={t('staff.offline')}
+          label={t(isActive ? 'common.save' : 'staff.reactivate')}
+          onPress={save}
+          isBusy={isLoading}
+        />
       }>
       <Text color="secondary">{user.email}</Text>
       {!isActive && <Notice tone="warning" icon="account-off-outline" message={t('staff.deactivatedHint')} />}

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import {IMPORT_ENCODINGS, type ImportEncoding} from '../../../domain/imports.ts';
 import type {TextReading} from '../schemas.ts';
 import {runChildProcess} from './childProcess.ts';
-import {createUnreadableFileError} from './sheet.ts';
+import {createUnreadableFileError, hasUndefinedCharacter} from './sheet.ts';
 
 const DETECTOR_URL = new URL('./encodingProcess.js', import.meta.url);
 /** What Excel on Windows writes, by the detector's names: CSV UTF-8, Unicode Text, plain CSV and MS-DOS CSV. */
@@ -59,7 +59,7 @@ async function detectEncoding(bytes: Buffer): Promise<string> {
   return windows && best.confidence <= windows.confidence * MIN_CONFIDENCE_RATIO ? 'windows-1252' : best.encoding;
 }
 
-/** Returns the distinct readings of the file's sample words, the one under `usedEncoding` first. */
+/** Returns the distinct readings of the file's sample words, the one under `usedEncoding` first. Omits wholly invalid ones. */
 function listReadings(bytes: Buffer, usedEncoding: ImportEncoding): TextReading[] {
   const words = listSamples(bytes, WORD_DELIMITERS).map(word => word.subarray(0, MAX_WORD_LENGTH));
   const readings = [usedEncoding, ...IMPORT_ENCODINGS].map(encoding => ({
@@ -67,7 +67,9 @@ function listReadings(bytes: Buffer, usedEncoding: ImportEncoding): TextReading[
     words: words.map(word => iconv.decode(word, encoding)),
   }));
   const keys = readings.map(reading => reading.words.join());
-  return readings.filter((_reading, index) => keys.indexOf(keys[index] ?? '') === index);
+  return readings
+    .filter((_reading, index) => keys.indexOf(keys[index] ?? '') === index)
+    .filter((reading, index) => index === 0 || !reading.words.every(hasUndefinedCharacter));
 }
 
 /**

@@ -39,6 +39,11 @@ export function cleanCellText(text: string): string {
     .replace(/\r\n?/g, '\n');
 }
 
+/** A decoder writes a C1 control or the replacement character for a byte that the encoding does not define. */
+export function hasUndefinedCharacter(text: string): boolean {
+  return /[\u0080-\u009F\uFFFD]/.test(text);
+}
+
 export function createRowLimitError(): ApiError {
   return new ApiError(413, 'too_many_rows', `file exceeds rowCount=${IMPORT_LIMITS.rowCount}`);
 }
