@@ -1,3 +1,4 @@
+import {DEMO_LOGINS} from '../../dev/server/logins.ts';
 import {createInvite, followEmailedLink, openProfile} from '../support/accounts.ts';
 import {defineScreenshots} from '../support/screenshots.ts';
 
@@ -50,3 +51,12 @@ defineScreenshots('account', 'admin', async ({device, capture}) => {
   await device.press(/^Your profile/);
   await capture('profile-offline');
 });
+
+for (const role of ['sales', 'inventory', 'installer']) {
+  defineScreenshots('account', role, async ({device, capture, size}) => {
+    await (size === 'phone' ? device.getByRole('tab', 'More').click() : device.press('Account'));
+    await device.press(new RegExp(DEMO_LOGINS[role].email));
+    await device.expectText('This device');
+    await capture(`profile-${role}`);
+  });
+}
