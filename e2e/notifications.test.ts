@@ -13,7 +13,7 @@ test('lists what was missed under the bell and opens its record', async ({openDe
   const device = await openDevice({role: 'sales', size: 'phone'});
 
   await device.press(/^Notifications, \d+ unread/);
-  await device.press(/^Lena Fischer accepted your quote/);
+  await device.press(/^Quote accepted by Lena Fischer/);
 
   await device.expectText(/^Signed on site by Lena Fischer/);
 });
@@ -24,7 +24,7 @@ test('shows a banner for a new notification, and a tap on it opens the record', 
   await device.getByRole('button', /^Notifications, \d+ unread/).waitFor();
 
   await api.admin.post(`/quotes/${quote.id}/accept`, {signature: SIGNATURE});
-  await expect.poll(() => readBanners(device)).toMatchObject([{title: 'Lena Fischer accepted your quote'}]);
+  await expect.poll(() => readBanners(device)).toMatchObject([{title: 'Quote accepted by Lena Fischer'}]);
   const [{link}] = await readBanners(device);
   await device.page.evaluate(detail => dispatchEvent(new CustomEvent('preview.openNotification', {detail})), link);
 

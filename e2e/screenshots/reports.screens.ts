@@ -29,7 +29,7 @@ defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
   await device.press('Last 12 weeks');
   await device.press('Choose dates');
   await capture('custom-period');
-  await device.press('Use these dates');
+  await device.press('Close');
   for (const title of REPORT_TITLES) {
     await openReport(title);
     await capture(title.toLowerCase().replaceAll(' ', '-'));
@@ -38,7 +38,13 @@ defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
   await device.press(/^Owed today/i);
   await capture('owed-records');
   await device.press('Back');
-  await device.page.route('**/reports/margin?*', route => route.fulfill({status: 502}));
+  await device.page.route('**/reports/margin?*', async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 500,
+      json: {status: 500, code: 'internal_error', detail: ''},
+    }),
+  );
   await openReport('Margin');
   await capture('error');
   await device.page.route('**/reports/tax?*', () => undefined);

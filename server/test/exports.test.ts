@@ -61,6 +61,16 @@ test('exports an invoice with a row for each line and for the discount', async (
   ]);
 });
 
+test('dates an invoice due by the terms with which it was placed', async () => {
+  const {adminClient, documentInput} = await createSaleFixture();
+  await adminClient.patch('/business', {paymentTermsDays: 30});
+  await adminClient.create('/orders', documentInput);
+
+  await adminClient.patch('/business', {paymentTermsDays: 10});
+
+  expect((await readCsv(adminClient, '/exports/invoices'))[0]['Due date']).toBe('2027-03-22');
+});
+
 test('invoice amounts and tax sum to the amount owed', async () => {
   const {adminClient, orders} = await createLedgerFixture();
 

@@ -120,6 +120,21 @@ describe('figures', () => {
     expect((await getReport(adminClient, 'receivables')).groups.map(group => group.amount)).toEqual(expectedAmounts);
   });
 
+  test.each([
+    ['2027-03-22T15:00:00Z', ':age0'],
+    ['2027-03-23T15:00:00Z', ':age1'],
+  ])('an order on 30-day terms at %s is in group %s', async (time, group) => {
+    const {adminClient, server, documentInput} = await createSaleFixture();
+    await adminClient.patch('/business', {paymentTermsDays: 30});
+    await adminClient.create('/orders', documentInput);
+
+    server.setTime(time);
+
+    expect((await getReport(adminClient, 'receivables/records', `group=${group}`)).items).toMatchObject([
+      {dueDate: '2027-03-22', amount: 972},
+    ]);
+  });
+
   test('stock value is on hand at cost and at retail', async () => {
     const {adminClient} = await createSaleFixture({onHand: 23.77});
 
@@ -165,6 +180,12 @@ describe('scope', () => {
     const {salesClient} = await createSaleFixture();
 
     expect((await getReport(salesClient, path)).status).toBe(403);
+  });
+
+  test('refuses the export of margin records to a sales user', async () => {
+    const {salesClient} = await createSaleFixture();
+
+    expect((await getReport(salesClient, 'margin/export', 'rows=records')).status).toBe(403);
   });
 
   test("answers 404 for another business's location", async () => {

@@ -20,7 +20,7 @@ export function NotificationsScreen() {
 
   return (
     <Screen title={t('notifications.title')}>
-      <View className="flex-1">
+      <View className="w-full max-w-[720px] flex-1 self-center">
         {notifications.length > 0 && (
           <View className="min-h-11 flex-row items-center justify-between px-1">
             <Text variant="label">

@@ -41,7 +41,7 @@ export function ReportRecordsScreen({route}: ScreenProps<'ReportRecords'>) {
 
   return (
     <Screen title={title}>
-      <Card className="flex-1">
+      <Card className="w-full max-w-[820px] flex-1 self-center">
         <View className="flex-row items-center gap-3 p-4">
           <View className="flex-1">
             <Text role="heading" variant="heading">

@@ -39,48 +39,49 @@ function buildFigureCells(headers: ReportHeaders, {recordCount, amount, baseAmou
   return [recordCount, amount, ...(headers.baseAmount ? [baseAmount] : []), ...(headers.rate ? [percent] : [])];
 }
 
-async function* iterateRows<Item>(
-  headers: CsvRow,
-  items: Item[],
-  buildRow: (item: Item) => CsvRow,
-): AsyncGenerator<CsvRow[]> {
-  yield [headers.filter(Boolean)];
-  for (let index = 0; index < items.length; index += PAGE_SIZE) {
+export async function* iterateGroupRows({name, groups, total}: Report): AsyncGenerator<CsvRow[]> {
+  const headers = REPORT_HEADERS[name];
+  yield [[headers.group, headers.count, headers.amount, headers.baseAmount, headers.rate].filter(Boolean)];
+  for (let index = 0; index < groups.length; index += PAGE_SIZE) {
     await setImmediate();
-    yield items.slice(index, index + PAGE_SIZE).map(buildRow);
+    yield groups.slice(index, index + PAGE_SIZE).map(group => [group.label, ...buildFigureCells(headers, group)]);
   }
+  yield [['Total', ...buildFigureCells(headers, total)]];
 }
 
-export function iterateGroupRows({name, groups, total}: Report): AsyncGenerator<CsvRow[]> {
-  const headers = REPORT_HEADERS[name];
-  return iterateRows(
-    [headers.group, headers.count, headers.amount, headers.baseAmount, headers.rate],
-    [...groups, {label: 'Total', ...total}],
-    group => [group.label, ...buildFigureCells(headers, group)],
-  );
+type RecordColumn = [header: string, getCell: (record: ReportRecord) => CsvRow[number]];
+
+const PRODUCT_COLUMNS: RecordColumn[] = [
+  ['SKU', record => record.number],
+  ['Product', record => record.name],
+];
+const DOCUMENT_COLUMNS: RecordColumn[] = [
+  ['Date', record => record.date],
+  ['Type', record => RECORD_TYPE_LABELS[record.type]],
+  ['Number', record => record.number],
+  ['Customer', record => record.name],
+];
+
+function listRecordColumns(name: ReportName): RecordColumn[] {
+  const {amount, baseAmount} = REPORT_HEADERS[name];
+  const columns = [...(name === 'stockValue' ? PRODUCT_COLUMNS : DOCUMENT_COLUMNS)];
+  if (name === 'receivables') {
+    columns.push(['Due date', record => record.dueDate]);
+  }
+  columns.push(['Location', record => record.locationName], [amount, record => record.amount]);
+  if (baseAmount) {
+    columns.push([baseAmount, record => record.baseAmount]);
+  }
+  return columns;
 }
 
-export function iterateRecordRows(name: ReportName, records: ReportRecord[]): AsyncGenerator<CsvRow[]> {
-  const headers = REPORT_HEADERS[name];
-  const hasDueDate = name === 'receivables';
-  const isStock = name === 'stockValue';
-  return iterateRows(
-    [
-      ...(isStock ? ['SKU', 'Product'] : ['Date', 'Type', 'Number', 'Customer']),
-      hasDueDate ? 'Due date' : undefined,
-      'Location',
-      headers.amount,
-      headers.baseAmount,
-    ],
-    records,
-    record => [
-      ...(isStock ? [] : [record.date, RECORD_TYPE_LABELS[record.type]]),
-      record.number,
-      record.name,
-      ...(hasDueDate ? [record.dueDate] : []),
-      record.locationName,
-      record.amount,
-      ...(headers.baseAmount ? [record.baseAmount] : []),
-    ],
-  );
+export async function* iterateRecordRows(
+  name: ReportName,
+  pages: AsyncIterable<ReportRecord[]>,
+): AsyncGenerator<CsvRow[]> {
+  const columns = listRecordColumns(name);
+  yield [columns.map(([header]) => header)];
+  for await (const records of pages) {
+    yield records.map(record => columns.map(([, getCell]) => getCell(record)));
+  }
 }

@@ -2,10 +2,11 @@ import type {BusinessContext} from '../../context.ts';
 import {EXPORT_NAMES, type ExportName} from '../../domain/exports.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
+import {iterateReportRecords} from '../reports/records.ts';
 import {parseReportName} from '../reports/routes.ts';
 import {periodQuerySchema, reportExportQuerySchema} from '../reports/schemas.ts';
 import {listLocationScopes, type LocationScope} from '../reports/scope.ts';
-import {buildReport, listReportRecords} from '../reports/service.ts';
+import {buildReport} from '../reports/service.ts';
 import {iterateCustomerRows, iterateProductRows, iterateStockRows} from './catalogRows.ts';
 import {createCsvResponse, type CsvRow} from './csv.ts';
 import {iterateInvoiceRows, iteratePaymentRows} from './ledgerRows.ts';
@@ -48,7 +49,7 @@ export const exportsModule: ServerModule = {
         const name = parseReportName(params.name);
         const pages =
           query.rows === 'records'
-            ? iterateRecordRows(name, await listReportRecords(context, name, query))
+            ? iterateRecordRows(name, iterateReportRecords(context, name, query))
             : iterateGroupRows(await buildReport(context, name, query));
         return createCsvResponse(name, pages);
       },

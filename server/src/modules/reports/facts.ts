@@ -23,6 +23,7 @@ export interface Fact extends Contribution {
   record: Omit<ReportRecord, 'amount' | 'baseAmount'>;
 }
 
+/** The facts of one record share its `record` object, and are adjacent in one page. */
 type FactSource = (context: BusinessContext, scope: LocationScope) => AsyncGenerator<Fact[]>;
 
 function describeRecord(

@@ -4,6 +4,7 @@ import {requireRecord} from '../../http/apiError.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
 import {closePeriod, findClosedThrough} from './closing.ts';
+import {listReportRecordPage} from './records.ts';
 import {
   closePeriodSchema,
   periodClosingSchema,
@@ -12,7 +13,7 @@ import {
   reportRecordSchema,
   reportSchema,
 } from './schemas.ts';
-import {buildReport, listReportRecordPage} from './service.ts';
+import {buildReport} from './service.ts';
 
 export function parseReportName(value: string): ReportName {
   return requireRecord(

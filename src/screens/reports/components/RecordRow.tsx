@@ -8,6 +8,7 @@ import {Text} from '../../../components/Text';
 import type {IconName} from '../../../device/deviceServices';
 import {formatCalendarDate} from '../../../features/reports/periods';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import type {ReportRecord} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {ProductThumbnail} from '../../shared/Thumbnail';
@@ -28,6 +29,7 @@ const ICONS: Record<ReportRecord['type'], IconName> = {
 export function RecordRow({record, hasLocation}: {record: ReportRecord; hasLocation: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isPhone} = useLayout();
   const {formatMoney} = useFormatters();
   const {type, id, date, dueDate, outcome} = record;
   const amount = outcome ? record.baseAmount : record.amount;
@@ -53,7 +55,11 @@ export function RecordRow({record, hasLocation}: {record: ReportRecord; hasLocat
         hasLocation && record.locationName,
       )}
       leading={
-        type === 'product' && id ? <ProductThumbnail productId={id} size={40} /> : <IconBox name={ICONS[type]} />
+        type === 'product' && id ? (
+          <ProductThumbnail productId={id} size={40} />
+        ) : (
+          !isPhone && <IconBox name={ICONS[type]} />
+        )
       }
       trailing={
         <View className={`items-end gap-1 ${id === null ? 'pr-8' : ''}`}>
