@@ -50,6 +50,16 @@ test('copies a refused quote that was signed, so that the signature covers nothi
   await expect(device.getByRole('button', 'Save quote')).toBeVisible();
 });
 
+for (const role of ['inventory', 'installer']) {
+  test(`an ${role} user opens the Sync screen`, async ({openDevice}) => {
+    const device = await openDevice({role});
+
+    await openSync(device);
+
+    await device.expectText('Ready to work offline');
+  });
+}
+
 test('shows the progress of the first sync until it ends', async ({openDevice, api}) => {
   const device = await openDevice();
   const {resume} = await signInWithHeldSync(device, api);

@@ -11,6 +11,13 @@ defineScreenshots('notifications', 'sales', async ({device, capture}) => {
   await capture('read-offline');
 });
 
+for (const role of ['admin', 'inventory', 'installer']) {
+  defineScreenshots('notifications', role, async ({device, capture}) => {
+    await openNotifications(device);
+    await capture(role);
+  });
+}
+
 defineScreenshots('notifications', undefined, async ({device, capture}) => {
   await createBusiness(device);
   await openNotifications(device);

@@ -63,6 +63,9 @@ defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
 });
 
 defineScreenshots('reports', 'sales', async ({device, capture}) => {
+  await device.press(/^Low stock,/);
+  await capture('low-stock');
+  await device.press('Back');
   await device.openTab('Reports');
   await capture('own-sales');
 });

@@ -1,6 +1,12 @@
 import {addNote, changePhone, openCustomer, openSync} from '../support/customers.ts';
 import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
-import {DOCUMENT_URL_PATTERN, queueRefusedDocument, reviewRefusal, signInWithHeldSync} from '../support/sync.ts';
+import {
+  DOCUMENT_URL_PATTERN,
+  queueRefusedCustomer,
+  queueRefusedDocument,
+  reviewRefusal,
+  signInWithHeldSync,
+} from '../support/sync.ts';
 
 async function queueConflict(device, adminClient, customer) {
   await openCustomer(device, customer.name);
@@ -39,9 +45,15 @@ defineScreenshots('sync/refused', 'sales', async ({device, capture}) => {
   await capture('cart');
   await device.page.unroute(DOCUMENT_URL_PATTERN);
   await device.press('Save and send');
-  await device.expectText(/more than/);
+  await device.expectText(/^Payment on SO-/);
+  await device.expectText('Needs your attention');
+  await capture('payment');
+});
+
+defineScreenshots('sync/edit', 'sales', async ({device, capture}) => {
+  await queueRefusedCustomer(device);
   await device.press('Edit');
-  await capture('edit-payment');
+  await capture('customer');
 });
 
 defineScreenshots('sync', undefined, async ({device, capture, api}) => {

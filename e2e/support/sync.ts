@@ -1,5 +1,5 @@
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../../dev/server/logins.ts';
-import {openSync} from './customers.ts';
+import {addNote, openSync} from './customers.ts';
 import {VIEWPORTS} from './device.ts';
 import {addQuantity, chooseCustomer} from './selling.ts';
 
@@ -24,6 +24,22 @@ export async function reviewRefusal(device) {
   await device.goOnline();
   await device.expectText('1 to review');
   await openSync(device);
+}
+
+/** Queues a customer, which the server refuses with 422, and a note for that customer. */
+export async function queueRefusedCustomer(device) {
+  await device.page.route('**/customers', (route, request) =>
+    route.continue({postData: request.postData()?.replace('zoe@example.com', 'zoe@')}),
+  );
+  await device.openTab('Customers');
+  await device.goOffline();
+  await device.press('New customer');
+  await device.fill('Name', 'Zoe Marsh');
+  await device.fill('Email', 'zoe@example.com');
+  await device.press('Save customer');
+  await device.getByRole('heading', 'Zoe Marsh').waitFor();
+  await addNote(device, 'Wants samples on Friday');
+  await reviewRefusal(device);
 }
 
 /** Signs in to a catalog of more than one page, and holds every pull but the first until `resume` is called. */

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../../../server/src/domain/formatting';
+import {formatFieldName} from '../../features/sync/describeRefusal';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAppSelector} from '../../hooks/useStore';
 import {joinDetails} from '../../utils/formatters';
@@ -52,6 +53,6 @@ export function useFieldFormatters() {
 
   return {
     formatFieldValue,
-    formatFieldName: (field: string) => t(`sync.fields.${field}`, {defaultValue: t('sync.fields.other')}),
+    formatFieldName: (field: string) => formatFieldName(field, t),
   };
 }

@@ -9,8 +9,8 @@ import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {useWorkspace} from '../../../context/WorkspaceContext';
 import {correctFields, listEditableFields, type EditableField} from '../../../features/sync/corrections';
+import {describeRefusal} from '../../../features/sync/describeRefusal';
 import {useAction} from '../../../hooks/useAction';
-import {describeError} from '../../../locales/describeError';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
 import {
   createDecimalSchema,
@@ -54,7 +54,7 @@ export function EditEntrySheet({entry, onClose}: {entry: OutboxEntry; onClose():
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button isLarge label={t('sync.edit.save')} onPress={handleSubmit(sendCorrection)} className="flex-1" />}>
-      <Notice tone="danger" icon="alert-circle-outline" message={describeError(entry.problem, t)} />
+      <Notice tone="danger" icon="alert-circle-outline" message={describeRefusal(entry.problem, t)} />
       {fields.map(({name, value}) => (
         <FormTextField
           key={name}

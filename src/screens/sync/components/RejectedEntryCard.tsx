@@ -4,7 +4,7 @@ import {Card} from '../../../components/Card';
 import {IconBox} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {listFieldConflicts} from '../../../features/sync/corrections';
-import {describeError} from '../../../locales/describeError';
+import {describeRefusal} from '../../../features/sync/describeRefusal';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
 import {useEntryDescription} from '../useEntryDescription';
 import {ConflictChoice, useEditorName} from './ConflictChoice';
@@ -18,7 +18,7 @@ export function RejectedEntryCard({entry}: {entry: OutboxEntry}) {
   const reason =
     conflicts.length > 0
       ? t('sync.conflict.reason', {name: editorName ?? t('sync.conflict.someone')})
-      : describeError(entry.problem, t);
+      : describeRefusal(entry.problem, t);
 
   return (
     <Card className="gap-3 p-4">

@@ -7,9 +7,9 @@ import {useWorkspace} from '../../../context/WorkspaceContext';
 import {prepareCartDraft} from '../../../features/cart/checkout';
 import {removeCart} from '../../../features/cart/storage';
 import {buildCorrection, type DocumentEntry} from '../../../features/sync/cartCorrections';
+import {describeRefusal} from '../../../features/sync/describeRefusal';
 import {useAction} from '../../../hooks/useAction';
 import {useAppStore} from '../../../hooks/useStore';
-import {describeError} from '../../../locales/describeError';
 
 /** Replaces the checkout buttons of a cart that corrects a rejected quote or order. */
 export function SendCorrectionButton({entry}: {entry: DocumentEntry}) {
@@ -29,7 +29,7 @@ export function SendCorrectionButton({entry}: {entry: DocumentEntry}) {
 
   return (
     <View className="mt-3 gap-2">
-      <Notice tone="danger" icon="alert-circle-outline" message={describeError(entry.problem, t)} />
+      <Notice tone="danger" icon="alert-circle-outline" message={describeRefusal(entry.problem, t)} />
       <Button isLarge label={t('sync.edit.save')} onPress={() => runAction(sendCorrection)} />
     </View>
   );

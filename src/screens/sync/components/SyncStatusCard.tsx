@@ -67,7 +67,7 @@ export function SyncStatusCard() {
   const lastSyncedAt = useAppSelector(state => state.syncStatus.lastSyncedAt);
   const isOffline = useAppSelector(selectIsOffline);
   const hasUnsentEntries = useAppSelector(selectUnsentCount) > 0;
-  const onlineTitle = t(hasUnsentEntries ? 'sync.status.connected' : 'sync.status.allSent');
+  const onlineTitle = t(hasUnsentEntries || !lastSyncedAt ? 'sync.status.connected' : 'sync.status.allSent');
   return (
     <Card>
       <ListRow
