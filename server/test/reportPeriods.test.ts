@@ -161,11 +161,18 @@ describe('any history of an order', () => {
   );
 
   function buildStepBody(order, {action, lineIndex, qty, terms, addedQty, ...fields}) {
+    if (action === 'cancel') {
+      return {};
+    }
     if (action === 'returns') {
       return {...fields, lines: [{lineId: order.lines[lineIndex].id, qty}]};
     }
-    const lines = order.lines.map(({id, requestedQty}, index) => ({id, requestedQty: requestedQty + index * addedQty}));
-    return action === 'cancel' ? {} : {...terms, reason: 'Change', lines};
+    const lines = order.lines.map(({id, requestedQty}, index) => ({
+      id,
+      requestedQty: sumDecimals([requestedQty, index * addedQty]),
+    }));
+    // The discount and the tax rate are final after a return.
+    return {...(order.returns.length === 0 && terms), reason: 'Change', lines};
   }
 
   async function readFigures(client, query) {
