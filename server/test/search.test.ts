@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {createBusinessContext} from '../src/context.ts';
+import {getShortReference} from '../src/domain/reference.ts';
 import {createProduct} from '../src/modules/products/service.ts';
 import {runTransaction} from '../src/transaction.ts';
 import {createBusinessFixture, createOrderFixture} from './support/business.ts';
@@ -62,4 +63,16 @@ describe('orders', () => {
 
     expect(await listMatches(salesClient, '/orders', search)).toHaveLength(expectedCount);
   });
+});
+
+test('finds an order by its short reference', async () => {
+  const {salesClient, order} = await createOrderFixture();
+
+  expect(await listMatches(salesClient, '/orders', getShortReference(order.id))).toMatchObject([{id: order.id}]);
+});
+
+test("finds an order by a new customer's name", async () => {
+  const {salesClient, order} = await createOrderFixture();
+
+  expect(await listMatches(salesClient, '/orders', 'okafor')).toMatchObject([{id: order.id}]);
 });

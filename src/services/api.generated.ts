@@ -1724,7 +1724,7 @@ export type ListPickListsApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
-  /** Each word matches any part of the customer's name or the start of the number */
+  /** A short reference, or words that each match any part of the customer's name or the start of the number */
   search?: string;
 };
 export type GetPickListApiResponse = /** status 200 Success */ PickList;
@@ -1877,7 +1877,7 @@ export type ListOrdersApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
-  /** Each word matches any part of the customer's name or the start of the number */
+  /** A short reference, or words that each match any part of the customer's name or the start of the number */
   search?: string;
 };
 export type CreateOrderApiResponse = /** status 201 Success */ Order;
@@ -1893,7 +1893,7 @@ export type ListOrderSummariesApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
-  /** Each word matches any part of the customer's name or the start of the number */
+  /** A short reference, or words that each match any part of the customer's name or the start of the number */
   search?: string;
 };
 export type GetOrderApiResponse = /** status 200 Success */ Order;
@@ -2058,7 +2058,7 @@ export type ListQuotesApiArg = {
   cursor?: string;
   locationId?: string;
   customerId?: string;
-  /** Each word matches any part of the customer's name or the start of the number */
+  /** A short reference, or words that each match any part of the customer's name or the start of the number */
   search?: string;
 };
 export type CreateQuoteApiResponse = /** status 201 Success */ Quote;

@@ -1,11 +1,11 @@
-import {mkdir, rm} from 'node:fs/promises';
+import {mkdir, open, rm} from 'node:fs/promises';
 import path from 'node:path';
 import type {Database} from '../database/database.ts';
+import {MILLISECONDS_PER_DAY} from '../domain/time.ts';
 import {commitFile, copyNewImages, listFileNames, PARTIAL_SUFFIX} from './files.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
-const HOURLY_RETENTION_MS = 2 * DAY_MS;
-const DAILY_RETENTION_MS = 30 * DAY_MS;
+const HOURLY_RETENTION_MS = 2 * MILLISECONDS_PER_DAY;
+const DAILY_RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
 const BACKUP_NAME_PATTERN = /^floorwright-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)\.sqlite$/;
 
 /** Small steps let the server answer requests in between. SQLite adds their writes to the copy. */
@@ -40,6 +40,30 @@ export async function listBackups(backupDirectory: string): Promise<Backup[]> {
     }));
 }
 
+/** SQLite's last step flushes the copy and blocks the event loop, so the thread pool flushes most of it beforehand. */
+async function copyDatabase(database: Database, targetPath: string, pagesPerStep: number): Promise<void> {
+  const file = await open(targetPath, 'w', 0o600);
+  let activeFlush: Promise<void> | undefined;
+  let flushError: unknown;
+  try {
+    await database.connection.backup(targetPath, {
+      progress() {
+        activeFlush ??= file.datasync().then(
+          () => void (activeFlush = undefined),
+          (error: unknown) => void (flushError = error),
+        );
+        return pagesPerStep;
+      },
+    });
+  } finally {
+    await activeFlush;
+    await file.close();
+  }
+  if (flushError) {
+    throw flushError;
+  }
+}
+
 /** Copies the database while it takes writes, and the images that all backups share. Returns the backup's path. */
 export async function createBackup(
   database: Database,
@@ -51,7 +75,7 @@ export async function createBackup(
   const partialPath = backupPath + PARTIAL_SUFFIX;
   await mkdir(directories.backupDirectory, {recursive: true, mode: 0o700});
   try {
-    await database.connection.backup(partialPath, {progress: () => pagesPerStep});
+    await copyDatabase(database, partialPath, pagesPerStep);
     // An image is on disk before a row names it, so copying images second includes all that the snapshot names.
     await copyNewImages(directories.dataDirectory, directories.backupDirectory);
     await commitFile(partialPath, backupPath);

@@ -1,5 +1,6 @@
 import type {BusinessContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
+import {addToSearchIndex} from '../../database/searchIndex.ts';
 import {normalizeSearchText} from '../../domain/search.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
@@ -22,7 +23,7 @@ export function listCustomerPositions(context: BusinessContext, query: PageQuery
   );
 }
 
-function buildParameters(context: BusinessContext, customer: Customer): object {
+function buildParameters(context: BusinessContext, customer: Customer) {
   return {
     ...customer,
     taxExempt: Number(customer.taxExempt),
@@ -32,12 +33,16 @@ function buildParameters(context: BusinessContext, customer: Customer): object {
 }
 
 export function insertCustomer(context: BusinessContext, customer: Customer): void {
+  const {searchKey} = context.database.getRow<{searchKey: number}>(
+    'SELECT coalesce(max(search_key), 0) + 1 AS searchKey FROM customers',
+  );
+  const parameters = {...buildParameters(context, customer), searchKey};
   context.database.run(
     `INSERT INTO customers (id, business_id, name, phone, email, address, notes, tax_exempt, created_at, search_text, search_key)
-     VALUES (@id, @businessId, @name, @phone, @email, @address, @notes, @taxExempt, @createdAt, @searchText,
-       (SELECT coalesce(max(search_key), 0) + 1 FROM customers))`,
-    buildParameters(context, customer),
+     VALUES (@id, @businessId, @name, @phone, @email, @address, @notes, @taxExempt, @createdAt, @searchText, @searchKey)`,
+    parameters,
   );
+  addToSearchIndex(context.database, 'customers', searchKey, parameters.searchText);
   recordChange(context, 'customers', customer.id);
 }
 

@@ -1,5 +1,6 @@
 import type {RequestContext} from '../../context.ts';
 import {findSearchCandidates} from '../../database/searchIndex.ts';
+import {parseShortReference} from '../../domain/reference.ts';
 import {splitSearchTerms} from '../../domain/search.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor} from '../../http/schemas.ts';
@@ -33,6 +34,27 @@ function findCandidateRowids(context: RequestContext, table: DocumentTable, term
   return rows.map(row => row.rowid);
 }
 
+/** The short reference that a document had before its number stays searchable. */
+function findReferencedRowid(context: RequestContext, table: DocumentTable, search: string): number | undefined {
+  const idSuffix = parseShortReference(search);
+  const sql = `SELECT rowid FROM ${table} WHERE substr(id, -10) = ? AND +business_id = ?`;
+  return idSuffix ? context.database.findRow<{rowid: number}>(sql, [idSuffix, context.businessId])?.rowid : undefined;
+}
+
+/** A document matches when it has one of `rowids`, if they are given, and matches all `terms`. */
+function planSearch(
+  context: RequestContext,
+  table: DocumentTable,
+  search: string,
+): {terms: string[]; rowids?: number[]} {
+  const referencedRowid = findReferencedRowid(context, table, search);
+  if (referencedRowid !== undefined) {
+    return {terms: [], rowids: [referencedRowid]};
+  }
+  const terms = splitSearchTerms(search);
+  return {terms, rowids: terms.map(term => findCandidateRowids(context, table, term)).find(Boolean)};
+}
+
 /** Lists `columns` of a page of quotes or orders at the caller's locations, newest first. */
 export function listDocumentRows<Row extends ListPosition>(
   context: RequestContext,
@@ -40,8 +62,7 @@ export function listDocumentRows<Row extends ListPosition>(
   columns: string,
   query: DocumentQuery,
 ): Row[] {
-  const terms = splitSearchTerms(query.search ?? '');
-  const rowids = terms.map(term => findCandidateRowids(context, table, term)).find(Boolean);
+  const {terms, rowids} = planSearch(context, table, query.search ?? '');
   // A unary plus keeps SQLite from using that column's index, so that it takes the more selective one.
   const conditions = [
     '+business_id = @businessId',

@@ -118,6 +118,6 @@ export const documentQuerySchema = newestFirstQuerySchema.extend({
   customerId: idSchema.optional(),
   search: nameSchema
     .optional()
-    .describe("Each word matches any part of the customer's name or the start of the number"),
+    .describe("A short reference, or words that each match any part of the customer's name or the start of the number"),
 });
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;

@@ -11,7 +11,7 @@ import {calculateRoomArea} from '../../domain/measurements.ts';
 import {createFieldError} from '../../http/apiError.ts';
 import {getCustomer} from '../customers/service.ts';
 import {getAssignedLocation} from '../locations/service.ts';
-import {getProduct} from '../products/service.ts';
+import {getProductPricing} from '../products/service.ts';
 import type {CostedLine, StoredContent} from './queries.ts';
 import type {ContentInput, LineInput, SalesDocumentInput} from './schemas.ts';
 
@@ -38,7 +38,7 @@ function buildLine(context: BusinessContext, input: LineInput, lineIndex: number
   if (input.rooms?.some(room => calculateRoomArea(room) <= 0)) {
     throw createFieldError(`lines.${lineIndex}.rooms`, 'Expected every room to have an area above 0');
   }
-  const product = input.productId ? getProduct(context, input.productId) : undefined;
+  const product = input.productId ? getProductPricing(context, input.productId) : undefined;
   const snapshot = product ? takeProductSnapshot(product) : createOneOffSnapshot(input, lineIndex);
   return {
     ...snapshot,

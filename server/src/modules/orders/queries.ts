@@ -13,16 +13,17 @@ export type OrderHeader = NewOrder & Pick<Order, 'number' | 'fulfillment' | 'ext
 export type OrderSummaryRow = ListPosition &
   Omit<OrderSummary, 'paymentStatus'> & {credit: number; hasPaymentRequests: number};
 
+const IS_UNDELIVERED = `fulfillment IN ('new', 'reserved', 'picked')`;
+
 /** A condition on `changes.record_id`. */
-export const UNDELIVERED_ORDER_CONDITION = `EXISTS (
-  SELECT 1 FROM orders WHERE id = record_id AND fulfillment IN ('new', 'reserved', 'picked'))`;
+export const UNDELIVERED_ORDER_CONDITION = `EXISTS (SELECT 1 FROM orders WHERE id = record_id AND ${IS_UNDELIVERED})`;
 
 /** An order is open while goods are undelivered or while a balance or a refund is due. */
-export const OPEN_ORDER_CONDITION = `(${UNDELIVERED_ORDER_CONDITION} OR EXISTS (
-  SELECT 1 FROM orders JOIN document_contents content ON content.id = content_id
-  WHERE orders.id = record_id
-    AND content.total != (SELECT ifnull(sum(amount), 0) FROM payments WHERE order_id = orders.id)
-      + (SELECT ifnull(sum(credit), 0) FROM returns WHERE order_id = orders.id)))`;
+export const OPEN_ORDER_CONDITION = `EXISTS (
+  SELECT 1 FROM orders WHERE id = record_id AND (${IS_UNDELIVERED}
+    OR (SELECT total FROM document_contents WHERE id = content_id)
+      != (SELECT ifnull(sum(amount), 0) FROM payments WHERE order_id = orders.id)
+        + (SELECT ifnull(sum(credit), 0) FROM returns WHERE order_id = orders.id)))`;
 
 export function listCustomerOrderIds(context: BusinessContext, customerId: string): string[] {
   return context.database

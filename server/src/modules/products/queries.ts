@@ -1,18 +1,24 @@
 import type {BusinessContext} from '../../context.ts';
 import type {StoredRow} from '../../database/database.ts';
-import {findSearchCandidates} from '../../database/searchIndex.ts';
+import {addToSearchIndex, findSearchCandidates} from '../../database/searchIndex.ts';
 import {buildProductSearchText, splitSearchTerms} from '../../domain/search.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import type {Product, ProductQuery} from './schemas.ts';
 
 const UUID_LENGTH = 36;
+const PRICING_COLUMNS = `id, sku, name, kind, unit, price / 1e4 AS price, cost / 1e4 AS cost,
+  coverage_per_box / 1e4 AS coveragePerBox, roll_width / 1e4 AS rollWidth, taxable`;
 const SELECT_PRODUCTS = `
-  SELECT id, sku, name, manufacturer, collection, category, kind, unit, price / 1e4 AS price, cost / 1e4 AS cost,
-    coverage_per_box / 1e4 AS coveragePerBox, roll_width / 1e4 AS rollWidth, taxable, barcode, specs,
-    image_urls AS imageUrls, archived, external_id AS externalId
+  SELECT ${PRICING_COLUMNS}, manufacturer, collection, category, barcode, specs, image_urls AS imageUrls, archived,
+    external_id AS externalId
   FROM products WHERE business_id = ?`;
 
+/** The fields that a document line takes from its product. */
+export type ProductPricing = Pick<
+  Product,
+  'id' | 'sku' | 'name' | 'kind' | 'unit' | 'price' | 'cost' | 'coveragePerBox' | 'rollWidth' | 'taxable'
+>;
 type ProductRow = StoredRow<Product, 'taxable' | 'archived', 'specs' | 'imageUrls'>;
 
 function parseProductRow(row: ProductRow): Product {
@@ -28,6 +34,14 @@ function parseProductRow(row: ProductRow): Product {
 export function findProduct(context: BusinessContext, id: string): Product | undefined {
   const row = context.database.findRow<ProductRow>(`${SELECT_PRODUCTS} AND id = ?`, [context.businessId, id]);
   return row && parseProductRow(row);
+}
+
+export function findProductPricing(context: BusinessContext, id: string): ProductPricing | undefined {
+  const row = context.database.findRow<StoredRow<ProductPricing, 'taxable'>>(
+    `SELECT ${PRICING_COLUMNS} FROM products WHERE business_id = ? AND id = ?`,
+    [context.businessId, id],
+  );
+  return row && {...row, taxable: row.taxable === 1};
 }
 
 export function findProductBySku(context: BusinessContext, sku: string): Product | undefined {
@@ -61,7 +75,7 @@ export function listProductPositions(context: BusinessContext, query: ProductQue
   );
 }
 
-function buildParameters(context: BusinessContext, product: Product): object {
+function buildParameters(context: BusinessContext, product: Product) {
   return {
     ...product,
     businessId: context.businessId,
@@ -74,14 +88,16 @@ function buildParameters(context: BusinessContext, product: Product): object {
 }
 
 export function insertProduct(context: BusinessContext, product: Product): void {
-  context.database.run(
+  const parameters = buildParameters(context, product);
+  const {lastInsertRowid: searchKey} = context.database.run(
     `INSERT INTO products (id, business_id, sku, name, manufacturer, collection, category, kind, unit, price, cost,
        coverage_per_box, roll_width, taxable, barcode, specs, image_urls, archived, external_id, search_text)
      VALUES (@id, @businessId, @sku, @name, @manufacturer, @collection, @category, @kind, @unit,
        round(@price * 1e4), round(@cost * 1e4), round(@coveragePerBox * 1e4), round(@rollWidth * 1e4),
        @taxable, @barcode, @specs, @imageUrls, @archived, @externalId, @searchText)`,
-    buildParameters(context, product),
+    parameters,
   );
+  addToSearchIndex(context.database, 'products', searchKey, parameters.searchText);
   recordChange(context, 'products', product.id);
 }
 

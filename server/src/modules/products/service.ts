@@ -3,7 +3,15 @@ import type {BusinessContext, RequestContext} from '../../context.ts';
 import {LIMITS} from '../../domain/limits.ts';
 import {mergeFieldEdits} from '../../feed/fieldEdits.ts';
 import {ApiError, createFieldError, requireRecord} from '../../http/apiError.ts';
-import {findProduct, findProductBySku, hasStock, insertProduct, saveProduct} from './queries.ts';
+import {
+  findProduct,
+  findProductBySku,
+  findProductPricing,
+  hasStock,
+  insertProduct,
+  saveProduct,
+  type ProductPricing,
+} from './queries.ts';
 import type {CreateProductInput, Product, UpdateProductInput} from './schemas.ts';
 
 const DEFAULT_FIELDS = {
@@ -22,6 +30,10 @@ const DEFAULT_FIELDS = {
 
 export function getProduct(context: BusinessContext, id: string): Product {
   return requireRecord(findProduct(context, id), 'products', id);
+}
+
+export function getProductPricing(context: BusinessContext, id: string): ProductPricing {
+  return requireRecord(findProductPricing(context, id), 'products', id);
 }
 
 function assertValidProduct(context: BusinessContext, product: Product): void {

@@ -9,6 +9,8 @@ import {countChanges, listChanges, type Change} from './queries.ts';
 import type {PartitionPage, PullResponse} from './schemas.ts';
 
 const RECORDS_PER_PULL = 1000;
+/** Old closed records are skipped. A page skips a limited number, so that they do not delay the catalog. */
+const MAX_CHANGES_PER_RECORD = 20;
 /** Bounds the time for which a pull blocks other requests. A pull of fewer changes reads one snapshot. */
 const CHANGES_PER_BATCH = 200;
 
@@ -51,7 +53,7 @@ function listBacklogs(context: RequestContext, cursors: Record<string, string>):
     .map(partition => {
       const sentCursor = parseCursor(cursors[partition.name]);
       const cursor = sentCursor?.scope === initialCursor.scope ? sentCursor : initialCursor;
-      const changeCount = countChanges(context, partition.name, cursor.version);
+      const changeCount = cursor.remainingCount || countChanges(context, partition.name, cursor.version);
       return {...partition, cursor, isReset: cursor === initialCursor, changeCount};
     })
     .toSorted((left, right) => left.changeCount - right.changeCount);
@@ -72,7 +74,7 @@ function addChangeToPage(
   }
 }
 
-/** Reads the backlog's changes up to `recordLimit` records. `changeCount` also counts those that add no record. */
+/** Reads up to `recordLimit` records, and counts the changes that follow them. */
 async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
   const {name: partitionName, collection, cursor, isReset} = backlog;
   const query = {
@@ -82,8 +84,9 @@ async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
     openCondition: collection.openCondition,
   };
   const page: PartitionPage = {records: [], deletedIds: [], isReset, version: cursor.version};
+  const changeLimit = Math.min(backlog.changeCount, recordLimit * MAX_CHANGES_PER_RECORD);
   let changeCount = 0;
-  while (changeCount < backlog.changeCount && page.records.length < recordLimit) {
+  while (changeCount < changeLimit && page.records.length < recordLimit) {
     if (pull.batchSize === CHANGES_PER_BATCH) {
       await yieldToEventLoop();
       pull.batchSize = 0;
@@ -91,7 +94,7 @@ async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
     const limit = Math.min(CHANGES_PER_BATCH - pull.batchSize, recordLimit - page.records.length);
     const changes = listChanges(pull.context, {...query, afterVersion: page.version}, limit);
     if (changes.length === 0) {
-      break;
+      changeCount = backlog.changeCount;
     }
     for (const change of changes) {
       if (change.isSynced) {
@@ -102,7 +105,11 @@ async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
     changeCount += changes.length;
     pull.batchSize += changes.length;
   }
-  return {page, changeCount};
+  const isExhausted = changeCount > 0 && changeCount >= backlog.changeCount;
+  const remainingCount = isExhausted
+    ? countChanges(pull.context, partitionName, page.version)
+    : backlog.changeCount - changeCount;
+  return {page, remainingCount};
 }
 
 /** Shares a page evenly between the partitions, so that a large catalog delays no other collection. */
@@ -118,15 +125,15 @@ export async function pullChanges(context: RequestContext, cursors: Record<strin
   const backlogs = listBacklogs(context, cursors);
   let capacity = RECORDS_PER_PULL;
   for (const [index, backlog] of backlogs.entries()) {
-    const {page, changeCount} = await readPage(pull, backlog, Math.ceil(capacity / (backlogs.length - index)));
+    const {page, remainingCount} = await readPage(pull, backlog, Math.ceil(capacity / (backlogs.length - index)));
     capacity -= page.records.length;
-    response.cursors[backlog.name] = formatCursor({...backlog.cursor, version: page.version});
-    if (page.isReset || changeCount > 0) {
+    response.cursors[backlog.name] = formatCursor({...backlog.cursor, version: page.version, remainingCount});
+    if (page.isReset || page.version > backlog.cursor.version) {
       response.changes[backlog.name] = page;
     }
-    if (changeCount < backlog.changeCount) {
+    if (remainingCount > 0) {
       response.hasMore = true;
-      response.remainingCount += backlog.changeCount - changeCount;
+      response.remainingCount += remainingCount;
       response.incompletePartitions.push(backlog.name);
     }
   }
