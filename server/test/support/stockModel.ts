@@ -48,6 +48,7 @@ const selectRecord = (records, selector) => records[selector % records.length];
 async function expectOutcome(request, isAccepted) {
   const response = await request;
   expect(response.ok ? 'accepted' : response.status, response.text).toBe(isAccepted ? 'accepted' : 409);
+  return response;
 }
 
 /** A supply document is raised for an order at its location when the step asks for that and one exists. */
@@ -217,13 +218,19 @@ const ORDER_OPERATIONS = {
       order.delivered += boxCount;
     }
   }),
-  changeOrder: withOpenOrder(async (_model, client, order, {boxCount}) => {
+  changeOrder: withOpenOrder(async (model, client, order, {boxCount}) => {
     const body = {reason: 'Measured again', lines: [{id: order.lineId, requestedQty: convertToQty(boxCount)}]};
     const isAccepted = boxCount >= order.delivered;
-    await expectOutcome(client.post(`/orders/${order.id}/change-orders`, body), isAccepted);
+    const wasCovered = getUnreserved(order) === 0;
+    const response = await expectOutcome(client.post(`/orders/${order.id}/change-orders`, body), isAccepted);
     if (isAccepted) {
       order.ordered = boxCount;
       order.reserved = Math.min(order.reserved, boxCount - order.delivered);
+      // Added goods are reserved in full when one matching lot covers them. The model does not track lots.
+      const canReserve = wasCovered && getUnreserved(order) <= model.getAvailable(order.locationIndex);
+      if (canReserve && response.body.lines[0].reservedQty > convertToQty(order.reserved)) {
+        order.reserved += getUnreserved(order);
+      }
     }
   }),
   returnGoods: withOpenOrder(async (model, client, order, step) => {
