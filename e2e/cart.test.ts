@@ -126,3 +126,15 @@ test('keeps typed rooms when the tablet is rotated', async ({openDevice}) => {
 
   await expect(device.getField('Room 1 name')).toHaveValue('Entry hall');
 });
+
+test('keeps a half-edited line when the tablet is rotated', async ({openDevice}) => {
+  const device = await openDevice({role: 'sales'});
+  await addQuantity(device, 'AC-6010', '5');
+  await device.press(/5 units/);
+  await device.fill('Quantity', '7');
+
+  await device.page.setViewportSize(VIEWPORTS.portrait);
+
+  await expect(device.getByRole('button', 'Open cart')).toBeAttached();
+  await expect(device.getField('Quantity')).toHaveValue('7');
+});

@@ -121,3 +121,18 @@ test('shows an Inventory user a product with its cost and no way to sell it', as
   await device.expectText(/^Cost \$/);
   await device.expectNoText(/^Add to cart/);
 });
+
+test('scrolls to the last product of a catalog that is longer than one page of rows', async ({openDevice, api}) => {
+  for (let index = 100; index < 250; index += 1) {
+    const fields = {manufacturer: 'Mill', category: 'Hardwood', unit: 'unit', price: 1};
+    await api.admin.post('/products', {...fields, sku: `ZZ-${index}`, name: `Zebrano ${index}`});
+  }
+  const device = await openDevice({role: 'sales'});
+  await device.openTab('Catalog');
+  await device.getByRole('button', /CP-5030/).hover();
+
+  await expect(async () => {
+    await device.page.mouse.wheel(0, 5000);
+    await expect(device.getByText('Zebrano 249')).toBeVisible({timeout: 500});
+  }).toPass();
+});

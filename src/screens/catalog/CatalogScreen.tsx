@@ -7,6 +7,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {CartBar} from '../cart/components/CartBar';
 import {CartPane} from '../cart/components/CartPane';
 import {Screen} from '../shared/Screen';
+import {SecondPane} from '../shared/SecondPane';
 import {CatalogBrowser} from './components/CatalogBrowser';
 import {ProductFormSheet} from './components/ProductFormSheet';
 
@@ -21,7 +22,13 @@ export function CatalogScreen() {
     <Screen
       title={t('catalog.title')}
       actions={canEdit && <IconButton variant="tinted" icon="plus" label={t('catalog.form.new')} onPress={form.open} />}
-      sidePane={canSell && hasTwoPanes && <CartPane />}>
+      sidePane={
+        canSell && (
+          <SecondPane className="w-[372px]">
+            <CartPane />
+          </SecondPane>
+        )
+      }>
       <CatalogBrowser onCreate={canEdit ? form.open : undefined}>
         {canSell && !hasTwoPanes && <CartBar />}
       </CatalogBrowser>

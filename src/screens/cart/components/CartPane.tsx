@@ -11,7 +11,7 @@ export function CartPane() {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="w-[372px] border-l border-border bg-card px-5"
+      className="flex-1 border-l border-border bg-card px-5"
       style={{paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 20)}}>
       <View className="min-h-[72px] flex-row items-center gap-2">
         <Text role="heading" variant="title" className="flex-1">
