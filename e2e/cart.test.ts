@@ -135,6 +135,6 @@ test('keeps a half-edited line when the tablet is rotated', async ({openDevice})
 
   await device.page.setViewportSize(VIEWPORTS.portrait);
 
-  await expect(device.getByRole('button', 'Open cart')).toBeAttached();
+  await device.expectText('1 item');
   await expect(device.getField('Quantity')).toHaveValue('7');
 });

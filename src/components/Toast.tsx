@@ -2,6 +2,7 @@ import {createContext, useCallback, useContext, useEffect, useId, useMemo, useSt
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '../device/deviceServices';
+import {useLayout} from '../hooks/useLayout';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {Button} from './Button';
 import {Icon} from './Icon';
@@ -39,6 +40,7 @@ export function ToastHost() {
   const {toast, topHostId, registerHost, dismissToast} = useRequiredContext(ToastStateContext, 'ToastStateContext');
   const hostId = useId();
   const insets = useSafeAreaInsets();
+  const {hasTwoPanes} = useLayout();
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
   if (!toast || hostId !== topHostId) {
     return null;
@@ -47,11 +49,11 @@ export function ToastHost() {
   return (
     <View
       pointerEvents={action ? 'box-none' : 'none'}
-      className="absolute left-4 right-4 items-center"
-      style={{top: insets.top + 12}}>
+      className={`absolute ${hasTwoPanes ? 'w-[340px] items-start' : 'left-4 right-4 items-center'}`}
+      style={hasTwoPanes ? {bottom: insets.bottom + 28, left: insets.left + 104} : {top: insets.top + 12}}>
       <View
         role="status"
-        className="min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-button border border-border bg-card px-4 shadow-lg">
+        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-button border border-border bg-card px-4 shadow-lg">
         <Icon name={ICONS[tone]} color={tone} />
         <Text variant="strong" className="shrink py-3">
           {message}

@@ -7,6 +7,7 @@ import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {ConfirmSheet, Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
 import {ZoomableImage} from '../../../components/ZoomableImage';
 import {addProductImage, removeProductImage} from '../../../features/catalog/commands';
 import {useCanShowInternal} from '../../../features/session/hooks';
@@ -81,7 +82,7 @@ export const ProductGallery = memo(function ProductGallery({
   const fullUri = useImageUri(imageUrl, 'full');
 
   return (
-    <Card className={className}>
+    <Card className={imageUrl ? className : 'h-44'}>
       {imageUrl ? (
         <Pressable
           role="button"
@@ -95,8 +96,11 @@ export const ProductGallery = memo(function ProductGallery({
           </View>
         </Pressable>
       ) : (
-        <View className="flex-1 items-center justify-center bg-primary-tint">
-          <Icon name={product.kind === 'service' ? 'hammer-wrench' : 'texture-box'} size={72} color="primary-text" />
+        <View className="flex-1 items-center justify-center gap-2 bg-primary-tint">
+          <Icon name={product.kind === 'service' ? 'hammer-wrench' : 'texture-box'} size={56} color="primary-text" />
+          <Text variant="chip" color="primary-text">
+            {t('catalog.photos.none')}
+          </Text>
         </View>
       )}
       {product.imageUrls.length > 1 && (
