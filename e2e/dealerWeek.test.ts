@@ -59,6 +59,7 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
     await seller.press('Counter sale');
     await createCustomerAtCheckout(seller, 'Wes Walker');
     await seller.press('Take payment and hand over');
+    await seller.press('Done');
     await seller.expectText(/^8 units$/);
   });
 
@@ -79,7 +80,7 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
 
   await test.step('take a deposit and reconnect', async () => {
     await seller.press('Record payment');
-    await seller.fill('Amount', '810');
+    await seller.choose('50% deposit · $810.00');
     await seller.press('Record payment');
     await seller.goOnline();
     await seller.expectText(/SO-1002/);
@@ -124,6 +125,7 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
     await installer.press('Report problem');
     await owner.press(/^Notifications/);
     await owner.expectText(/Subfloor not ready/);
+    await seller.expectText('Problem on the job: Subfloor not ready');
   });
 
   await test.step('add a box of oak by change order, and deliver the rest', async () => {
@@ -134,11 +136,18 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
     await seller.press(/^Save/);
     await seller.press('More actions');
     await seller.press('Mark delivered');
+    await seller.press('Include all');
     await seller.press('Mark delivered');
+    await seller.getByRole('img', 'Delivered, done').waitFor();
     await seller.press('Record payment');
-    await seller.fill('Amount', '918');
     await seller.press('Record payment');
     await seller.expectText(/^Paid/);
+  });
+
+  await test.step('finish the installation', async () => {
+    await installer.press(/^Resume|^Start job/);
+    await installer.press('Complete job');
+    await expect(seller.getByRole('img', 'Installed, done')).toBeVisible();
   });
 
   await test.step('take back a box of tile and refund it', async () => {

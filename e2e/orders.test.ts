@@ -57,7 +57,6 @@ test('acceptance check 9: a $200 request paid at the checkout appears on the tab
   server,
   page,
 }) => {
-  await api.admin.send('PUT', '/integrations/payment', {url: `${server.url}/dev/gateway`});
   await createOrder(api);
   const device = await openOrder(openDevice);
 
@@ -170,7 +169,7 @@ test('saves a signed change order with its difference', async ({openDevice, api}
 });
 
 test('remeasures a room and changes the discount and tax in a change order', async ({openDevice, api}) => {
-  const {getOrder} = await createOrder(api, {steps: ['reserve']});
+  const {order, getOrder} = await createOrder(api, {steps: ['reserve']});
   const device = await openOrder(openDevice);
 
   await device.press('Change order');
@@ -188,6 +187,7 @@ test('remeasures a room and changes the discount and tax in a change order', asy
   await expect
     .poll(getOrder)
     .toMatchObject({total: 1092, lines: [{qty: 260, reservedQty: 260, rooms: [{name: 'Den'}]}]});
+  expect(await api.listItems(`/customers/${order.customerId}/job-sites`)).toMatchObject([{rooms: [{name: 'Den'}]}]);
 });
 
 test('replaces a product in a change order and releases its reservation', async ({openDevice, api}) => {

@@ -1,7 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getBalanceDue} from '../../../server/src/domain/payments';
 import {sumDecimals} from '../../../server/src/domain/decimal';
+import {getBalanceDue} from '../../../server/src/domain/payments';
 import type {RootState} from '../../store';
+import {compareText} from '../../utils/compareText';
 import {selectRecords} from '../records/selectors';
 import {sortCustomersByName} from './search';
 
@@ -16,7 +17,7 @@ export const selectCustomersByName = createSelector(
 export const selectCustomerLog = createSelector(
   [(state: RootState) => selectRecords(state, 'commEntries'), selectCustomerId],
   (entries, customerId) =>
-    entries.filter(entry => entry.customerId === customerId).sort((first, second) => second.at.localeCompare(first.at)),
+    entries.filter(entry => entry.customerId === customerId).sort((first, second) => compareText(second.at, first.at)),
 );
 
 function listNewestFirst<Document extends {customerId: string; createdAt: string}>(
@@ -25,7 +26,7 @@ function listNewestFirst<Document extends {customerId: string; createdAt: string
 ): Document[] {
   return documents
     .filter(document => document.customerId === customerId)
-    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+    .sort((first, second) => compareText(second.createdAt, first.createdAt));
 }
 
 export const selectCustomerQuotes = createSelector(

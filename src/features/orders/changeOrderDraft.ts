@@ -6,8 +6,10 @@ import {
   type DraftContent,
   type DraftLine,
 } from '../../../server/src/domain/documentContent';
+import type {Room} from '../../../server/src/domain/measurements';
 import {changesCreditedTerms} from '../../../server/src/domain/returns';
 import type {Order} from '../../services/api.generated';
+import {listMeasuredRooms} from '../cart/measurements';
 
 /** Returns the line at a typed quantity, which is final: its rooms and its waste no longer explain it. */
 export function withTypedQty(line: DraftLine, qty: number): DraftLine {
@@ -20,6 +22,13 @@ function serializeContent(content: DraftContent): string {
 
 export function hasContentChanged(order: Order, content: DraftContent): boolean {
   return serializeContent(order) !== serializeContent(content);
+}
+
+/** The rooms that were added or measured again. The others may be older than those on the job site. */
+export function listChangedRooms(order: Order, content: DraftContent): Room[] {
+  const serializeRoom = ({id, name, rectangles}: Room) => JSON.stringify([id, name, rectangles]);
+  const orderedRooms = listMeasuredRooms(order.lines).map(serializeRoom);
+  return listMeasuredRooms(content.lines).filter(room => !orderedRooms.includes(serializeRoom(room)));
 }
 
 export type ChangeOrderError = 'noLines' | 'belowDiscount' | 'credited' | 'unchanged';

@@ -5,6 +5,7 @@ import {getBalanceDue, getRefundDue} from '../../../server/src/domain/payments';
 import {isOpenSupply} from '../../../server/src/domain/supply';
 import type {Order} from '../../services/api.generated';
 import type {RootState} from '../../store';
+import {compareText} from '../../utils/compareText';
 import {createLocationDocumentsSelector} from '../documents/selectors';
 import {selectRecords} from '../records/selectors';
 import {selectCurrentLocationId} from '../session/selectors';
@@ -49,20 +50,27 @@ export const selectOpenPickLists = createSelector(
       .sort(
         (left, right) =>
           Number(left.fulfillment === 'new') - Number(right.fulfillment === 'new') ||
-          left.createdAt.localeCompare(right.createdAt),
+          compareText(left.createdAt, right.createdAt),
       ),
+);
+
+/** Earliest first. */
+export const selectOrderJobs = createSelector(
+  [(state: RootState) => selectRecords(state, 'appointments'), (_state: RootState, orderId: string) => orderId],
+  (appointments, orderId) =>
+    appointments.filter(job => job.orderId === orderId).sort((left, right) => compareText(left.start, right.start)),
 );
 
 /** The open records that a cancellation of the order flags. */
 export const selectOpenOrderWork = createSelector(
   [
-    (state: RootState) => selectRecords(state, 'appointments'),
+    selectOrderJobs,
     (state: RootState) => selectRecords(state, 'transfers'),
     (state: RootState) => selectRecords(state, 'purchaseOrders'),
     (_state: RootState, orderId: string) => orderId,
   ],
-  (appointments, transfers, purchaseOrders, orderId) => ({
-    jobs: appointments.filter(job => job.orderId === orderId && isOpenAppointmentStatus(job.status)),
+  (jobs, transfers, purchaseOrders, orderId) => ({
+    jobs: jobs.filter(job => isOpenAppointmentStatus(job.status)),
     supplies: [...transfers, ...purchaseOrders].filter(supply => supply.orderId === orderId && isOpenSupply(supply)),
   }),
 );

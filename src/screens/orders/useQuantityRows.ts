@@ -28,6 +28,9 @@ export function useQuantityRows<Source extends QuantitySource>(sources: Source[]
     filledRows,
     isDirty: Object.keys(textsByKey).length > 0,
     formError: isSubmitted && isEmpty ? t('orders.quantity.none') : undefined,
+    hasRemainder: rows.some(row => !row.error && row.qty < row.maxQty),
+    fillAll: () =>
+      setTextsByKey(Object.fromEntries(sources.map(({key, line, maxQty}) => [key, formatQuantityText(maxQty, line)]))),
     /** Shows the errors, and returns whether there are none. */
     validate(): boolean {
       setIsSubmitted(true);

@@ -9,6 +9,8 @@ import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
+import {saveJobSite} from '../../../features/jobSites/commands';
+import {listChangedRooms} from '../../../features/orders/changeOrderDraft';
 import {createChangeOrder} from '../../../features/orders/fulfillmentCommands';
 import {useRecord} from '../../../features/records/hooks';
 import {useSubmitCommand} from '../../../hooks/useAction';
@@ -45,7 +47,16 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
     return !isReasonMissing && !contentError;
   }
 
-  async function save(signature: Signature | null): Promise<void> {
+  async function saveChangedRooms(): Promise<boolean> {
+    const rooms = listChangedRooms(order, draft.draftContent);
+    const address = draft.draftContent.jobSiteAddress ?? customer?.address ?? '';
+    return (
+      rooms.length === 0 ||
+      submitCommand(saveJobSite({customerId: order.customerId, address, rooms, removedRoomIds: []}))
+    );
+  }
+
+  async function saveChangeOrder(signature: Signature | null): Promise<void> {
     const command = createChangeOrder({
       orderId: order.id,
       content: draft.draftContent,
@@ -53,7 +64,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
       reason: reason.trim(),
       signature,
     });
-    if (await submitCommand(command, t('orders.change.saved'))) {
+    if ((await saveChangedRooms()) && (await submitCommand(command, t('orders.change.saved')))) {
       onClose();
     }
   }
@@ -98,7 +109,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
             <Button
               isLarge
               label={t('orders.change.save')}
-              onPress={() => validate() && save(null)}
+              onPress={() => validate() && saveChangeOrder(null)}
               className="flex-1"
             />
           </View>
@@ -121,7 +132,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
           title={t('orders.change.signTitle')}
           signerName={customer?.name ?? ''}
           confirmLabel={t('orders.change.save')}
-          onSign={save}
+          onSign={saveChangeOrder}
           onClose={signatureSheet.close}>
           <Text>{reason}</Text>
           <View className="rounded-button bg-muted p-4">{totals}</View>

@@ -13,6 +13,7 @@ import {Sheet} from '../../../components/Sheet';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
+import {useToast} from '../../../components/Toast';
 import {recordPayment} from '../../../features/orders/paymentCommands';
 import {useRecord} from '../../../features/records/hooks';
 import {selectIsOffline} from '../../../features/records/selectors';
@@ -24,16 +25,16 @@ import {parseDecimal, validateDecimal} from '../../../utils/validation';
 import {OnlineOnly} from '../../shared/OnlineOnly';
 import {describeGoods} from '../formatting';
 import {useFulfillment, type ReservationRefusal} from '../useFulfillment';
-import {PaidNotDeliveredSheet, type TakenPayment} from './PaidNotDeliveredSheet';
+import {CounterSaleResultSheet, type TakenPayment} from './CounterSaleResultSheet';
 import {RefusalNotice} from './RefusalNotice';
 
 interface CounterSaleFormProps {
   order: Order;
-  onPaidOnly(payment: TakenPayment): void;
+  onPaid(payment: TakenPayment): void;
   onClose(): void;
 }
 
-function CounterSaleForm({order, onPaidOnly, onClose}: CounterSaleFormProps) {
+function CounterSaleForm({order, onPaid, onClose}: CounterSaleFormProps) {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const submitCommand = useSubmitCommand();
@@ -56,23 +57,25 @@ function CounterSaleForm({order, onPaidOnly, onClose}: CounterSaleFormProps) {
       (change < 0 ? t('orders.counterSale.tenderedTooLow') : undefined))
     : undefined;
 
-  async function takePayment(successMessage?: string): Promise<boolean> {
+  async function takePayment(): Promise<void> {
     const payment = recordPayment({id: createId(), orderId: order.id, method, amount, note: '', sendReceipt});
-    return amount === 0 || submitCommand(payment, successMessage);
+    if (amount === 0 || (await submitCommand(payment))) {
+      onPaid({amount, change});
+    }
   }
 
   /** The stock check comes first, so that a shortage takes no money. */
   async function completeSale(overrules?: ReservationRefusal): Promise<void> {
     setIsSubmitted(true);
-    if (!tenderedError && (await fulfillment.submit(overrules)) && (await takePayment(t('orders.counterSale.done')))) {
-      onClose();
+    if (!tenderedError && (await fulfillment.submit(overrules))) {
+      await takePayment();
     }
   }
 
   async function takePaymentOnly(): Promise<void> {
     setIsSubmitted(true);
-    if (!tenderedError && (await takePayment())) {
-      onPaidOnly({amount, change});
+    if (!tenderedError) {
+      await takePayment();
     }
   }
 
@@ -141,10 +144,23 @@ function CounterSaleForm({order, onPaidOnly, onClose}: CounterSaleFormProps) {
 
 /** Takes the balance and hands over all goods in one step. The order may still be queued. */
 export function CounterSaleSheet({orderId, onClose}: {orderId: string; onClose(): void}) {
+  const {t} = useTranslation();
+  const showToast = useToast();
   const order = useRecord('orders', orderId);
   const [takenPayment, setTakenPayment] = useState<TakenPayment>();
-  if (takenPayment) {
-    return <PaidNotDeliveredSheet payment={takenPayment} onClose={onClose} />;
+
+  // A sale from the cart has already placed its order, which would otherwise go unnoticed.
+  function closeUnpaid(): void {
+    showToast(t('orders.counterSale.leftUnpaid'), {tone: 'warning'});
+    onClose();
   }
-  return order ? <CounterSaleForm order={order} onPaidOnly={setTakenPayment} onClose={onClose} /> : null;
+
+  if (!order) {
+    return null;
+  }
+  return takenPayment ? (
+    <CounterSaleResultSheet order={order} payment={takenPayment} onClose={onClose} />
+  ) : (
+    <CounterSaleForm order={order} onPaid={setTakenPayment} onClose={closeUnpaid} />
+  );
 }

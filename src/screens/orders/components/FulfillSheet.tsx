@@ -85,6 +85,13 @@ export function FulfillSheet({goods, action, onClose}: {goods: OrderGoods; actio
           onChangeText={setText}
         />
       ))}
+      {form.hasRemainder && (
+        <Notice
+          tone="info"
+          message={t('orders.fulfill.remainder')}
+          action={<Button variant="link" label={t('orders.fulfill.includeAll')} onPress={form.fillAll} />}
+        />
+      )}
       {form.formError ? <Notice tone="danger" icon="alert-circle-outline" message={form.formError} /> : null}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import type {Order} from '../../../services/api.generated';
 import {HistoryCard} from './HistoryCard';
 import {ItemsCard} from './ItemsCard';
 import {OrderHeaderCard} from './OrderHeaderCard';
+import {OrderJobsCard} from './OrderJobs';
 import {PaymentCard} from './PaymentCard';
 
 export const OrderDetail = memo(function OrderDetail({order}: {order: Order}) {
@@ -17,6 +18,7 @@ export const OrderDetail = memo(function OrderDetail({order}: {order: Order}) {
       <ItemsCard order={order} />
       <AfterFirstFrame>
         <PaymentCard order={order} />
+        <OrderJobsCard orderId={order.id} />
         <HistoryCard order={order} />
       </AfterFirstFrame>
     </ScrollView>

@@ -22,6 +22,7 @@ import {SyncBadge} from '../../shared/SyncBadge';
 import type {GoodsAction} from '../useFulfillment';
 import {FulfillmentTimeline} from './FulfillmentTimeline';
 import {FulfillSheet} from './FulfillSheet';
+import {JobProblemNotice} from './OrderJobs';
 import {OrderMenu} from './OrderMenu';
 
 /** With more lines, or on a phone, the payment card starts below the screen, so the header repeats its amount. */
@@ -87,6 +88,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
         </View>
       </View>
       <FulfillmentTimeline timeline={order.timeline} />
+      <JobProblemNotice orderId={order.id} />
       {isAwaitingHandover(order) && (
         <Notice
           tone="warning"

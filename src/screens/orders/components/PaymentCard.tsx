@@ -6,6 +6,7 @@ import {applyRequestExpiry, getBalanceDue, getRefundDue} from '../../../../serve
 import {Button} from '../../../components/Button';
 import {Card, SectionTitle} from '../../../components/Card';
 import {FigureRow} from '../../../components/FigureRow';
+import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {usePermission} from '../../../features/session/hooks';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -89,6 +90,7 @@ export function PaymentCard({order}: {order: Order}) {
               )}
             </OnlineOnly>
           )}
+          {!canRefund && getRefundDue(order) > 0 && <Notice message={t('payments.refund.needsAdmin')} />}
           {canRefund && !hasBalance && (
             <Button
               variant={getRefundDue(order) > 0 ? 'tinted' : 'secondary'}
