@@ -145,7 +145,8 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
   });
 
   await test.step('finish the installation', async () => {
-    await installer.press(/^Resume|^Start job/);
+    await installer.press('Resume job');
+    await installer.press('Complete job');
     await installer.press('Complete job');
     await expect(seller.getByRole('img', 'Installed, done')).toBeVisible();
   });
