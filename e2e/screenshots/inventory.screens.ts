@@ -4,6 +4,7 @@ import {createStockFixture, openOrder, openStockRow, openSupplyDocument} from '.
 defineScreenshots('inventory', 'inventory', async ({device, capture, size}) => {
   const closeDetail = () => size !== 'tablet' && device.press('Back');
   await device.openTab('Inventory');
+  await device.page.getByTestId('stock-row-CP-5010').locator('img').waitFor({state: 'attached'});
   await capture('stock');
   await device.press('Low stock');
   await capture('low-stock');
@@ -105,4 +106,15 @@ defineLongTextScreenshots('inventory', 'inventory', async ({device, capture, bus
   await capture('long-purchase-order');
   await device.press('Receive');
   await capture('long-receive');
+});
+
+defineScreenshots('reserve', 'sales', async ({device, capture, api}) => {
+  const stock = await createStockFixture(api, {warehouseBoxCount: 6});
+  const order = await stock.createPartlyReservedOrder('A');
+  await device.openLink(`floorwright://purchase-orders/${(await stock.sendPurchaseOrder(3, order.id)).id}`);
+  await device.expectText('What arrives is reserved');
+  await capture('purchase-order-as-sales');
+  await device.openLink(`floorwright://transfers/${(await stock.sendTransfer(3, order.id)).id}`);
+  await device.expectText(/^In transit/);
+  await capture('transfer-as-sales');
 });

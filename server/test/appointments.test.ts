@@ -59,6 +59,16 @@ describe('booking', () => {
 
     expect(body.items.map(item => item.id)).toEqual([longJob.id]);
   });
+
+  test('lists a job of the maximum length in its last hour', async () => {
+    const {salesClient, jobInput} = await createJobFixture();
+    const times = {start: '2027-04-01T12:00:00Z', end: '2027-05-31T12:00:00Z'};
+    const longestJob = await salesClient.create('/appointments', {...jobInput, ...times});
+
+    const {body} = await salesClient.get('/appointments?from=2027-05-31T11:00:00Z&to=2027-06-01T00:00:00Z');
+
+    expect(body.items.map(item => item.id)).toEqual([longestJob.id]);
+  });
 });
 
 describe('status', () => {

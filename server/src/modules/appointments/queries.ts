@@ -1,5 +1,7 @@
 import type {BusinessContext, RequestContext} from '../../context.ts';
+import {APPOINTMENT_LIMITS} from '../../domain/appointments.ts';
 import {hasPermission} from '../../domain/permissions.ts';
+import {addDaysToTime} from '../../domain/time.ts';
 import {recordChange} from '../../feed/changes.ts';
 import type {ListPosition} from '../../http/recordRoutes.ts';
 import {parseRowidCursor} from '../../http/schemas.ts';
@@ -54,12 +56,13 @@ export function listCustomerAppointments(context: BusinessContext, customerId: s
 
 export function listAppointmentPositions(context: RequestContext, query: AppointmentQuery): ListPosition[] {
   const conditions = [
-    'business_id = @businessId',
-    'rowid < @cursor',
+    // A unary plus keeps SQLite from choosing the index of that column.
+    query.customerId ? '+business_id = @businessId' : 'business_id = @businessId',
+    query.from ? '+rowid < @cursor' : 'rowid < @cursor',
     'location_id IN (SELECT value FROM json_each(@locationIds))',
     query.locationId && 'location_id = @locationId',
     query.customerId && 'customer_id = @customerId',
-    query.from && 'ends_at > @from',
+    query.from && 'ends_at > @from AND starts_at >= @earliestStart',
     query.to && 'starts_at < @to',
     !hasPermission(context.user.role, 'schedule.manage') &&
       `EXISTS (SELECT 1 FROM appointment_assignees
@@ -71,6 +74,7 @@ export function listAppointmentPositions(context: RequestContext, query: Appoint
     {
       ...query,
       businessId: context.businessId,
+      earliestStart: query.from ? addDaysToTime(query.from, -APPOINTMENT_LIMITS.dayCount) : null,
       userId: context.user.id,
       locationIds: JSON.stringify(context.user.locationIds),
       cursor: parseRowidCursor(query.cursor),

@@ -20,6 +20,7 @@ const MIN_LABEL_WIDTH = 124;
 const MIN_FULL_LABEL_WIDTH = 190;
 const MIN_WRAPPED_NAME_HEIGHT = 60;
 const MIN_ADDRESS_HEIGHT = 72;
+const MIN_WRAPPED_NAME_AND_ADDRESS_HEIGHT = 90;
 const MIN_MATERIAL_HEIGHT = 140;
 
 const STATUS_ICONS: Partial<Record<AppointmentStatus, IconName>> = {
@@ -31,7 +32,7 @@ const STATUS_ICONS: Partial<Record<AppointmentStatus, IconName>> = {
 interface AppointmentBlockProps {
   appointment: Appointment;
   width: number;
-  /** Without it the block grows with its content, and ends with `timeLabel` in place of the address. */
+  /** Without it the block grows with its content, and shows no address. */
   height?: number;
   timeLabel?: string;
 }
@@ -58,7 +59,8 @@ export const AppointmentBlock = memo(function AppointmentBlock({
   const material = appointment.materials.find(({imageUrl}) => imageUrl);
   const isWide = width >= MIN_LABEL_WIDTH;
   const hasRoomFor = (minHeight: number) => height !== undefined && height >= minHeight;
-  const isNameWrapped = height === undefined || hasRoomFor(isWide ? MIN_MATERIAL_HEIGHT : MIN_WRAPPED_NAME_HEIGHT);
+  const isNameWrapped =
+    height === undefined || hasRoomFor(isWide ? MIN_WRAPPED_NAME_AND_ADDRESS_HEIGHT : MIN_WRAPPED_NAME_HEIGHT);
 
   return (
     <Pressable

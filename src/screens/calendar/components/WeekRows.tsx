@@ -120,7 +120,8 @@ export function WeekRows({columns, ...rowProps}: WeekRowsProps) {
               {...rowProps}
               column={item}
               blockWidth={Math.floor(blocksWidth / blocksPerRow) - BLOCK_GAP}
-              minHeight={Math.floor(size.height / columns.length)}
+              // The spare share lets a busy day grow without scrolling.
+              minHeight={Math.floor(size.height / (columns.length + 1))}
               isFirst={index === 0}
             />
           )}
