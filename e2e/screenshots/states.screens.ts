@@ -3,8 +3,11 @@ import {TAB_NAMES_BY_ROLE} from '../support/device.ts';
 import {createBusiness} from '../support/newBusiness.ts';
 import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
-async function captureTabs({device, capture}, role = 'admin') {
+async function captureTabs({device, capture}, role = 'admin', {reloadsEachTab = false} = {}) {
   for (const tabName of TAB_NAMES_BY_ROLE[role]) {
+    if (reloadsEachTab) {
+      await device.page.reload();
+    }
     await device.openTab(tabName);
     await capture(tabName.toLowerCase().replace(' ', '-'));
   }
@@ -16,6 +19,7 @@ async function signInWithoutSync(device, role, handlePull) {
   await device.fill('Email', DEMO_LOGINS[role].email);
   await device.fill('Password', DEMO_PASSWORD);
   await device.press('Sign in');
+  await device.page.getByRole('tab').first().waitFor();
 }
 
 defineScreenshots('empty', undefined, async context => {
@@ -26,7 +30,8 @@ defineScreenshots('empty', undefined, async context => {
 for (const role of Object.keys(TAB_NAMES_BY_ROLE)) {
   defineScreenshots(`loading/${role}`, undefined, async context => {
     await signInWithoutSync(context.device, role, () => undefined);
-    await captureTabs(context, role);
+    // The held request times out after 15 s, which ends the loading state.
+    await captureTabs(context, role, {reloadsEachTab: true});
   });
 
   defineScreenshots(`unavailable/${role}`, undefined, async context => {

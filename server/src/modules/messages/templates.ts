@@ -20,9 +20,12 @@ export function renderEmailHtml(content: MessageContent, business: Business, pub
       <body
         style="margin:0;padding:24px;background:#F8FAFC;color:#0F172A;font:16px/24px Inter,Helvetica,Arial,sans-serif">
         <div
-          style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF;border-top:4px solid ${business.color};overflow-wrap:anywhere">
+          style="max-width:520px;margin:0 auto;padding:28px;border:1px solid #E2E8F0;border-radius:20px;background:#FFFFFF;overflow-wrap:anywhere">
           ${business.logoUrl && html`<img src="${publicUrl + business.logoUrl}" alt="" height="48" />`}
-          <p style="margin:0 0 20px;color:${business.color};font-weight:800">${business.name}</p>
+          <p
+            style="margin:0 0 20px;padding-bottom:16px;border-bottom:3px solid ${business.color};font-size:18px;font-weight:800">
+            ${business.name}
+          </p>
           <h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${subject}</h1>
           ${paragraphs.map(paragraph => html`<p style="margin:0 0 16px;white-space:pre-line">${paragraph}</p>`)}
           ${link && html`<a href="${link.url}" style="${buttonStyle}">${link.label}</a>`}

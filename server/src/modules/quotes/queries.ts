@@ -1,10 +1,6 @@
-import type {BusinessContext, RequestContext} from '../../context.ts';
+import type {BusinessContext} from '../../context.ts';
 import type {Database} from '../../database/database.ts';
-import {parseShortReference} from '../../domain/reference.ts';
 import {recordChange} from '../../feed/changes.ts';
-import type {ListPosition} from '../../http/recordRoutes.ts';
-import {listDocumentPositions} from '../documents/listQueries.ts';
-import type {DocumentQuery} from '../documents/schemas.ts';
 import type {Quote} from './schemas.ts';
 
 /** A row of `quotes`. Its `status` is the stored one, never `expired`. */
@@ -38,18 +34,6 @@ export function findQuoteHeader(context: BusinessContext, id: string): QuoteHead
      FROM quotes WHERE id = ? AND business_id = ?`,
     [id, context.businessId],
   );
-}
-
-/** A search that is the reference of a quote finds that quote. Any other matches numbers and customer names. */
-export function listQuotePositions(context: RequestContext, query: DocumentQuery): ListPosition[] {
-  const idSuffix = parseShortReference(query.search ?? '');
-  const referencedPosition =
-    idSuffix &&
-    context.database.findRow<ListPosition>(
-      'SELECT id, rowid AS cursor FROM quotes WHERE business_id = ? AND substr(id, -10) = ?',
-      [context.businessId, idSuffix],
-    );
-  return referencedPosition ? [referencedPosition] : listDocumentPositions(context, 'quotes', query);
 }
 
 export function insertQuoteHeader(context: BusinessContext, header: QuoteHeader): void {

@@ -2,11 +2,11 @@ import {requireRecord} from '../../http/apiError.ts';
 import {defineCommandRoute, defineGetRoute, defineListRoute} from '../../http/recordRoutes.ts';
 import {defineRoute} from '../../http/route.ts';
 import type {ServerModule} from '../../module.ts';
+import {listDocumentPositions} from '../documents/listQueries.ts';
 import {documentQuerySchema} from '../documents/schemas.ts';
 import {orderCollection} from '../orders/collection.ts';
 import {quoteCollection as collection, findQuote} from './collection.ts';
 import {acceptQuote, declineQuote} from './decisions.ts';
-import {listQuotePositions} from './queries.ts';
 import {
   acceptQuoteSchema,
   convertQuoteSchema,
@@ -30,7 +30,7 @@ export const quotesModule: ServerModule = {
       permission: 'sales.manage',
       collection,
       query: documentQuerySchema,
-      listPositions: (context, {query}) => listQuotePositions(context, query),
+      listPositions: (context, {query}) => listDocumentPositions(context, 'quotes', query),
     }),
     defineGetRoute({
       path: '/quotes/:id',

@@ -142,14 +142,20 @@ function CounterSaleForm({order, onPaid, onClose}: CounterSaleFormProps) {
   );
 }
 
+interface CounterSaleSheetProps {
+  orderId: string;
+  /** False for a sale from the cart, whose order is already placed but not shown. */
+  isOrderShown?: boolean;
+  onClose(): void;
+}
+
 /** Takes the balance and hands over all goods in one step. The order may still be queued. */
-export function CounterSaleSheet({orderId, onClose}: {orderId: string; onClose(): void}) {
+export function CounterSaleSheet({orderId, isOrderShown, onClose}: CounterSaleSheetProps) {
   const {t} = useTranslation();
   const showToast = useToast();
   const order = useRecord('orders', orderId);
   const [takenPayment, setTakenPayment] = useState<TakenPayment>();
 
-  // A sale from the cart has already placed its order, which would otherwise go unnoticed.
   function closeUnpaid(): void {
     showToast(t('orders.counterSale.leftUnpaid'), {tone: 'warning'});
     onClose();
@@ -161,6 +167,6 @@ export function CounterSaleSheet({orderId, onClose}: {orderId: string; onClose()
   return takenPayment ? (
     <CounterSaleResultSheet order={order} payment={takenPayment} onClose={onClose} />
   ) : (
-    <CounterSaleForm order={order} onPaid={setTakenPayment} onClose={closeUnpaid} />
+    <CounterSaleForm order={order} onPaid={setTakenPayment} onClose={isOrderShown ? onClose : closeUnpaid} />
   );
 }

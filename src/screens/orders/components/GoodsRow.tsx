@@ -62,7 +62,8 @@ export function GoodsRow({line, deliveries, badge, pricing}: GoodsRowProps) {
           </Text>
           {isPhone && amount}
         </View>
-        <Text variant="caption">{joinDetails(arithmetic, progress)}</Text>
+        <Text variant="caption">{isPhone ? arithmetic : joinDetails(arithmetic, progress)}</Text>
+        {isPhone && progress !== '' && <Text variant="caption">{progress}</Text>}
         {isPhone && badge && <View className="mt-0.5 items-start">{badge}</View>}
       </View>
       {!isPhone && badge}

@@ -71,7 +71,7 @@ export function OrderMenu({
     <>
       <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={menu.open} />
       {menu.isOpen && <MenuSheet title={t('common.moreActions')} items={items} onClose={menu.close} />}
-      {sheetName === 'counterSale' && <CounterSaleSheet orderId={order.id} onClose={closeSheet} />}
+      {sheetName === 'counterSale' && <CounterSaleSheet isOrderShown orderId={order.id} onClose={closeSheet} />}
       {sheetName === 'return' && <ReturnSheet order={order} onClose={closeSheet} />}
       {sheetName === 'invoice' && <OrderPdfSheet order={order} onClose={closeSheet} />}
       {sheetName === 'pickList' && <OrderPickListPdfSheet order={order} onClose={closeSheet} />}
