@@ -2,7 +2,8 @@ import {defineScreenshots} from '../support/screenshots.ts';
 import {openConnection, startCheckout, submitFakeControl} from '../support/syncSystems.ts';
 
 async function answerServerError(route) {
-  await route.fulfill({response: await route.fetch(), status: 500});
+  const json = {status: 500, code: 'internal_error', detail: 'Simulated failure'};
+  await route.fulfill({response: await route.fetch(), status: 500, json});
 }
 
 defineScreenshots('connections', 'admin', async ({device, capture, size, server, api}) => {

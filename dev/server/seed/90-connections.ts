@@ -1,7 +1,7 @@
 import {DEMO_API_KEY} from '../fakes/syncSystems.ts';
 import type {SeedStep} from './demoDealer.ts';
 
-/** Runs last, so that the first sync covers all of the demo data. */
+/** Runs after the steps that create records, so that the first sync covers them all. */
 export const seedConnections: SeedStep = async ({server, clients}) => {
   server.setClockOffset(0);
   for (const kind of ['pos', 'accounting']) {

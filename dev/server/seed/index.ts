@@ -10,6 +10,7 @@ import {seedSupply} from './55-supply.ts';
 import {seedClosedLeads} from './60-closedLeads.ts';
 import {seedCustomerNotes} from './70-customerNotes.ts';
 import {seedConnections} from './90-connections.ts';
+import {seedDevices} from './95-devices.ts';
 
 export const seedSteps: readonly SeedStep[] = [
   seedCatalog,
@@ -23,4 +24,5 @@ export const seedSteps: readonly SeedStep[] = [
   seedClosedLeads,
   seedCustomerNotes,
   seedConnections,
+  seedDevices,
 ];
