@@ -56,6 +56,7 @@ defineScreenshots('connections/unavailable', 'admin', async ({device, capture}) 
   await answerServerError(await heldRequest);
   await device.expectText('Try again');
   await capture('error');
+  await device.page.unrouteAll({behavior: 'wait'});
   await device.goOffline();
   await capture('offline');
 });
