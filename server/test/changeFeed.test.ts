@@ -146,3 +146,24 @@ test('leaves a record that changes during a pull to the next pull', async () => 
   expect(firstPage.changes.customers.records).toHaveLength(499);
   expect(listIds((await pullChanges(context, firstPage.cursors)).changes.customers)).toEqual([firstId, lastId]);
 });
+
+test('continues with a record that was added between two pages', async () => {
+  const fixture = await createBusinessFixture();
+  insertCustomers(fixture, 1200);
+  const {cursors} = await pullPage(fixture.adminClient);
+  const customer = await fixture.addCustomer();
+
+  const secondPage = await pullPage(fixture.adminClient, cursors);
+
+  expect(listIds(secondPage.changes.customers).at(-1)).toBe(customer.id);
+  expect(secondPage.hasMore).toBe(false);
+});
+
+test('ends a pull whose cursor overstates the remaining changes', async () => {
+  const {salesClient} = await createSaleFixture();
+  const {cursors} = await pullPage(salesClient);
+
+  const page = await pullPage(salesClient, {...cursors, customers: cursors.customers.replace(/\.0$/, '.500')});
+
+  expect(page).toMatchObject({cursors, hasMore: false});
+});

@@ -53,6 +53,18 @@ describe('HTTP', () => {
     });
   });
 
+  test("keeps a page's link token out of the Referer header", async () => {
+    const server = await startTestServer();
+
+    expect((await server.publicClient.get('/q/token')).headers['referrer-policy']).toBe('no-referrer');
+  });
+
+  test.each(['/unknown', '/products/1/unknown', '/'])('answers 404 for path=%s', async requestPath => {
+    const server = await startTestServer();
+
+    expect((await server.publicClient.get(requestPath)).body).toMatchObject({status: 404, code: 'unknown_route'});
+  });
+
   test.each([
     [undefined, '127.0.0.1'],
     [1, '203.0.113.7'],
