@@ -4,7 +4,7 @@ import {hashToken} from '../security/tokens.ts';
 import {getRecordVersion} from './changes.ts';
 import {getRecordPartition, presentRecord, type Collection} from './collection.ts';
 
-const MAX_CACHED_CHARACTERS = 8_000_000;
+const MAX_CACHED_CHARACTERS = 2_000_000;
 
 const cachesByRuntime = new WeakMap<Runtime, LRUCache<string, string>>();
 

@@ -4,6 +4,7 @@ import {PARTITION_HEADER} from '../domain/protocol.ts';
 import {getRecordPartition, getVisibleRecord, type Collection} from '../feed/collection.ts';
 import {createRecordSerializer} from '../feed/recordJson.ts';
 import {runTransaction} from '../transaction.ts';
+import {encodeArray, encodeObject} from './encodedJson.ts';
 import {runIdempotently} from './idempotency.ts';
 import {createPageSchema, readPage} from './pages.ts';
 import {CustomResponse, defineRoute, type Route, type RouteDeclaration, type RouteInput} from './route.ts';
@@ -79,7 +80,7 @@ export function defineListRoute<Path extends string, Query extends PageQuery>(ro
       );
       const serializeRecord = createRecordSerializer(context, route.collection);
       const items = positions.map(position => serializeRecord(position.id)).filter(json => json !== undefined);
-      return Buffer.from(`{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+      return Buffer.from(encodeObject({items: encodeArray(items)}, {nextCursor}));
     },
   });
 }

@@ -13,7 +13,7 @@ export const syncModule: ServerModule = {
       permission: 'account.use',
       body: pullRequestSchema,
       response: pullResponseSchema,
-      handle: (context, {body}) => pullChanges(context, body.cursors),
+      handle: async (context, {body}) => Buffer.from(await pullChanges(context, body.cursors)),
     }),
   ],
 };

@@ -3,6 +3,7 @@ import type {RequestContext} from '../../context.ts';
 import {getPartitionName} from '../../domain/protocol.ts';
 import {getLastVersion} from '../../feed/changes.ts';
 import {presentRecord, type Collection} from '../../feed/collection.ts';
+import {encodeArray, encodeObject} from '../../http/encodedJson.ts';
 import {listLocations} from '../locations/queries.ts';
 import {createInitialCursor, formatCursor, parseCursor, type Cursor} from './cursor.ts';
 import {countChanges, listChanges, type Change} from './queries.ts';
@@ -25,6 +26,9 @@ interface Backlog extends Partition {
   isReset: boolean;
   changeCount: number;
 }
+
+/** Records are encoded as they are read. Objects that lived as long as a page would fill V8's old generation. */
+type Page = Omit<PartitionPage, 'records'> & {records: string[]};
 
 interface Pull {
   context: RequestContext;
@@ -59,16 +63,11 @@ function listBacklogs(context: RequestContext, cursors: Record<string, string>):
     .toSorted((left, right) => left.changeCount - right.changeCount);
 }
 
-function addChangeToPage(
-  context: RequestContext,
-  {collection, cursor}: Backlog,
-  page: PartitionPage,
-  change: Change,
-): void {
+function addChangeToPage(context: RequestContext, {collection, cursor}: Backlog, page: Page, change: Change): void {
   const record = collection.findRecord(context, change.recordId);
   const visibleRecord = record && presentRecord(context, collection, record, change.version);
   if (visibleRecord) {
-    page.records.push(visibleRecord as PartitionPage['records'][number]);
+    page.records.push(JSON.stringify(visibleRecord));
   } else if (cursor.version > 0 && (!record || collection.wasVisible?.(context, record))) {
     page.deletedIds.push(change.recordId);
   }
@@ -83,7 +82,7 @@ async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
     historyStart: cursor.historyStart,
     openCondition: collection.openCondition,
   };
-  const page: PartitionPage = {records: [], deletedIds: [], isReset, version: cursor.version};
+  const page: Page = {records: [], deletedIds: [], isReset, version: cursor.version};
   const changeLimit = Math.min(backlog.changeCount, recordLimit * MAX_CHANGES_PER_RECORD);
   let changeCount = 0;
   while (changeCount < changeLimit && page.records.length < recordLimit) {
@@ -112,15 +111,22 @@ async function readPage(pull: Pull, backlog: Backlog, recordLimit: number) {
   return {page, remainingCount};
 }
 
-/** Shares a page evenly between the partitions, so that a large catalog delays no other collection. */
-export async function pullChanges(context: RequestContext, cursors: Record<string, string>): Promise<PullResponse> {
-  const response: PullResponse = {
+function encodePage({records, ...fields}: Page): string {
+  return encodeObject({records: encodeArray(records)}, fields);
+}
+
+/**
+ * Returns the JSON of a `PullResponse`. It shares its records evenly between the partitions, so that a
+ * large catalog delays no other collection.
+ */
+export async function pullChanges(context: RequestContext, cursors: Record<string, string>): Promise<string> {
+  const response: Omit<PullResponse, 'changes'> = {
     cursors: {},
     hasMore: false,
     remainingCount: 0,
     incompletePartitions: [],
-    changes: {},
   };
+  const encodedPages: Record<string, string> = {};
   const pull = {context, maxVersion: getLastVersion(context.database), batchSize: 0};
   const backlogs = listBacklogs(context, cursors);
   let capacity = RECORDS_PER_PULL;
@@ -129,7 +135,7 @@ export async function pullChanges(context: RequestContext, cursors: Record<strin
     capacity -= page.records.length;
     response.cursors[backlog.name] = formatCursor({...backlog.cursor, version: page.version, remainingCount});
     if (page.isReset || page.version > backlog.cursor.version) {
-      response.changes[backlog.name] = page;
+      encodedPages[backlog.name] = encodePage(page);
     }
     if (remainingCount > 0) {
       response.hasMore = true;
@@ -137,5 +143,5 @@ export async function pullChanges(context: RequestContext, cursors: Record<strin
       response.incompletePartitions.push(backlog.name);
     }
   }
-  return response;
+  return encodeObject({changes: encodeObject(encodedPages)}, response);
 }
