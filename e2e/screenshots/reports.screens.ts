@@ -49,6 +49,8 @@ defineScreenshots('reports', 'admin', async ({device, capture, size}) => {
   await capture('error');
   await device.page.route('**/reports/tax?*', () => undefined);
   await openReport('Sales tax');
+  await device.press('Last 12 weeks');
+  await device.press('Last month');
   await capture('loading');
   await device.goOffline();
   await openReport('Sales by week');

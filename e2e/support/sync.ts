@@ -3,7 +3,7 @@ import {addNote, openSync} from './customers.ts';
 import {VIEWPORTS} from './device.ts';
 import {addQuantity, chooseCustomer} from './selling.ts';
 
-export const DOCUMENT_URL_PATTERN = /\/(quotes|orders)$/;
+const DOCUMENT_URL_PATTERN = /\/(quotes|orders)$/;
 
 /** Queues a document of 5 units for Joon Park. The server refuses it with 422 for as long as its quantity is 5. */
 export async function queueRefusedDocument(device, checkoutLabel) {

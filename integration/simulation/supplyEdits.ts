@@ -34,10 +34,10 @@ function buildDraft(marker) {
 export const SUPPLY_EDITS = {
   adjustStock({dealer: {product, locationId}, random, marker}) {
     const adjustment = {id: randomUUID(), productId: product.id, locationId, lot: null, note: marker};
-    return {
-      command: adjustStock({...adjustment, delta: random.pickItem([-30, -5, 10, 25])}),
-      effect: ['stock_movements', 'note', marker],
-    };
+    const delta = random.pickItem([-30, -5, 10, 25]);
+    // A decrease posts one movement for each lot that it takes from.
+    const adjustments = `(SELECT note FROM stock_movements GROUP BY note HAVING sum(delta) = ${delta} * 1e4)`;
+    return {command: adjustStock({...adjustment, delta}), effect: [adjustments, 'note', marker]};
   },
 
   createTransfer({dealer: {product, locationId, warehouseId}, marker}) {

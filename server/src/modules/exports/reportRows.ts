@@ -29,7 +29,7 @@ const REPORT_HEADERS: Record<ReportName, ReportHeaders> = {
   },
   winRate: {group: 'Lead source', count: 'Quotes', amount: 'Won', baseAmount: 'Quoted', rate: 'Win rate %'},
   receivables: {group: 'Age', count: 'Orders', amount: 'Owed', baseAmount: 'Order value'},
-  payments: {group: 'Method', count: 'Payments', amount: 'Amount'},
+  payments: {group: 'Method', count: 'Transactions', amount: 'Amount'},
   tax: {group: 'Tax rate', count: 'Transactions', amount: 'Tax', baseAmount: 'Sales before tax'},
   stockValue: {group: 'Category', count: 'Stock items', amount: 'Value at cost', baseAmount: 'Value at retail'},
 };
