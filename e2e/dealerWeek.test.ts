@@ -168,5 +168,9 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
     await owner.openTab('Reports');
     await owner.press(/^Payments by method/);
     await owner.expectText('$1,674.00');
+    await owner.press(/^Sales tax/);
+    await owner.press('Close month');
+    await owner.press(/^Close [A-Z]/);
+    await owner.expectText(/are final\.$/);
   });
 });
