@@ -7,21 +7,22 @@ import {describeError} from '../locales/describeError';
 import {getProblem} from '../services/requestError';
 import type {Command} from '../sync/command';
 
+/** Resolves to whether `action` ran and succeeded. */
+type RunAction = (action: () => Promise<unknown>) => Promise<boolean>;
+
 /** Runs one asynchronous action at a time, so that a double tap acts once, and shows its failure as a toast. */
-export function useAction(): {runAction(action: () => Promise<unknown>): Promise<boolean>; isRunning: boolean} {
+export function useRunAction(): RunAction {
   const {t} = useTranslation();
   const showToast = useToast();
   const {crashReporter} = useDevice();
-  const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  const runAction = useCallback(
-    async (action: () => Promise<unknown>) => {
+  return useCallback(
+    async action => {
       if (isRunningRef.current) {
         return false;
       }
       isRunningRef.current = true;
-      setIsRunning(true);
       try {
         await action();
         return true;
@@ -33,10 +34,27 @@ export function useAction(): {runAction(action: () => Promise<unknown>): Promise
         return false;
       } finally {
         isRunningRef.current = false;
-        setIsRunning(false);
       }
     },
     [crashReporter, showToast, t],
+  );
+}
+
+/** `useRunAction` for a component that shows a busy state. It renders again at the start and the end of each action. */
+export function useAction(): {runAction: RunAction; isRunning: boolean} {
+  const runExclusively = useRunAction();
+  const [isRunning, setIsRunning] = useState(false);
+  const runAction = useCallback<RunAction>(
+    action =>
+      runExclusively(async () => {
+        setIsRunning(true);
+        try {
+          await action();
+        } finally {
+          setIsRunning(false);
+        }
+      }),
+    [runExclusively],
   );
   return {runAction, isRunning};
 }
@@ -44,7 +62,7 @@ export function useAction(): {runAction(action: () => Promise<unknown>): Promise
 /** Returns a function that queues a command and resolves to whether the device stored it. */
 export function useSubmitCommand(): (command: Command, successMessage?: string) => Promise<boolean> {
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const showToast = useToast();
   return useCallback(
     (command, successMessage) =>

@@ -4,7 +4,7 @@ import {useToast} from '../components/Toast';
 import {useDevice} from '../context/DeviceContext';
 import {useWorkspace} from '../context/WorkspaceContext';
 import type {Command} from '../sync/command';
-import {useAction} from './useAction';
+import {useRunAction} from './useAction';
 
 /** Returns a function that picks photos, copies each to durable storage and queues its upload. */
 export function usePhotoPicker(
@@ -13,7 +13,7 @@ export function usePhotoPicker(
   const {t} = useTranslation();
   const {imagePicker, fileStorage} = useDevice();
   const {engine, storageScope} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const showToast = useToast();
 
   return source =>

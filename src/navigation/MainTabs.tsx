@@ -7,6 +7,7 @@ import {useLayout} from '../hooks/useLayout';
 import {useAppSelector} from '../hooks/useStore';
 import {screenDefinitions} from '../screens';
 import {NotPermittedScreen} from '../screens/shared/NotPermittedScreen';
+import {ScreenStoreProvider} from './ScreenStoreProvider';
 import {TabBar} from './TabBar';
 import {listTabs} from './tabs';
 import {getTabRouteName} from './useOpenTab';
@@ -17,7 +18,10 @@ const Stack = createNativeStackNavigator();
 /** Every tab has its own stack of all screens, so a detail screen opens without leaving the tab. */
 const TabStack = memo(function TabStack({firstScreenName, role}: {firstScreenName: string; role: Role}) {
   return (
-    <Stack.Navigator initialRouteName={firstScreenName} screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      initialRouteName={firstScreenName}
+      screenOptions={{headerShown: false}}
+      screenLayout={({children}) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}>
       {screenDefinitions.map(({name, component, permission}) => (
         <Stack.Screen
           key={name}

@@ -6,10 +6,6 @@ import {useAppSelector} from '../hooks/useStore';
 import type {TabDefinition} from './screenDefinition';
 import {getTabRouteName} from './useOpenTab';
 
-// React Native defines both functions, and its types omit them.
-declare function requestIdleCallback(callback: () => void): number;
-declare function cancelIdleCallback(callbackId: number): void;
-
 /** Once the cache is complete, mounts one hidden tab in each idle period, so that a first visit is as fast as a return. */
 export function usePreloadedTabs(navigation: BottomTabBarProps['navigation'], tabs: readonly TabDefinition[]): void {
   const isCacheReady = useAppSelector(state => state.syncStatus.isCacheLoaded && selectIsCacheComplete(state));

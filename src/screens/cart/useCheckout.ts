@@ -5,7 +5,7 @@ import {useToast} from '../../components/Toast';
 import {checkOutCart} from '../../features/cart/checkout';
 import {selectActiveCart} from '../../features/cart/selectors';
 import {setCartCustomer} from '../../features/cart/thunks';
-import {useAction} from '../../hooks/useAction';
+import {useRunAction} from '../../hooks/useAction';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 
 type CheckoutKind = 'quote' | 'order' | 'counterSale';
@@ -17,7 +17,7 @@ export function useCheckout() {
   const navigation = useNavigation();
   const route = useRoute();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const hasCustomer = useAppSelector(state => Boolean(selectActiveCart(state)?.customerId));
   const [waitingKind, setWaitingKind] = useState<CheckoutKind>();
   const [counterOrderId, setCounterOrderId] = useState<string>();
@@ -35,7 +35,8 @@ export function useCheckout() {
   }
 
   return {
-    isChoosingCustomer: waitingKind !== undefined,
+    /** The checkout that waits for a customer to be chosen. */
+    waitingKind,
     counterOrderId,
     start: (kind: CheckoutKind) => (hasCustomer ? runAction(() => checkOut(kind)) : setWaitingKind(kind)),
     continueWithCustomer: (customerId: string) =>

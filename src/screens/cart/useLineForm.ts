@@ -12,7 +12,7 @@ import {
 import {calculateFloorArea} from '../../features/cart/measurements';
 import {replaceLine} from '../../features/cart/thunks';
 import {selectWastePresets} from '../../features/session/selectors';
-import {useAction} from '../../hooks/useAction';
+import {useRunAction} from '../../hooks/useAction';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Product} from '../../services/api.generated';
 import {useDocumentEditor} from './documentEditor';
@@ -27,7 +27,7 @@ const NO_ERRORS: LineErrors = {};
  */
 export function useLineForm(initialLine: DraftLine, liveProduct?: Product) {
   const editor = useDocumentEditor();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {content} = editor;
   const presetWastePercent = useAppSelector(state => selectWastePresets(state)[0]?.percent ?? 0);
   const [initialState] = useState(() => ({
@@ -57,8 +57,11 @@ export function useLineForm(initialLine: DraftLine, liveProduct?: Product) {
     swapProduct: (product: Product) => setState(current => swapLineProduct(current.baseLine, current.input, product)),
     /** Resolves to whether the line was valid and stored. */
     async saveLine(): Promise<boolean> {
-      setWasSubmitted(true);
-      return line !== undefined && runAction(() => editor.saveLine(line));
+      if (line === undefined) {
+        setWasSubmitted(true);
+        return false;
+      }
+      return runAction(() => editor.saveLine(line));
     },
   };
 }

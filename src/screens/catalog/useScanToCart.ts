@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/Toast';
 import {addScannedProduct, isCountable} from '../../features/cart/scan';
 import {usePermission} from '../../features/session/hooks';
-import {useAction} from '../../hooks/useAction';
+import {useRunAction} from '../../hooks/useAction';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {Product} from '../../services/api.generated';
 
@@ -13,7 +13,7 @@ export function useScanToCart(): (product: Product) => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const canSell = usePermission('sales.manage');
   return product => {
     if (canSell && isCountable(product)) {

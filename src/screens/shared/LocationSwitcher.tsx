@@ -5,14 +5,14 @@ import {MenuSheet} from '../../components/MenuSheet';
 import {Text} from '../../components/Text';
 import {selectAssignedLocations, selectCurrentLocation} from '../../features/session/selectors';
 import {switchLocation} from '../../features/session/thunks';
-import {useAction} from '../../hooks/useAction';
+import {useRunAction} from '../../hooks/useAction';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 
 export function LocationSwitcher({isCompact}: {isCompact?: boolean}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const locations = useAppSelector(selectAssignedLocations);
   const currentLocation = useAppSelector(selectCurrentLocation);
   const menu = useDisclosure();

@@ -3,14 +3,14 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/Sheet';
 import {useSessionManager} from '../../context/SessionContext';
 import {selectUnsentCount} from '../../features/sync/selectors';
-import {useAction} from '../../hooks/useAction';
+import {useRunAction} from '../../hooks/useAction';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useAppSelector} from '../../hooks/useStore';
 
 export function SignOutButton() {
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const unsentCount = useAppSelector(selectUnsentCount);
   const warning = useDisclosure();
   const signOut = () => runAction(() => sessionManager.signOut());

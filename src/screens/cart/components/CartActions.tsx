@@ -6,7 +6,7 @@ import {useToast} from '../../../components/Toast';
 import {selectActiveCart, selectParkedCarts} from '../../../features/cart/selectors';
 import {customerViewToggled, type Cart} from '../../../features/cart/slice';
 import {activateCart, removeCart, saveCart} from '../../../features/cart/storage';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
@@ -17,7 +17,7 @@ export function CartActions() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {isPhone} = useLayout();
   const cart = useAppSelector(selectActiveCart);
   const parkedCount = useAppSelector(state => selectParkedCarts(state).length);

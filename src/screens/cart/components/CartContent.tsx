@@ -10,7 +10,7 @@ import {selectActiveCart} from '../../../features/cart/selectors';
 import {removeCartLine, saveCartLine} from '../../../features/cart/thunks';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {useRecord} from '../../../features/records/hooks';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {ProductPickerSheet} from '../../shared/ProductPickerSheet';
@@ -23,7 +23,7 @@ export function CartContent({onBrowse}: {onBrowse?(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const cart = useAppSelector(selectActiveCart);
   const lines = cart?.lines ?? [];
   const editedQuote = useRecord('quotes', cart?.editedQuote?.id);

@@ -8,7 +8,7 @@ import {selectCartAddress} from '../../../features/cart/measurements';
 import {selectActiveCart} from '../../../features/cart/selectors';
 import {setCartCustomer} from '../../../features/cart/thunks';
 import {useRecord} from '../../../features/records/hooks';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
@@ -17,7 +17,7 @@ import {CustomerPickerSheet} from '../../customers/components/CustomerPickerShee
 export const CartCustomer = memo(function CartCustomer() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const customer = useRecord('customers', useAppSelector(selectActiveCart)?.customerId);
   const address = useAppSelector(selectCartAddress);
   const picker = useDisclosure();

@@ -11,7 +11,7 @@ import {Sheet} from '../../../components/Sheet';
 import {selectCustomerJobSites} from '../../../features/jobSites/selectors';
 import {useRecord} from '../../../features/records/hooks';
 import {selectCurrency} from '../../../features/session/selectors';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useAppSelector} from '../../../hooks/useStore';
 import {parseDecimal, parseTaxPercent} from '../../../utils/validation';
 import {useDocumentEditor} from '../documentEditor';
@@ -19,7 +19,7 @@ import {createCartDetailsSchema} from '../schemas';
 
 export function CartDetailsSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {content, customerId, taxRate, defaultTaxRate, saveTerms} = useDocumentEditor();
   const currency = useAppSelector(selectCurrency);
   const customer = useRecord('customers', customerId);

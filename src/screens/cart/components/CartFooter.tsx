@@ -88,8 +88,12 @@ export function CartFooter({onAddService, onAddOneOff}: {onAddService(): void; o
         </View>
       )}
       {detailsSheet.isOpen && <CartDetailsSheet onClose={detailsSheet.close} />}
-      {checkout.isChoosingCustomer && (
-        <CustomerPickerSheet onSelect={checkout.continueWithCustomer} onClose={checkout.cancel} />
+      {checkout.waitingKind && (
+        <CustomerPickerSheet
+          offersWalkIn={checkout.waitingKind === 'counterSale'}
+          onSelect={checkout.continueWithCustomer}
+          onClose={checkout.cancel}
+        />
       )}
       {checkout.counterOrderId && <CounterSaleSheet orderId={checkout.counterOrderId} onClose={checkout.cancel} />}
     </>

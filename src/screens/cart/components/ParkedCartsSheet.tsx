@@ -8,7 +8,7 @@ import {selectCartTaxRate, selectParkedCarts} from '../../../features/cart/selec
 import type {Cart} from '../../../features/cart/slice';
 import {activateCart} from '../../../features/cart/storage';
 import {useRecord} from '../../../features/records/hooks';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {joinDetails} from '../../../utils/formatters';
@@ -34,7 +34,7 @@ function ParkedCartRow({cart, isFirst, onPress}: {cart: Cart; isFirst: boolean; 
 export function ParkedCartsSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const carts = useAppSelector(selectParkedCarts);
   return (
     <Sheet title={t('cart.parked.title')} onClose={onClose}>
