@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {Pressable, ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import {Text} from './Text';
 
@@ -47,24 +47,20 @@ export function ChipGroup<Value>({options, value, onChange, isWrapped}: ChipGrou
   const scrollRef = useRef<ScrollView>(null);
   const offsetsByValue = useRef(new Map<Value, number>());
 
-  function scrollToChip(chipValue: Value): void {
-    const offset = offsetsByValue.current.get(chipValue) ?? 0;
-    scrollRef.current?.scrollTo({x: Math.max(0, offset - SCROLL_MARGIN)});
-  }
+  const scrollToSelectedChip = useCallback(() => {
+    const offset = offsetsByValue.current.get(value);
+    if (offset !== undefined) {
+      scrollRef.current?.scrollTo({x: Math.max(0, offset - SCROLL_MARGIN)});
+    }
+  }, [value]);
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
   function handleChipLayout(chipValue: Value, event: LayoutChangeEvent): void {
     offsetsByValue.current.set(chipValue, event.nativeEvent.layout.x);
     if (chipValue === value) {
-      scrollToChip(value);
+      scrollToSelectedChip();
     }
   }
-
-  useEffect(() => {
-    // A first render has no offsets yet, and scrolling would force a layout.
-    if (offsetsByValue.current.size > 0) {
-      scrollToChip(value);
-    }
-  }, [value]);
 
   const group = (
     <View role="radiogroup" className={`flex-row gap-x-2 ${isWrapped ? 'flex-wrap' : ''}`}>
