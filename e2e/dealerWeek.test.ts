@@ -94,11 +94,9 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
     await stockKeeper.choose(/^Purchase orders/);
     await stockKeeper.press(/PO-1001/);
     await stockKeeper.press('Choose vendor');
-    await stockKeeper.press('Choose vendor');
     await stockKeeper.press('New vendor');
     await stockKeeper.fill('Name', 'Kiln Distribution');
     await stockKeeper.press('Save');
-    await stockKeeper.press('Save draft');
     await stockKeeper.press('Send order');
     await stockKeeper.press('Send order');
     await stockKeeper.press('Receive');

@@ -2,7 +2,6 @@ import {sumDecimals} from './decimal.ts';
 import {isStockLine, type PricedLine} from './documentContent.ts';
 
 export const APPOINTMENT_TYPES = ['consultation', 'measurement', 'installation'] as const;
-export type AppointmentType = (typeof APPOINTMENT_TYPES)[number];
 
 export const APPOINTMENT_STATUSES = ['scheduled', 'in_progress', 'done', 'problem', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];

@@ -6,7 +6,11 @@ import {Notice} from '../../../components/Notice';
 import {ConfirmSheet} from '../../../components/Sheet';
 import {useRecord} from '../../../features/records/hooks';
 import {usePermission} from '../../../features/session/hooks';
-import {cancelPurchaseOrder, closePurchaseOrder} from '../../../features/supply/purchaseOrderCommands';
+import {
+  cancelPurchaseOrder,
+  closePurchaseOrder,
+  updatePurchaseOrder,
+} from '../../../features/supply/purchaseOrderCommands';
 import {useSubmitCommand} from '../../../hooks/useAction';
 import type {PurchaseOrder} from '../../../services/api.generated';
 import {RefreshableScrollView} from '../../shared/RefreshableScrollView';
@@ -16,6 +20,7 @@ import {PurchaseOrderPdfSheet} from './PurchaseOrderPdfSheet';
 import {ReceivePurchaseOrderSheet} from './ReceivePurchaseOrderSheet';
 import {SendPurchaseOrderButton} from './SendPurchaseOrderButton';
 import {SupplyHeaderCard} from './SupplyHeaderCard';
+import {VendorPicker} from './VendorPicker';
 
 const ENDING_COMMANDS = {cancel: cancelPurchaseOrder, close: closePurchaseOrder};
 type Ending = keyof typeof ENDING_COMMANDS;
@@ -45,6 +50,7 @@ function EndingSheet({id, ending, onClose}: {id: string; ending: Ending; onClose
 
 export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrder}) {
   const {t} = useTranslation();
+  const submitCommand = useSubmitCommand();
   const [openSheet, setOpenSheet] = useState<'edit' | 'receive' | 'pdf' | Ending>();
   const canManage = usePermission('stock.manage');
   const vendor = useRecord('vendors', purchaseOrder.vendorId);
@@ -53,6 +59,10 @@ export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrd
   const ending = status === 'partial' ? 'close' : 'cancel';
   const closeSheet = () => setOpenSheet(undefined);
 
+  function saveVendorChoice(vendorId: string): void {
+    void submitCommand(updatePurchaseOrder({id, fields: {vendorId}, base: {vendorId: purchaseOrder.vendorId}}));
+  }
+
   function renderNextStep() {
     if (isAwaitingReceipt(purchaseOrder)) {
       return <Button label={t('supply.receive.action')} onPress={() => setOpenSheet('receive')} />;
@@ -60,7 +70,9 @@ export function PurchaseOrderDetail({purchaseOrder}: {purchaseOrder: PurchaseOrd
     return vendor ? (
       <SendPurchaseOrderButton purchaseOrderId={id} vendor={vendor} />
     ) : (
-      <Button label={t('supply.purchaseOrder.chooseVendor')} onPress={() => setOpenSheet('edit')} />
+      <VendorPicker vendorId={null} onChange={saveVendorChoice}>
+        {openPicker => <Button label={t('supply.purchaseOrder.chooseVendor')} onPress={openPicker} />}
+      </VendorPicker>
     );
   }
 
