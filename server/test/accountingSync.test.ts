@@ -41,3 +41,20 @@ test('sends the due date of the terms that the order was placed under', async ()
 
   expect(system.listItems('invoices').map(invoice => invoice.dueDate)).toEqual(['2027-02-20', '2027-03-22']);
 });
+
+test.each([
+  {requestedQty: 300, difference: {lines: [{qty: 100, amount: 500}], discount: 50, tax: 36, total: 486}},
+  {requestedQty: 100, difference: {lines: [{qty: -100, amount: -500}], discount: -50, tax: -36, total: -486}},
+])('sends a change to $requestedQty sq ft as an invoice of the difference', async ({requestedQty, difference}) => {
+  const {connect, syncNow, system, adminClient, order} = await createConnectionFixture('accounting');
+  await connect();
+  const lines = [{id: order.lines[0].id, requestedQty}];
+
+  await adminClient.create(`/orders/${order.id}/change-orders`, {reason: 'Measured again', lines});
+  await syncNow();
+
+  expect(system.listItems('invoices')).toMatchObject([
+    {number: 'SO-1001', total: 972},
+    {number: 'SO-1001-C1', originalInvoiceId: order.id, ...difference},
+  ]);
+});

@@ -43,6 +43,13 @@ export function getDueDate(order: {createdAt: string; paymentTermsDays: number},
   return addDaysToDate(getLocalDate(order.createdAt, timeZone), order.paymentTermsDays);
 }
 
+/** A change order or a credit made at `time` is due with its order, or on its own date if that is later. */
+export function getChangeDueDate(order: Parameters<typeof getDueDate>[0], time: string, timeZone: string): string {
+  const orderDueDate = getDueDate(order, timeZone);
+  const date = getLocalDate(time, timeZone);
+  return orderDueDate > date ? orderDueDate : date;
+}
+
 /** Returns the Monday on or before `localDate` (`yyyy-MM-dd`). */
 export function getWeekStart(localDate: string): string {
   const daysSinceMonday = (new Date(localDate).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;

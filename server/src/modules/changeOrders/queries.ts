@@ -15,6 +15,14 @@ export function listChangeOrders(context: BusinessContext, orderId: string): Cha
   return rows.map(row => ({...row, signature: row.signature === null ? null : JSON.parse(row.signature)}));
 }
 
+export function listChangeOrderContents(context: BusinessContext, orderId: string) {
+  return context.database.listRows<{number: number; at: string; contentId: number; previousContentId: number}>(
+    `SELECT number, occurred_at AS at, content_id AS contentId, previous_content_id AS previousContentId
+     FROM change_orders WHERE order_id = ? ORDER BY number`,
+    [orderId],
+  );
+}
+
 /** Stores the change order and makes `contentId` the order's content. */
 export function insertChangeOrder(
   context: BusinessContext,

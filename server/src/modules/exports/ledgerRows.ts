@@ -1,5 +1,5 @@
 import type {BusinessContext} from '../../context.ts';
-import {getDueDate} from '../../domain/reports.ts';
+import {getChangeDueDate} from '../../domain/reports.ts';
 import {getLocalDate} from '../../domain/time.ts';
 import {sumCents} from '../reports/cents.ts';
 import {getPaymentMethodGroup, RECORD_TYPE_LABELS} from '../reports/groups.ts';
@@ -50,9 +50,8 @@ function buildItemCells({shares, feeCents}: OrderEntry): CsvRow[] {
 
 function buildInvoiceRows(entry: OrderEntry, {timeZone, locationName}: LocationScope): CsvRow[] {
   const {orderedAt, paymentTermsDays, customerName} = entry.order;
-  const date = getLocalDate(entry.at, timeZone);
-  const orderDueDate = getDueDate({createdAt: orderedAt, paymentTermsDays}, timeZone);
-  const documentCells = [entry.number, customerName, date, orderDueDate > date ? orderDueDate : date];
+  const dueDate = getChangeDueDate({createdAt: orderedAt, paymentTermsDays}, entry.at, timeZone);
+  const documentCells = [entry.number, customerName, getLocalDate(entry.at, timeZone), dueDate];
   const type = RECORD_TYPE_LABELS[entry.kind];
   return buildItemCells(entry).map(itemCells => [...documentCells, ...itemCells, locationName, type]);
 }
