@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/Sheet';
 import {useToast} from '../../../components/Toast';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useSendPurchaseOrderMutation, type Vendor} from '../../../services/api.generated';
 import {OnlineOnly} from '../../shared/OnlineOnly';
@@ -10,7 +10,7 @@ import {OnlineOnly} from '../../shared/OnlineOnly';
 export function SendPurchaseOrderButton({purchaseOrderId, vendor}: {purchaseOrderId: string; vendor: Vendor}) {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const [sendPurchaseOrder] = useSendPurchaseOrderMutation();
   const prompt = useDisclosure();
 

@@ -6,7 +6,7 @@ import {ConfirmSheet} from '../../../components/Sheet';
 import {useToast} from '../../../components/Toast';
 import {selectIsOffline} from '../../../features/records/selectors';
 import {formatCalendarDate, formatMonthName, getDateRange} from '../../../features/reports/periods';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -18,7 +18,7 @@ export function CloseMonthRow() {
   const {t} = useTranslation();
   const {isPhone} = useLayout();
   const showToast = useToast();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const confirmation = useDisclosure();
   const isOffline = useAppSelector(selectIsOffline);
   const {data: closing, refetch} = useGetPeriodClosingQuery(undefined, {skip: isOffline});

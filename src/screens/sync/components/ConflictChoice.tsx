@@ -5,7 +5,7 @@ import {Text} from '../../../components/Text';
 import {useWorkspace} from '../../../context/WorkspaceContext';
 import {useRecord} from '../../../features/records/hooks';
 import {resolveConflicts, type FieldConflict} from '../../../features/sync/corrections';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
 import {getFirstName} from '../../../utils/formatters';
 import {useFieldFormatters} from '../useFieldFormatters';
@@ -31,7 +31,7 @@ function ValueBox({label, value}: {label: string; value: string}) {
 export function ConflictChoice({entry, conflicts}: {entry: OutboxEntry; conflicts: readonly FieldConflict[]}) {
   const {t} = useTranslation();
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {formatFieldName, formatFieldValue} = useFieldFormatters();
   const name = useEditorName(conflicts);
 

@@ -6,7 +6,7 @@ import {Text} from '../../../components/Text';
 import {useWorkspace} from '../../../context/WorkspaceContext';
 import {removeCart} from '../../../features/cart/storage';
 import {selectDiscardImpact} from '../../../features/sync/selectors';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
 import {useEntryDescription} from '../useEntryDescription';
@@ -29,7 +29,7 @@ export function DiscardEntrySheet({entry, onClose}: {entry: OutboxEntry; onClose
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {title} = useEntryDescription(entry);
   const {discardedEntries, releasedEntries} = useAppSelector(state => selectDiscardImpact(state, entry));
 

@@ -10,7 +10,7 @@ import {Sheet} from '../../../components/Sheet';
 import {useWorkspace} from '../../../context/WorkspaceContext';
 import {correctFields, listEditableFields, type EditableField} from '../../../features/sync/corrections';
 import {describeRefusal} from '../../../features/sync/describeRefusal';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
 import {
   createDecimalSchema,
@@ -33,7 +33,7 @@ function createFieldSchema({name, value}: EditableField) {
 export function EditEntrySheet({entry, onClose}: {entry: OutboxEntry; onClose(): void}) {
   const {t} = useTranslation();
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const {title} = useEntryDescription(entry);
   const fields = listEditableFields(entry);
   const {control, handleSubmit, formState} = useForm<Record<string, string>>({

@@ -11,7 +11,7 @@ import {
   type DocumentEntry,
 } from '../../../features/sync/cartCorrections';
 import {listEditableFields, rebuildCommand} from '../../../features/sync/corrections';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {OutboxEntry} from '../../../sync/outboxEntry';
@@ -23,7 +23,7 @@ function CartButton({entry, hasCart}: {entry: DocumentEntry; hasCart: boolean}) 
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const openCart = useOpenCart();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const isCorrectable = useAppSelector(state => selectIsCorrectable(state, entry));
   const editLabel = t(hasCart ? 'sync.edit.continue' : 'common.edit');
 
@@ -45,7 +45,7 @@ function CartButton({entry, hasCart}: {entry: DocumentEntry; hasCart: boolean}) 
 export function RefusalActions({entry}: {entry: OutboxEntry}) {
   const {t} = useTranslation();
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
   const editSheet = useDisclosure();
   const discardSheet = useDisclosure();
   // Retrying beside a cart that corrects the entry would leave that cart to be sold a second time.

@@ -8,7 +8,7 @@ import {prepareCartDraft} from '../../../features/cart/checkout';
 import {removeCart} from '../../../features/cart/storage';
 import {buildCorrection, type DocumentEntry} from '../../../features/sync/cartCorrections';
 import {describeRefusal} from '../../../features/sync/describeRefusal';
-import {useAction} from '../../../hooks/useAction';
+import {useRunAction} from '../../../hooks/useAction';
 import {useAppStore} from '../../../hooks/useStore';
 
 /** Replaces the checkout buttons of a cart that corrects a rejected quote or order. */
@@ -18,7 +18,7 @@ export function SendCorrectionButton({entry}: {entry: DocumentEntry}) {
   const navigation = useNavigation();
   const route = useRoute();
   const {engine} = useWorkspace();
-  const {runAction} = useAction();
+  const runAction = useRunAction();
 
   async function sendCorrection(): Promise<void> {
     const draft = await store.dispatch(prepareCartDraft());
