@@ -12,7 +12,7 @@ import type {Order} from '../../services/api.generated';
 import {listMeasuredRooms} from '../cart/measurements';
 
 /** Returns the line at a typed quantity, which is final: its rooms and its waste no longer explain it. */
-export function withTypedQty(line: DraftLine, qty: number): DraftLine {
+export function applyTypedQty(line: DraftLine, qty: number): DraftLine {
   return qty === measureLine(line).qty ? line : {...line, requestedQty: qty, wastePercent: 0, rooms: []};
 }
 

@@ -24,11 +24,15 @@ export interface ChangeDetails extends Pick<ChangeOrder, 'reason' | 'signature'>
   baseChangeOrderCount: number;
 }
 
-function advanceTo<Goods extends OrderGoods>(goods: Goods, fulfillment: Goods['fulfillment'], meta: CommandMeta) {
+function advanceFulfillment<Goods extends OrderGoods>(
+  goods: Goods,
+  fulfillment: Goods['fulfillment'],
+  meta: CommandMeta,
+) {
   return applyFulfillmentEvent(goods, {fulfillment, at: meta.occurredAt, by: meta.userId});
 }
 
-function withPaymentSummary(order: Order, {occurredAt}: CommandMeta): Order {
+function refreshPaymentSummary(order: Order, {occurredAt}: CommandMeta): Order {
   return {...order, ...summarizePayments(order, occurredAt)};
 }
 
@@ -37,7 +41,7 @@ export function predictPick<Goods extends OrderGoods>(goods: Goods, picks: Picke
     const pick = picks.find(({lineId}) => lineId === line.id);
     return pick ? {...line, pickedQty: Math.max(line.pickedQty, sumDecimals([pick.basePickedQty, pick.qty]))} : line;
   });
-  return advanceTo({...goods, lines}, 'picked', meta);
+  return advanceFulfillment({...goods, lines}, 'picked', meta);
 }
 
 /** The server chooses the lots. */
@@ -47,7 +51,7 @@ export function predictDelivery<Goods extends OrderGoods>(
   meta: CommandMeta,
 ): Goods {
   if (delivery.lines.length === 0) {
-    return advanceTo(goods, 'delivered', meta);
+    return advanceFulfillment(goods, 'delivered', meta);
   }
   if (goods.deliveries.some(({id}) => id === delivery.id)) {
     return goods;
@@ -63,7 +67,7 @@ export function predictDelivery<Goods extends OrderGoods>(
     ...goods.deliveries,
     {id: delivery.id, at: meta.occurredAt, by: meta.userId, lines: deliveredLines},
   ];
-  return advanceTo({...goods, lines, deliveries}, hasUndeliveredGoods(lines) ? 'picked' : 'delivered', meta);
+  return advanceFulfillment({...goods, lines, deliveries}, hasUndeliveredGoods(lines) ? 'picked' : 'delivered', meta);
 }
 
 export function predictPayment(
@@ -75,7 +79,7 @@ export function predictPayment(
     return order;
   }
   const payment = {id, method, amount, note, paymentRequestId: null, providerRef: null};
-  return withPaymentSummary(
+  return refreshPaymentSummary(
     {...order, payments: [...order.payments, {...payment, at: meta.occurredAt, by: meta.userId}]},
     meta,
   );
@@ -87,7 +91,7 @@ function addCredit(order: Order, credit: Omit<OrderReturn, 'at' | 'by'>, meta: C
     returnedQty: sumDecimals([line.returnedQty, sumLineQuantities(credit.lines, line.id)]),
   }));
   const returns = [...order.returns, {...credit, at: meta.occurredAt, by: meta.userId}];
-  return withPaymentSummary({...order, lines, returns}, meta);
+  return refreshPaymentSummary({...order, lines, returns}, meta);
 }
 
 export function predictReturn(order: Order, details: ReturnDetails, meta: CommandMeta): Order {
@@ -115,7 +119,7 @@ export function predictCancellation(
   };
   const lines = order.lines.flatMap(line => listReturnableLots(order, line.id));
   const credit = {id: order.id, lines, restock, reason, credit: order.amountOwed, restockingFee: 0};
-  return advanceTo(addCredit(releasedOrder, {...credit, kind: 'cancellation'}, meta), 'cancelled', meta);
+  return advanceFulfillment(addCredit(releasedOrder, {...credit, kind: 'cancellation'}, meta), 'cancelled', meta);
 }
 
 export function predictChangeOrder(order: Order, details: ChangeDetails, meta: CommandMeta): Order {
@@ -144,5 +148,5 @@ export function predictChangeOrder(order: Order, details: ChangeDetails, meta: C
     at: meta.occurredAt,
     by: meta.userId,
   };
-  return withPaymentSummary({...order, ...content, lines, changeOrders: [...order.changeOrders, changeOrder]}, meta);
+  return refreshPaymentSummary({...order, ...content, lines, changeOrders: [...order.changeOrders, changeOrder]}, meta);
 }

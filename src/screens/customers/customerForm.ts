@@ -14,7 +14,7 @@ export const customerFormSchema = yup.object({
 
 export type CustomerFormValues = yup.InferType<typeof customerFormSchema>;
 
-export function toFormValues(customer: Partial<CustomerFields>): CustomerFormValues {
+export function convertToFormValues(customer: Partial<CustomerFields>): CustomerFormValues {
   return {
     name: customer.name ?? '',
     phone: customer.phone ?? '',
@@ -25,6 +25,6 @@ export function toFormValues(customer: Partial<CustomerFields>): CustomerFormVal
   };
 }
 
-export function toCustomerFields(values: CustomerFormValues): CustomerFields {
+export function convertToCustomerFields(values: CustomerFormValues): CustomerFields {
   return {...values, phone: values.phone || null, email: values.email || null, address: values.address || null};
 }

@@ -12,7 +12,7 @@ import {
 import {getJobSiteId} from '../../../server/src/domain/jobSites';
 import {LIMITS} from '../../../server/src/domain/limits';
 import {listMeasuredRooms, listUniqueRooms} from '../../features/cart/measurements';
-import {findChangeOrderError, hasContentChanged, withTypedQty} from '../../features/orders/changeOrderDraft';
+import {applyTypedQty, findChangeOrderError, hasContentChanged} from '../../features/orders/changeOrderDraft';
 import {useRecord} from '../../features/records/hooks';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {Order} from '../../services/api.generated';
@@ -65,7 +65,7 @@ export function useChangeOrderDraft(currentOrder: Order) {
     const deliveredError =
       qty < deliveredQty ? t('orders.change.belowDelivered', {quantity: formatStock(deliveredQty, line)}) : undefined;
     return {
-      line: qty > 0 ? withTypedQty(line, qty) : line,
+      line: qty > 0 ? applyTypedQty(line, qty) : line,
       orderLine,
       quantityText,
       qty,

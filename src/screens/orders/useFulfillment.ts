@@ -68,11 +68,11 @@ export function useFulfillment(goods: OrderGoods, action: GoodsAction, selection
     needsConnection,
     refusal,
     isRunning,
-    /** Resolves to whether the step was stored or posted. `overrules` names the refusal that the user confirmed. */
-    submit(overrules?: ReservationRefusal): Promise<boolean> {
+    /** Resolves to whether the step was stored or posted. `confirmedRefusal` names the refusal that the user confirmed. */
+    submitStep(confirmedRefusal?: ReservationRefusal): Promise<boolean> {
       const options = {
-        allowNegative: confirmations.allowNegative || overrules === 'insufficient_stock',
-        allowMixedLots: confirmations.allowMixedLots || overrules === 'mixed_lots',
+        allowNegative: confirmations.allowNegative || confirmedRefusal === 'insufficient_stock',
+        allowMixedLots: confirmations.allowMixedLots || confirmedRefusal === 'mixed_lots',
       };
       setConfirmations(options);
       setRefusal(undefined);

@@ -29,10 +29,10 @@ export function useQuantityRows<Source extends QuantitySource>(sources: Source[]
     isDirty: Object.keys(textsByKey).length > 0,
     formError: isSubmitted && isEmpty ? t('orders.quantity.none') : undefined,
     hasRemainder: rows.some(row => !row.error && row.qty < row.maxQty),
-    fillAll: () =>
+    fillMaxQuantities: () =>
       setTextsByKey(Object.fromEntries(sources.map(({key, line, maxQty}) => [key, formatQuantityText(maxQty, line)]))),
     /** Shows the errors, and returns whether there are none. */
-    validate(): boolean {
+    validateForm(): boolean {
       setIsSubmitted(true);
       return !isEmpty && !hasRowError;
     },

@@ -10,7 +10,12 @@ import {createCustomer, updateCustomer} from '../../../features/customers/comman
 import {useSubmitCommand} from '../../../hooks/useAction';
 import type {Customer} from '../../../services/api.generated';
 import {createFieldUpdate} from '../../../sync/fieldUpdate';
-import {customerFormSchema, toCustomerFields, toFormValues, type CustomerFormValues} from '../customerForm';
+import {
+  convertToCustomerFields,
+  convertToFormValues,
+  customerFormSchema,
+  type CustomerFormValues,
+} from '../customerForm';
 import {DuplicateNotice} from './DuplicateNotice';
 
 interface CustomerFormSheetProps {
@@ -29,7 +34,7 @@ export function CustomerFormSheet({customer, initialName = '', onSaved, onClose}
   const [original] = useState(customer);
   const {control, handleSubmit, formState} = useForm({
     resolver: yupResolver(customerFormSchema),
-    defaultValues: toFormValues(original ?? {name: initialName}),
+    defaultValues: convertToFormValues(original ?? {name: initialName}),
   });
 
   function finishEditing(customerId: string): void {
@@ -39,7 +44,7 @@ export function CustomerFormSheet({customer, initialName = '', onSaved, onClose}
 
   async function saveCustomer(values: CustomerFormValues): Promise<void> {
     const id = original?.id ?? createId();
-    const fields = toCustomerFields(values);
+    const fields = convertToCustomerFields(values);
     const update = original && createFieldUpdate(original, fields);
     const command = original ? update && updateCustomer(update) : createCustomer({...fields, id});
     if (!command || (await submitCommand(command, t('customers.form.saved')))) {

@@ -46,7 +46,7 @@ export function CancelOrderSheet({order, onClose}: {order: Order; onClose(): voi
   const openLinkCount = order.paymentRequests.filter(request => isRequestOpen(applyRequestExpiry(request, now))).length;
   const supplyNumbers = supplies.map(supply => formatDocumentNumber(supply, t)).join(', ');
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     const command = cancelOrder({
       orderId: order.id,
       restock,
@@ -65,7 +65,7 @@ export function CancelOrderSheet({order, onClose}: {order: Order; onClose(): voi
       message={t('orders.cancel.message')}
       confirmLabel={t('orders.actions.cancel')}
       cancelLabel={t('orders.cancel.keep')}
-      onConfirm={submit}
+      onConfirm={submitForm}
       onClose={onClose}>
       <View className="gap-2">
         <Consequence icon="file-cancel-outline" text={t('orders.cancel.owesNothing')} />

@@ -39,7 +39,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
     draft.rows.find(row => row.error)?.error ?? (draft.formError && t(`orders.change.${draft.formError}`));
   const isReasonMissing = reason.trim() === '';
 
-  function validate(): boolean {
+  function validateForm(): boolean {
     setIsSubmitted(true);
     if (isReasonMissing && !contentError) {
       reasonRef.current?.focus();
@@ -103,13 +103,13 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
               isLarge
               variant="secondary"
               label={t('orders.change.sign')}
-              onPress={() => validate() && signatureSheet.open()}
+              onPress={() => validateForm() && signatureSheet.open()}
               className="flex-1"
             />
             <Button
               isLarge
               label={t('orders.change.save')}
-              onPress={() => validate() && saveChangeOrder(null)}
+              onPress={() => validateForm() && saveChangeOrder(null)}
               className="flex-1"
             />
           </View>
@@ -125,7 +125,7 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
         value={reason}
         error={isSubmitted && isReasonMissing ? t('common.validation.required') : undefined}
         onChangeText={setReason}
-        onSubmit={validate}
+        onSubmit={validateForm}
       />
       {signatureSheet.isOpen && (
         <SignatureSheet

@@ -65,9 +65,9 @@ function CounterSaleForm({order, onPaid, onClose}: CounterSaleFormProps) {
   }
 
   /** The stock check comes first, so that a shortage takes no money. */
-  async function completeSale(overrules?: ReservationRefusal): Promise<void> {
+  async function completeSale(confirmedRefusal?: ReservationRefusal): Promise<void> {
     setIsSubmitted(true);
-    if (!tenderedError && (await fulfillment.submit(overrules))) {
+    if (!tenderedError && (await fulfillment.submitStep(confirmedRefusal))) {
       await takePayment();
     }
   }
@@ -108,7 +108,7 @@ function CounterSaleForm({order, onPaid, onClose}: CounterSaleFormProps) {
   );
   return (
     <Sheet title={t('orders.actions.counterSale')} onClose={onClose} footer={footer}>
-      {fulfillment.refusal && <RefusalNotice refusal={fulfillment.refusal} onOverrule={completeSale} />}
+      {fulfillment.refusal && <RefusalNotice refusal={fulfillment.refusal} onConfirm={completeSale} />}
       <View className="gap-1 rounded-button bg-muted p-4">
         <FigureRow label={t('orders.counterSale.due')} value={formatters.formatMoney(amount)} variant="display" />
         <Text variant="caption">{describeGoods(order.lines, selections, formatters)}</Text>

@@ -39,8 +39,8 @@ export function FulfillSheet({goods, action, onClose}: {goods: OrderGoods; actio
   const fulfillment = useFulfillment(goods, action, form.filledRows);
   const title = t(`orders.actions.${action}`);
 
-  async function submit(overrules?: ReservationRefusal): Promise<void> {
-    if (form.validate() && (await fulfillment.submit(overrules))) {
+  async function submitForm(confirmedRefusal?: ReservationRefusal): Promise<void> {
+    if (form.validateForm() && (await fulfillment.submitStep(confirmedRefusal))) {
       onClose();
       showToast(t(`orders.fulfill.done.${action}`));
     }
@@ -60,7 +60,7 @@ export function FulfillSheet({goods, action, onClose}: {goods: OrderGoods; actio
       label={title}
       isDisabled={isDisabled}
       isBusy={fulfillment.isRunning}
-      onPress={submit}
+      onPress={submitForm}
       className="grow"
     />
   );
@@ -73,7 +73,7 @@ export function FulfillSheet({goods, action, onClose}: {goods: OrderGoods; actio
   );
   return (
     <Sheet title={title} isDirty={form.isDirty} onClose={onClose} footer={footer}>
-      {fulfillment.refusal && <RefusalNotice refusal={fulfillment.refusal} onOverrule={submit} />}
+      {fulfillment.refusal && <RefusalNotice refusal={fulfillment.refusal} onConfirm={submitForm} />}
       <Text color="secondary">{t(form.rows.length > 0 ? 'orders.fulfill.hint' : 'orders.fulfill.noGoods')}</Text>
       {form.rows.map(({key, line, maxQty, text, error, setText}) => (
         <QuantityRow
@@ -89,7 +89,7 @@ export function FulfillSheet({goods, action, onClose}: {goods: OrderGoods; actio
         <Notice
           tone="info"
           message={t('orders.fulfill.remainder')}
-          action={<Button variant="link" label={t('orders.fulfill.includeAll')} onPress={form.fillAll} />}
+          action={<Button variant="link" label={t('orders.fulfill.includeAll')} onPress={form.fillMaxQuantities} />}
         />
       )}
       {form.formError ? <Notice tone="danger" icon="alert-circle-outline" message={form.formError} /> : null}

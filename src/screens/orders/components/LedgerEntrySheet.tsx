@@ -32,7 +32,7 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
     },
   });
 
-  const submit = handleSubmit(async ({method, amount, ...values}) => {
+  const submitForm = handleSubmit(async ({method, amount, ...values}) => {
     const entry = {...values, id: createId(), orderId: order.id, amount: parseDecimal(amount) ?? 0};
     const command = isRefund ? recordRefund(entry) : recordPayment({...entry, method});
     if (await submitCommand(command, t(`payments.${section}.saved`))) {
@@ -50,7 +50,7 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
           isLarge
           label={t(`payments.${section}.title`)}
           isBusy={formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           className="flex-1"
         />
       }>
@@ -64,7 +64,7 @@ export function LedgerEntrySheet({order, isRefund, onClose}: {order: Order; isRe
           options={MANUAL_PAYMENT_METHODS.map(value => ({value, label: t(`payments.methods.${value}`)}))}
         />
       )}
-      <FormTextField control={control} name="note" label={t(`payments.${section}.note`)} onSubmit={submit} />
+      <FormTextField control={control} name="note" label={t(`payments.${section}.note`)} onSubmit={submitForm} />
       {email ? (
         <FormSwitch control={control} name="sendReceipt" label={t('payments.receipt.toggle')} hint={email} />
       ) : null}

@@ -31,7 +31,7 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
     isOpen && t('payments.request.expires', {date: formatShortDate(request.expiresAt)}),
   );
 
-  async function closeAfter(action: Promise<boolean>): Promise<void> {
+  async function closeOnSuccess(action: Promise<boolean>): Promise<void> {
     if (await action) {
       withdrawPrompt.close();
       sheet.close();
@@ -66,7 +66,7 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
                   label={t('payments.request.resend')}
                   isDisabled={isDisabled}
                   isBusy={actions.isRunning}
-                  onPress={() => closeAfter(actions.resendRequest(request))}
+                  onPress={() => closeOnSuccess(actions.resendRequest(request))}
                 />
                 <Button
                   isLarge
@@ -91,7 +91,7 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
               title={t('payments.request.withdrawTitle')}
               message={t('payments.request.withdrawMessage', {amount})}
               confirmLabel={t('payments.request.withdraw')}
-              onConfirm={() => closeAfter(actions.withdrawRequest(request))}
+              onConfirm={() => closeOnSuccess(actions.withdrawRequest(request))}
               onClose={withdrawPrompt.close}
             />
           )}

@@ -8,10 +8,10 @@ import type {ReservationRefusal} from '../useFulfillment';
 /** Why the reservation check refused, with the confirmation that the user's role may give. */
 export function RefusalNotice({
   refusal,
-  onOverrule,
+  onConfirm,
 }: {
   refusal: ReservationRefusal;
-  onOverrule(refusal: ReservationRefusal): unknown;
+  onConfirm(refusal: ReservationRefusal): unknown;
 }) {
   const {t} = useTranslation();
   const canOversell = usePermission('stock.oversell');
@@ -27,7 +27,7 @@ export function RefusalNotice({
         <Button
           variant="secondary"
           label={t(isShortage ? 'orders.fulfill.allowNegative' : 'orders.fulfill.allowMixedLots')}
-          onPress={() => onOverrule(refusal)}
+          onPress={() => onConfirm(refusal)}
         />
       )}
     </View>

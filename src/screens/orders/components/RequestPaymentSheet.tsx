@@ -52,7 +52,7 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
     subtractDecimals(balance, parseDecimal(amountText) ?? 0),
   );
 
-  const submit = handleSubmit(async values => {
+  const submitForm = handleSubmit(async values => {
     if (address && (await createRequest({id: requestId, amount: parseDecimal(values.amount) ?? 0, channel}))) {
       onClose();
     }
@@ -72,7 +72,7 @@ export function RequestPaymentSheet({order, onClose}: {order: Order; onClose(): 
               label={t('payments.request.send')}
               isDisabled={isDisabled || !address}
               isBusy={isRunning}
-              onPress={submit}
+              onPress={submitForm}
             />
           )}
         </OnlineOnly>

@@ -48,7 +48,7 @@ export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
   const returnValue = calculateReturnValue(order, lines);
   const restockingFee = feeError ? 0 : calculateRestockingFee(returnValue, parseDecimal(feeText) ?? 0);
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     const command = returnGoods({
       id: createId(),
       orderId: order.id,
@@ -58,7 +58,7 @@ export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
       restockingFee,
       reason: reason.trim(),
     });
-    if (form.validate() && !feeError && (await submitCommand(command, t('orders.return.saved')))) {
+    if (form.validateForm() && !feeError && (await submitCommand(command, t('orders.return.saved')))) {
       onClose();
     }
   }
@@ -68,7 +68,7 @@ export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
       title={t('orders.actions.return')}
       isDirty={form.isDirty || feeText !== '' || reason !== ''}
       onClose={onClose}
-      footer={<Button isLarge label={t('orders.return.save')} onPress={submit} className="flex-1" />}>
+      footer={<Button isLarge label={t('orders.return.save')} onPress={submitForm} className="flex-1" />}>
       <Text color="secondary">{t('orders.return.hint')}</Text>
       {form.rows.map(({key, line, lot, maxQty, text, error, setText}) => (
         <QuantityRow
@@ -101,7 +101,7 @@ export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
           maxLength={LIMITS.textLength}
           value={reason}
           onChangeText={setReason}
-          onSubmit={submit}
+          onSubmit={submitForm}
           className="flex-1"
         />
       </View>

@@ -15,7 +15,7 @@ export function DeclineQuoteSheet({quoteId, onClose}: {quoteId: string; onClose(
     resolver: yupResolver(declineSchema),
     defaultValues: {reason: ''},
   });
-  const submit = handleSubmit(async ({reason}) => {
+  const submitForm = handleSubmit(async ({reason}) => {
     if (await submitCommand(declineQuote({quoteId, reason}), t('quotes.decline.saved'))) {
       onClose();
     }
@@ -26,7 +26,7 @@ export function DeclineQuoteSheet({quoteId, onClose}: {quoteId: string; onClose(
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button isLarge variant="danger" label={t('quotes.actions.decline')} onPress={submit} className="flex-1" />
+        <Button isLarge variant="danger" label={t('quotes.actions.decline')} onPress={submitForm} className="flex-1" />
       }>
       <FormTextField control={control} name="reason" label={t('quotes.decline.reason')} multiline autoFocus />
     </Sheet>

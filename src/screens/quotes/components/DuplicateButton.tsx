@@ -26,11 +26,11 @@ export function DuplicateButton({quote, isPrimary, onDuplicated}: DuplicateButto
   const store = useAppStore();
   const submitCommand = useSubmitCommand();
   const {formatMoney, formatUnitPrice} = useFormatters();
-  const [unconfirmed, setUnconfirmed] = useState<QuoteDuplicate>();
+  const [pendingDuplicate, setPendingDuplicate] = useState<QuoteDuplicate>();
 
   async function saveDuplicate({document}: QuoteDuplicate): Promise<void> {
     if (await submitCommand(createQuote(document), t('quotes.duplicate.saved'))) {
-      setUnconfirmed(undefined);
+      setPendingDuplicate(undefined);
       onDuplicated(document.id);
     }
   }
@@ -38,7 +38,7 @@ export function DuplicateButton({quote, isPrimary, onDuplicated}: DuplicateButto
   function startDuplicate(): void {
     const duplicate = prepareDuplicate(quote, createRecordReader(store.getState()));
     if (duplicate.priceChanges.length > 0) {
-      setUnconfirmed(duplicate);
+      setPendingDuplicate(duplicate);
     } else {
       void saveDuplicate(duplicate);
     }
@@ -53,15 +53,15 @@ export function DuplicateButton({quote, isPrimary, onDuplicated}: DuplicateButto
         onPress={startDuplicate}
         className="grow"
       />
-      {unconfirmed && (
+      {pendingDuplicate && (
         <ConfirmSheet
           title={t('quotes.duplicate.title')}
           message={t('quotes.duplicate.message')}
           confirmLabel={t('quotes.duplicate.confirm')}
-          onConfirm={() => saveDuplicate(unconfirmed)}
-          onClose={() => setUnconfirmed(undefined)}>
+          onConfirm={() => saveDuplicate(pendingDuplicate)}
+          onClose={() => setPendingDuplicate(undefined)}>
           <Card>
-            {unconfirmed.priceChanges.map(({lineId, name, previousUnitPrice, unitPrice}, index) => (
+            {pendingDuplicate.priceChanges.map(({lineId, name, previousUnitPrice, unitPrice}, index) => (
               <ListRow
                 key={lineId}
                 isFirst={index === 0}
@@ -75,7 +75,11 @@ export function DuplicateButton({quote, isPrimary, onDuplicated}: DuplicateButto
           </Card>
           <View className="gap-1">
             <FigureRow label={t('quotes.duplicate.previousTotal')} value={formatMoney(quote.total)} />
-            <FigureRow variant="title" label={t('quotes.duplicate.total')} value={formatMoney(unconfirmed.total)} />
+            <FigureRow
+              variant="title"
+              label={t('quotes.duplicate.total')}
+              value={formatMoney(pendingDuplicate.total)}
+            />
           </View>
         </ConfirmSheet>
       )}
