@@ -57,7 +57,7 @@ test("a dealer's week, from an empty business to month end", async ({openDevice,
   await test.step('sell two reducers to a walk-in', async () => {
     await addQuantity(seller, 'TRIM-1', '2');
     await seller.press('Counter sale');
-    await createCustomerAtCheckout(seller, 'Wes Walker');
+    await seller.press('Walk-in customer');
     await seller.press('Take payment and hand over');
     await seller.press('Done');
     await seller.expectText(/^8 units$/);

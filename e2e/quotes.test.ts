@@ -178,6 +178,7 @@ test('measures, quotes $6,655.29 and signs offline, and the server holds the sam
 }) => {
   const device = await openDevice({role: 'sales'});
   await device.openTab('Catalog');
+  await device.fill('Name, manufacturer or SKU', 'Natural White Oak');
   await device.expectText('HW-1010');
   await device.goOffline();
 
