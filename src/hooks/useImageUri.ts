@@ -34,7 +34,7 @@ function useStoredImageUri(imageUrl: string | null | undefined): string | undefi
     return undefined;
   }
   // A recycled list row still holds the state of its previous image.
-  return loaded?.imageUrl === imageUrl ? loaded.uri : imageCache.peekUri(imageUrl);
+  return loaded?.imageUrl === imageUrl ? loaded.uri : imageCache.findCachedUri(imageUrl);
 }
 
 /** A displayable URI for a server image (`/images/...`) or a queued photo. A missing full image falls back to its thumbnail. */

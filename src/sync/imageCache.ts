@@ -43,7 +43,7 @@ export class ImageCache {
   }
 
   /** The URI of an image that `loadUri` has resolved, for a first render without a placeholder. */
-  peekUri(imageUrl: string): string | undefined {
+  findCachedUri(imageUrl: string): string | undefined {
     return this.urisByFileName.get(getFileName(imageUrl));
   }
 

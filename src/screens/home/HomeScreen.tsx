@@ -1,14 +1,13 @@
 import {formatInTimeZone} from 'date-fns-tz';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, ScrollView, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
-import {useWorkspace} from '../../context/WorkspaceContext';
 import {useCanShowInternal, usePermission} from '../../features/session/hooks';
 import {selectCurrentUser, selectTimeZone} from '../../features/session/selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useNow} from '../../hooks/useNow';
+import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
 import {useOpenTab} from '../../navigation/useOpenTab';
 import {getFirstName} from '../../utils/formatters';
@@ -35,7 +34,6 @@ function getDayPart(now: string, timeZone: string): 'morning' | 'afternoon' | 'e
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  const {engine} = useWorkspace();
   const {isPhone, hasTwoPanes} = useLayout();
   const openTab = useOpenTab();
   const now = useNow();
@@ -44,13 +42,7 @@ export function HomeScreen() {
   const canSell = usePermission('sales.manage');
   const canManageBusiness = usePermission('business.manage');
   const canShowSales = useCanShowInternal('reports.read');
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await engine.synchronize();
-    setIsRefreshing(false);
-  }
+  const refreshProps = useRefresh();
 
   const greeting = t(`home.greeting.${getDayPart(now, timeZone)}`, {name: getFirstName(user.name)});
   const newSaleButton = canSell && <Button icon="plus" label={t('home.newSale')} onPress={() => openTab('Catalog')} />;
@@ -71,7 +63,7 @@ export function HomeScreen() {
     <Screen title={hasTwoPanes ? greeting : t('navigation.tabs.Home')} actions={hasTwoPanes && newSaleButton}>
       <ScrollView
         contentContainerClassName={isPhone ? 'gap-3 pb-4' : 'gap-4'}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}>
+        refreshControl={<RefreshControl {...refreshProps} />}>
         {!hasTwoPanes && (
           <View className="flex-row items-center gap-3">
             <Text variant={isPhone ? 'heading' : 'title'} className="flex-1">

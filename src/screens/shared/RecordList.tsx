@@ -3,9 +3,10 @@ import {useMemo, useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
 import {RowSkeletons} from '../../components/Skeleton';
-import {useWorkspace} from '../../context/WorkspaceContext';
 import {selectLoadStatus} from '../../features/records/selectors';
+import {useRefresh} from '../../hooks/useRefresh';
 import {useAppSelector} from '../../hooks/useStore';
+import {UnavailableState} from './UnavailableState';
 
 /** FlashList lays out every item whenever its data changes, so it gets more rows only as the user scrolls. */
 const FIRST_ROW_LIMIT = 120;
@@ -33,17 +34,10 @@ export function RecordList<Item extends {id: string}>({
   ...listProps
 }: RecordListProps<Item>) {
   const {t} = useTranslation();
-  const {engine} = useWorkspace();
   const loadStatus = useAppSelector(state => selectLoadStatus(state, partitionName));
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefresh();
   const [rowLimit, setRowLimit] = useState(FIRST_ROW_LIMIT);
   const rows = useMemo(() => data.slice(0, rowLimit), [data, rowLimit]);
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await engine.synchronize();
-    setIsRefreshing(false);
-  }
 
   if (data.length > 0) {
     return (
@@ -57,8 +51,7 @@ export function RecordList<Item extends {id: string}>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{disabled: true}}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        {...refreshProps}
         {...listProps}
       />
     );
@@ -67,15 +60,7 @@ export function RecordList<Item extends {id: string}>({
     return skeleton ?? <RowSkeletons />;
   }
   if (loadStatus === 'unavailable') {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('common.unavailable.title')}
-        hint={t('common.unavailable.hint')}
-        action={{label: t('common.retry'), onPress: refresh, isBusy: isRefreshing}}
-      />
-    );
+    return <UnavailableState />;
   }
   if (onClearFilters) {
     return (

@@ -28,20 +28,20 @@ function notifyAssignees(context: BusinessContext, job: AppointmentHeader): void
   const keptIds = job.assigneeIds.filter(id => previousIds.includes(id));
   const removedIds = previousIds.filter(id => !job.assigneeIds.includes(id));
 
-  function notify(kind: NotificationKind, userIds: string[]): void {
+  function notifyJobUsers(kind: NotificationKind, userIds: string[]): void {
     if (userIds.length > 0) {
       notifyUsers(context, buildEvent(context, job, kind), user => userIds.includes(user.id));
     }
   }
 
   removedIds.forEach(userId => deleteRecordNotifications(context, userId, job.id));
-  notify('jobUnassigned', removedIds);
-  notify('jobAssigned', addedIds);
+  notifyJobUsers('jobUnassigned', removedIds);
+  notifyJobUsers('jobAssigned', addedIds);
   if (hasEnteredState(context, job.id, 'jobMoved', `${job.start} ${job.end} ${job.address}`)) {
-    notify('jobMoved', keptIds);
+    notifyJobUsers('jobMoved', keptIds);
   }
   if (job.status === 'cancelled' && hasEnteredState(context, job.id, 'jobCancelled', job.status)) {
-    notify('jobCancelled', job.assigneeIds);
+    notifyJobUsers('jobCancelled', job.assigneeIds);
   }
 }
 

@@ -86,7 +86,7 @@ export function listStockPositions(context: BusinessContext, query: StockQuery):
 }
 
 /** Creates the level when it does not exist, and gives it a new version. */
-export function touchStockLevel(context: BusinessContext, {productId, locationId}: StockKey): void {
+export function recordStockLevelChange(context: BusinessContext, {productId, locationId}: StockKey): void {
   context.database.run('INSERT OR IGNORE INTO stock_levels (product_id, location_id, business_id) VALUES (?, ?, ?)', [
     productId,
     locationId,
@@ -104,7 +104,7 @@ export function addToStockLevel(
 ): void {
   const parameters = {productId, locationId, lot: lot ?? '', onHand, reserved};
   const addTotals = 'on_hand = on_hand + round(@onHand * 1e4), reserved = reserved + round(@reserved * 1e4)';
-  touchStockLevel(context, parameters);
+  recordStockLevelChange(context, parameters);
   context.database.run(`UPDATE stock_levels SET ${addTotals} WHERE ${MATCHES_KEY}`, parameters);
   context.database.run(
     'INSERT OR IGNORE INTO stock_lots (product_id, location_id, lot) VALUES (@productId, @locationId, @lot)',
@@ -115,7 +115,7 @@ export function addToStockLevel(
 
 /** Recomputes `incoming` and `outgoing` from the open transfers and purchase orders. */
 export function refreshStockInTransit(context: BusinessContext, key: StockKey): void {
-  touchStockLevel(context, key);
+  recordStockLevelChange(context, key);
   context.database.run(
     `UPDATE stock_levels SET
        incoming = (SELECT coalesce(sum(qty), 0) FROM stock_arrivals WHERE product_id = @productId AND to_location_id = @locationId),
@@ -135,7 +135,7 @@ export function initializeReorderPoint(context: BusinessContext, key: StockKey, 
 }
 
 export function saveReorderPoint(context: BusinessContext, key: StockKey, reorderPoint: number | null): void {
-  touchStockLevel(context, key);
+  recordStockLevelChange(context, key);
   context.database.run(
     `UPDATE stock_levels SET reorder_point = round(@reorderPoint * 1e4), is_reorder_point_initialized = 1 WHERE ${MATCHES_KEY}`,
     {...key, reorderPoint},

@@ -8,7 +8,7 @@ import type {Product} from '../products/schemas.ts';
 import {getProduct} from '../products/service.ts';
 import {postMovement} from './ledger.ts';
 import {getOnHandAtTime, insertCount, listLaterCounts} from './movementQueries.ts';
-import {saveReorderPoint, touchStockLevel, type StockKey} from './queries.ts';
+import {saveReorderPoint, recordStockLevelChange, type StockKey} from './queries.ts';
 import type {AdjustStockInput, CountStockInput, SetReorderPointInput} from './schemas.ts';
 
 /** Returns a product that can have stock: 422 for a service. */
@@ -46,7 +46,7 @@ export function countStock(context: RequestContext, input: CountStockInput): str
   const isSuperseded = listLaterCounts(context, scope, scope.at).some(
     count => lot === null || count.lot === null || count.lot === lot,
   );
-  touchStockLevel(context, scope);
+  recordStockLevelChange(context, scope);
   if (!isSuperseded) {
     const delta = subtractDecimals(qty, getOnHandAtTime(context, scope));
     insertCount(context, scope, qty);

@@ -56,7 +56,7 @@ export function ProductFormSheet({product, onCreated, onClose}: ProductFormSheet
     }
   }, [isSaleFormOffered, setValue]);
 
-  async function save(fields: ReturnType<typeof buildProductFields>, successMessage: string): Promise<void> {
+  async function saveProduct(fields: ReturnType<typeof buildProductFields>, successMessage: string): Promise<void> {
     const id = original?.id ?? createId();
     const update = original && createFieldUpdate(original, fields);
     const command = original ? update && updateProduct(update) : createProduct({...fields, id});
@@ -66,9 +66,9 @@ export function ProductFormSheet({product, onCreated, onClose}: ProductFormSheet
     }
   }
 
-  const submit = handleSubmit(values => save(buildProductFields(values, original), t('catalog.form.saved')));
+  const submit = handleSubmit(values => saveProduct(buildProductFields(values, original), t('catalog.form.saved')));
   const toggleArchived = handleSubmit(values =>
-    save(
+    saveProduct(
       {...buildProductFields(values, original), archived: !original?.archived},
       t(original?.archived ? 'catalog.form.restored' : 'catalog.form.archived'),
     ),
