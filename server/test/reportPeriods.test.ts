@@ -232,3 +232,21 @@ describe('any history of an order', () => {
     await fc.assert(property, {numRuns: 5});
   });
 });
+
+test('pages through records that lie years apart, newest first', async () => {
+  const {adminClient, documentInput, server} = await createOrderFixture();
+  for (const time of ['2027-02-21T04:30:00.000Z', '2027-02-22T15:00:00.000Z', '2034-06-01T15:00:00.000Z']) {
+    server.setTime(time);
+    await adminClient.create('/orders', documentInput);
+  }
+
+  const numbers = [];
+  let query = {limit: 1};
+  do {
+    const {body} = await adminClient.get(`/reports/salesByWeek/records?${new URLSearchParams(query)}`);
+    numbers.push(...body.items.map(item => item.number));
+    query = {...query, cursor: body.nextCursor};
+  } while (query.cursor);
+
+  expect(numbers).toEqual(['SO-1004', 'SO-1003', 'SO-1001', 'SO-1002']);
+});

@@ -1,10 +1,15 @@
 import type {RequestContext} from '../../context.ts';
-import type {ReportName} from '../../domain/reports.ts';
+import {isSnapshotReport, type ReportName} from '../../domain/reports.ts';
+import {addDaysToDate, getLocalDate} from '../../domain/time.ts';
 import type {Fact} from './facts.ts';
-import {RECORD_CURSOR_PATTERN, type PeriodQuery, type RecordsQuery, type ReportRecord} from './schemas.ts';
+import {dateSchema, RECORD_CURSOR_PATTERN, type PeriodQuery, type RecordsQuery, type ReportRecord} from './schemas.ts';
 import {compareStrings, iterateFacts} from './service.ts';
 
 type RecordPosition = Pick<ReportRecord, 'date' | 'amount' | 'key'>;
+
+type Period = Pick<PeriodQuery, 'from' | 'to'>;
+
+const MAX_SUBPERIOD_DAYS = 1024;
 
 /** Newest first, then largest first. */
 function compareRecords(left: RecordPosition, right: RecordPosition): number {
@@ -42,7 +47,28 @@ export async function* iterateReportRecords(
   }
 }
 
+/** Splits a period into parts that double in length, newest first. The last part is all that remains. */
+function* iterateSubperiods({from, to}: Period, today: string): Generator<Period> {
+  let lastDate = to;
+  for (let dayCount = 1; dayCount <= MAX_SUBPERIOD_DAYS; dayCount *= 2) {
+    const firstDate = addDaysToDate(lastDate ?? today, 1 - dayCount);
+    if (from && firstDate <= from) {
+      break;
+    }
+    yield {from: firstDate, to: lastDate};
+    lastDate = addDaysToDate(firstDate, -1);
+  }
+  yield {from, to: lastDate};
+}
+
+/** The part of the period that is not newer than the cursor. */
+function getRemainingPeriod({from, to}: Period, position: RecordPosition | undefined): Period {
+  const cursorDate = dateSchema.safeParse(position?.date).data;
+  return {from, to: cursorDate && (!to || cursorDate < to) ? cursorDate : to};
+}
+
 /**
+ * Reads back from the cursor only until the page is full, except for a snapshot, which has no period.
  * Holds only the first records after the cursor, however many the figure has. The cursor is a position
  * in the sort order, so a write between two pages neither repeats nor skips a record.
  */
@@ -53,10 +79,18 @@ export async function listReportRecordPage(
 ): Promise<{items: ReportRecord[]; nextCursor: string | null}> {
   const position = parseCursor(query.cursor);
   let records: ReportRecord[] = [];
-  for await (const page of iterateReportRecords(context, name, query)) {
-    const laterRecords = page.filter(record => !position || compareRecords(position, record) < 0);
-    // One extra record tells whether another page exists.
-    records = [...records, ...laterRecords].sort(compareRecords).slice(0, query.limit + 1);
+  const periods = isSnapshotReport(name)
+    ? [{}]
+    : iterateSubperiods(getRemainingPeriod(query, position), getLocalDate(context.now, 'UTC'));
+  for (const period of periods) {
+    for await (const page of iterateReportRecords(context, name, {...query, ...period})) {
+      const laterRecords = page.filter(record => !position || compareRecords(position, record) < 0);
+      // One extra record tells whether another page exists.
+      records = [...records, ...laterRecords].sort(compareRecords).slice(0, query.limit + 1);
+    }
+    if (records.length > query.limit) {
+      break;
+    }
   }
   const items = records.slice(0, query.limit);
   const last = records.length > query.limit ? items.at(-1) : undefined;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {REPORT_NAMES, SALES_ENTRY_KINDS} from '../../domain/reports.ts';
 import {idSchema, newestFirstQuerySchema} from '../../http/schemas.ts';
 
-const dateSchema = z.iso.date().regex(/^20/, 'Expected a year from 2000 to 2099');
+export const dateSchema = z.iso.date().regex(/^20/, 'Expected a year from 2000 to 2099');
 
 export const periodQuerySchema = z.object({
   from: dateSchema.optional().describe("The first day, in each location's time zone. Defaults to the first record."),
