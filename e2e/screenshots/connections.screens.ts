@@ -36,6 +36,7 @@ defineScreenshots('connections', 'admin', async ({device, capture, size, server,
   await submitFakeControl(server, 'pos', 'fault', {fault: 'serverError'});
   await device.press('Test');
   await capture('pos-error');
+  await device.expectNoText(/^The other system had a problem\.$/);
   await device.press('Disconnect');
   await capture('disconnect');
   await device.press('Disconnect');

@@ -65,7 +65,7 @@ export function AcceptInviteScreen({link}: {link: AccountLink}) {
   }, [previewInvite, token]);
 
   return (
-    <AuthLayout title={t('account.invite.title')} subtitle={t('account.invite.hint')}>
+    <AuthLayout title={t('account.invite.title')} subtitle={error ? undefined : t('account.invite.hint')}>
       {invite && <AcceptInviteForm link={link} invite={invite} />}
       {!invite && !error && <RowSkeletons rowCount={3} />}
       {error && <Notice tone="danger" icon="alert-circle-outline" message={describeError(error, t)} />}

@@ -9,7 +9,7 @@ import {useLayout} from '../../../hooks/useLayout';
 
 interface AuthLayoutProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   /** Shows the picture on a phone too, where it takes room from the form. */
   hasPicture?: boolean;
   children: ReactNode;
@@ -44,9 +44,11 @@ export function AuthLayout({title, subtitle, hasPicture, children}: AuthLayoutPr
                 {title}
               </Text>
             </View>
-            <Text color="secondary" className="mb-2">
-              {subtitle}
-            </Text>
+            {subtitle ? (
+              <Text color="secondary" className="mb-2">
+                {subtitle}
+              </Text>
+            ) : null}
             {children}
           </View>
         </KeyboardAwareScrollView>

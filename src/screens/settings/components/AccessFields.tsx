@@ -47,14 +47,15 @@ export function AccessFields({value, onChange, error}: AccessFieldsProps) {
       {role !== 'admin' && locations.length > 1 && (
         <View className="gap-1.5">
           <Text variant="strong">{t('staff.worksAt')}</Text>
-          <View className={`gap-1 rounded-field border px-3 py-2 ${error ? 'border-danger' : 'border-border'}`}>
-            {locations.map(({id, name}) => (
-              <SwitchRow
-                key={id}
-                label={name}
-                value={locationIds.includes(id)}
-                onChange={isAssigned => setAssigned(id, isAssigned)}
-              />
+          <View className={`rounded-field border ${error ? 'border-danger' : 'border-border'}`}>
+            {locations.map(({id, name}, index) => (
+              <View key={id} className={`px-3 py-1 ${index === 0 ? '' : 'border-t border-border'}`}>
+                <SwitchRow
+                  label={name}
+                  value={locationIds.includes(id)}
+                  onChange={isAssigned => setAssigned(id, isAssigned)}
+                />
+              </View>
             ))}
           </View>
           {error && (

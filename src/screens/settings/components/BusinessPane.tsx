@@ -6,14 +6,17 @@ import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
+import {useLayout} from '../../../hooks/useLayout';
 import type {Business} from '../../../services/api.generated';
 import {BrandingCard} from './BrandingCard';
 import {QuoteDefaultsSheet} from './QuoteDefaultsSheet';
 import {WastePresetsSheet} from './WastePresetsSheet';
 
 function FigureTile({label, value}: {label: string; value: string}) {
+  const {isPhone} = useLayout();
+  const widthClassName = isPhone ? 'min-w-20' : 'basis-40';
   return (
-    <View className="min-w-20 shrink grow justify-between gap-1 rounded-field bg-muted p-3">
+    <View className={`shrink grow justify-between gap-1 rounded-field bg-muted p-3 ${widthClassName}`}>
       <Text variant="label">{label}</Text>
       <Text variant="title" isTabular>
         {value}
