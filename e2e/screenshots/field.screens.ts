@@ -1,7 +1,11 @@
 import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
-defineScreenshots('field', 'admin', async ({device, capture}) => {
+defineScreenshots('field', 'admin', async ({device, capture, size}) => {
   await device.openTab('Pipeline');
+  if (size !== 'phone') {
+    const leadCard = device.getByRole('button', /Northgate Offices/);
+    await leadCard.locator('img').waitFor({state: 'attached'});
+  }
   await capture('pipeline');
   await device.press(/Hannah Weiss/);
   await capture('lead');
@@ -50,6 +54,7 @@ defineScreenshots('field', 'installer', async ({device, capture}) => {
 
 defineLongTextScreenshots('field', 'admin', async ({device, capture, business}) => {
   await device.openTab('Pipeline');
+  await device.getByRole('button', /The Residences/).scrollIntoViewIfNeeded();
   await capture('long-pipeline');
   await device.press(/The Residences/);
   await capture('long-lead');

@@ -32,7 +32,6 @@ function LocationRow({product, location}: {product: Product; location: Location}
     ...(isPhone ? figures : []).map(
       ({name, qty}) => qty !== 0 && `${t(`stock.figures.${name}`)} ${formatFigure(qty, product)}`,
     ),
-    ...lots.map(({lot, available}) => `${formatLot(lot)}: ${formatFigure(available, product)}`),
     nextArrival && formatDue(nextArrival.expectedAt),
     !isLoaded && t('common.unavailable.title'),
   );
@@ -41,6 +40,11 @@ function LocationRow({product, location}: {product: Product; location: Location}
       <View className="flex-1">
         <Text variant="strong">{location.name}</Text>
         {details ? <Text variant="caption">{details}</Text> : null}
+        {lots.map(({lot, available}) => (
+          <Text key={lot} variant="caption">
+            {`${formatLot(lot)}: ${formatFigure(available, product)}`}
+          </Text>
+        ))}
       </View>
       {!isPhone &&
         figures.map(({name, qty}) => (
