@@ -27,7 +27,7 @@ h1 { font-size: 1.9em; line-height: 1.2; font-weight: 800; }
 .summary { display: flex; flex-wrap: wrap; gap: 1.2em 2em; padding: 1.5em 0; }
 .party { flex: 1 1 10em; }
 .party .label { margin-bottom: .3em; }
-.facts { flex: 0 1 16em; }
+.facts { min-width: 16em; max-width: 22em; }
 .pair { display: flex; justify-content: space-between; align-items: baseline; gap: 1.5em; }
 .pair dt { color: #5B6B82; }
 .pair dd { font-weight: 600; text-align: right; }
@@ -52,12 +52,13 @@ td:last-child { font-weight: 700; }
 @media screen and (max-width: 560px) {
   .document-header { flex-direction: column; }
   .document-title { text-align: left; }
-  .facts { flex-basis: 100%; }
+  .facts { flex-basis: 100%; min-width: 0; max-width: none; }
   table { border-top: 1px solid #E2E8F0; }
   thead { display: none; }
   tr { display: flex; align-items: baseline; flex-wrap: wrap; gap: .2em .4em; padding: .9em 0; border-bottom: 1px solid #E2E8F0; }
   td { padding: 0; border: 0; font-size: .9em; }
   td:first-child { font-size: 1em; }
+  td:first-child:nth-last-child(2) { flex: 1; }
   .has-thumbnails td:nth-child(2) { margin-left: 4.78em; }
   .priced td:nth-child(3):not(:last-child)::before { content: '× '; }
   .unpriced td[data-column] { flex: 1; margin: 0; font-size: 1em; text-align: left; }

@@ -80,9 +80,12 @@ export function ChangeOrderSheet({order, onClose}: {order: Order; onClose(): voi
           )}
         </Text>
       </View>
-      <Text variant="title" isTabular>
-        {formatDifference(subtractDecimals(total, draft.previousTotal), formatters)}
-      </Text>
+      <View className="items-end">
+        <Text variant="label">{t('orders.change.difference')}</Text>
+        <Text variant="title" isTabular>
+          {formatDifference(subtractDecimals(total, draft.previousTotal), formatters)}
+        </Text>
+      </View>
     </View>
   );
 

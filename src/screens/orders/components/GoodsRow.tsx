@@ -29,13 +29,14 @@ export function GoodsRow({line, deliveries, badge, pricing}: GoodsRowProps) {
   const lots = [...new Set([...deliveredLots, ...line.reservations].map(({lot}) => lot))].filter(Boolean);
   const describePart = (step: 'reserved' | 'picked' | 'delivered', qty: number) =>
     qty > 0 && qty < line.qty && t(`orders.items.${step}`, {quantity: formatStock(qty, line)});
+  const measurement =
+    pricing && pricing.wastePercent > 0
+      ? t('documents.withWaste', {
+          quantity: formatQuantity(pricing.requestedQty, line.unit),
+          percent: formatNumber(pricing.wastePercent),
+        })
+      : '';
   const arithmetic = joinDetails(
-    pricing &&
-      pricing.wastePercent > 0 &&
-      t('documents.withWaste', {
-        quantity: formatQuantity(pricing.requestedQty, line.unit),
-        percent: formatNumber(pricing.wastePercent),
-      }),
     line.coveragePerBox !== null && formatStock(line.qty, line),
     formatQuantity(line.qty, line.unit) + (pricing ? ` × ${formatUnitPrice(pricing.unitPrice)}` : ''),
   );
@@ -62,7 +63,8 @@ export function GoodsRow({line, deliveries, badge, pricing}: GoodsRowProps) {
           </Text>
           {isPhone && amount}
         </View>
-        <Text variant="caption">{isPhone ? arithmetic : joinDetails(arithmetic, progress)}</Text>
+        {isPhone && measurement !== '' && <Text variant="caption">{measurement}</Text>}
+        <Text variant="caption">{isPhone ? arithmetic : joinDetails(measurement, arithmetic, progress)}</Text>
         {isPhone && progress !== '' && <Text variant="caption">{progress}</Text>}
         {isPhone && badge && <View className="mt-0.5 items-start">{badge}</View>}
       </View>

@@ -51,16 +51,14 @@ export function OrderHeaderCard({order}: {order: Order}) {
   const isReserveBlocked = useAppSelector(
     state => selectIsOffline(state) || selectRecordSyncStatus(state, order.id) === 'rejected',
   );
-  const areActionsBelow = isPhone || (isReserveBlocked && nextAction === 'reserve');
+  const isReserveBelow = !isPhone && isReserveBlocked && nextAction === 'reserve';
   const showsOpenAmount = isPhone || order.lines.length > MAX_LINES_ABOVE_PAYMENT;
   const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
 
   const actions = (canScheduleInstall || nextAction !== null) && (
     <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
       {canScheduleInstall && <ScheduleInstallButton order={order} />}
-      {nextAction === 'reserve' && (
-        <ReserveButton order={order} className={areActionsBelow && !isPhone ? 'flex-1' : ''} />
-      )}
+      {nextAction === 'reserve' && !isReserveBelow && <ReserveButton order={order} />}
       {(nextAction === 'pick' || nextAction === 'deliver') && (
         <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
       )}
@@ -83,7 +81,7 @@ export function OrderHeaderCard({order}: {order: Order}) {
           <SyncBadge recordId={order.id} />
         </View>
         <View className="flex-row items-end gap-2">
-          {!areActionsBelow && actions}
+          {!isPhone && actions}
           <OrderMenu order={order} onSelectGoodsAction={setGoodsAction} />
         </View>
       </View>
@@ -99,7 +97,8 @@ export function OrderHeaderCard({order}: {order: Order}) {
           }
         />
       )}
-      {areActionsBelow && actions}
+      {isPhone && actions}
+      {isReserveBelow && <ReserveButton order={order} />}
       {goodsAction && <FulfillSheet goods={order} action={goodsAction} onClose={() => setGoodsAction(undefined)} />}
     </Card>
   );

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {isRequestOpen} from '../../../../server/src/domain/payments';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -25,7 +26,7 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
   const withdrawPrompt = useDisclosure();
   const isOpen = isRequestOpen(request);
   const amount = formatMoney(request.amount);
-  const title = joinDetails(t(`payments.request.row.${request.channel}`), amount);
+  const title = t(`payments.request.row.${request.channel}`);
   const caption = joinDetails(
     describeEvent({at: request.sentAt, by: request.by}),
     isOpen && t('payments.request.expires', {date: formatShortDate(request.expiresAt)}),
@@ -41,7 +42,7 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
   return (
     <>
       <ListRow
-        title={title}
+        title={joinDetails(title, amount)}
         subtitle={caption}
         leading={
           <IconBox
@@ -56,7 +57,12 @@ export function PaymentRequestRow({order, request}: {order: Order; request: Paym
       />
       {sheet.isOpen && (
         <Sheet title={title} onClose={sheet.close}>
-          <Text color="secondary">{caption}</Text>
+          <View className="gap-1 rounded-button bg-muted p-4">
+            <Text variant="title" isTabular>
+              {amount}
+            </Text>
+            <Text color="secondary">{caption}</Text>
+          </View>
           <OnlineOnly reason={t('payments.request.needsConnection')}>
             {isDisabled => (
               <>

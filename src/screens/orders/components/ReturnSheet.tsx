@@ -75,7 +75,7 @@ export function ReturnSheet({order, onClose}: {order: Order; onClose(): void}) {
           key={key}
           line={line}
           caption={joinDetails(
-            t('orders.items.delivered', {quantity: formatStock(maxQty, line)}),
+            t('orders.return.returnable', {quantity: formatStock(maxQty, line)}),
             lot && t('orders.items.lot', {lots: lot}),
           )}
           text={text}
