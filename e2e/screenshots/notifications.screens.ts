@@ -11,12 +11,21 @@ defineScreenshots('notifications', 'sales', async ({device, capture}) => {
   await capture('read-offline');
 });
 
-for (const role of ['admin', 'inventory', 'installer']) {
+for (const role of ['admin', 'installer']) {
   defineScreenshots('notifications', role, async ({device, capture}) => {
     await openNotifications(device);
     await capture(role);
   });
 }
+
+// The demo's Inventory user made every stock change, and a user is not notified of their own changes.
+defineScreenshots('notifications', 'inventory', async ({device, capture, api}) => {
+  const productId = (await api.getProduct('AC-6010')).id;
+  const locationId = (await api.getLocation()).id;
+  await api.admin.send('PUT', '/stock/reorder-point', {productId, locationId, reorderPoint: 100});
+  await device.press(/^Notifications, \d+ unread/);
+  await capture('inventory');
+});
 
 defineScreenshots('notifications', undefined, async ({device, capture}) => {
   await createBusiness(device);

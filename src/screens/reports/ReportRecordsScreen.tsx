@@ -12,7 +12,6 @@ import {formatDateRange} from '../../features/reports/periods';
 import {useListReportRecordPagesInfiniteQuery} from '../../features/reports/recordPages';
 import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/screenDefinition';
-import {joinDetails} from '../../utils/formatters';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
 import {Screen} from '../shared/Screen';
 import {ExportButton} from './components/ExportButton';
@@ -47,9 +46,8 @@ export function ReportRecordsScreen({route}: ScreenProps<'ReportRecords'>) {
             <Text role="heading" variant="heading">
               {groupLabel}
             </Text>
-            <Text variant="caption">
-              {joinDetails(location?.name ?? t('reports.allLocations'), hasPeriod && formatDateRange(query))}
-            </Text>
+            <Text variant="caption">{location?.name ?? t('reports.allLocations')}</Text>
+            {hasPeriod && <Text variant="caption">{formatDateRange(query)}</Text>}
           </View>
           <ExportButton
             url={`/reports/${name}/export`}

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconBox} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
@@ -10,14 +11,16 @@ interface CardPlaceholderProps {
   icon: IconName;
   title: string;
   hint: string;
+  /** The loading state. Defaults to two list rows. */
+  skeleton?: ReactNode;
 }
 
 /** The loading, unavailable or empty state of a card without content. */
-export function CardPlaceholder({loadStatus, icon, title, hint}: CardPlaceholderProps) {
+export function CardPlaceholder({loadStatus, icon, title, hint, skeleton}: CardPlaceholderProps) {
   const {t} = useTranslation();
 
   if (loadStatus === 'loading') {
-    return <RowSkeletons rowCount={2} />;
+    return skeleton ?? <RowSkeletons rowCount={2} />;
   }
   return loadStatus === 'unavailable' ? (
     <ListRow

@@ -6,6 +6,7 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {SectionCard} from '../../../components/Card';
 import {ColumnChart} from '../../../components/ColumnChart';
+import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {selectWeeklySales} from '../../../features/home/selectors';
 import {HOME_WEEK_COUNT} from '../../../features/home/weeklySales';
@@ -31,6 +32,17 @@ function ChangeBadge({change, isCurrentWeek}: {change: number; isCurrentWeek: bo
       icon={percent < 0 ? 'trending-down' : 'trending-up'}
       label={t(isCurrentWeek ? 'home.sales.onLastWeek' : 'home.sales.onWeekBefore', {percent: signedPercent})}
     />
+  );
+}
+
+function ChartSkeleton() {
+  const {t} = useTranslation();
+  const {isPhone} = useLayout();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-3 px-4 pb-4">
+      <Skeleton width={140} height={34} />
+      <Skeleton height={isPhone ? 176 : 224} radius={12} />
+    </View>
   );
 }
 
@@ -85,6 +97,7 @@ export function WeeklySalesCard({now}: {now: string}) {
           icon="chart-bar"
           title={t('home.sales.none')}
           hint={t('home.sales.emptyHint')}
+          skeleton={<ChartSkeleton />}
         />
       )}
     </SectionCard>

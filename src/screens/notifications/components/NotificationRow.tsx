@@ -18,6 +18,7 @@ export function NotificationRow({notification, isFirst}: {notification: Notifica
   const {icon, tone} = NOTIFICATION_APPEARANCES[notification.kind];
   const link = getNotificationLink(notification);
   const isUnread = notification.readAt === null;
+  const receivedLabel = t('notifications.receivedAt', {time: formatDayAndTime(notification.createdAt)});
 
   function openNotification(): void {
     if (isUnread) {
@@ -32,7 +33,7 @@ export function NotificationRow({notification, isFirst}: {notification: Notifica
     <ListRow
       isFirst={isFirst}
       title={title}
-      subtitle={`${body}\n${formatDayAndTime(notification.createdAt)}`}
+      subtitle={`${body}\n${receivedLabel}`}
       leading={<IconBox name={icon} tone={tone} size={44} />}
       trailing={
         isUnread && (

@@ -10,6 +10,7 @@ import {QueryPlaceholder} from '../../shared/QueryPlaceholder';
 import type {ReportQuery} from '../useReportFilters';
 import {ExportButton} from './ExportButton';
 import {ReportGroupList} from './ReportGroupList';
+import {ReportSkeleton} from './ReportSkeleton';
 
 interface ReportProps {
   name: ReportName;
@@ -25,11 +26,10 @@ function ReportContent({name, query}: ReportProps) {
   const {data, error, isFetching, refetch} = useGetReportQuery({name, ...query}, {skip: isOffline || !isFocused});
   const currentError = isFetching ? undefined : error;
 
-  return data && !currentError && !isOffline ? (
-    <ReportGroupList report={data} query={query} onRefresh={refetch} />
-  ) : (
-    <QueryPlaceholder error={currentError} offlineTitle={t('reports.offline')} onRetry={refetch} />
-  );
+  if (isOffline || currentError) {
+    return <QueryPlaceholder error={currentError} offlineTitle={t('reports.offline')} onRetry={refetch} />;
+  }
+  return data ? <ReportGroupList report={data} query={query} onRefresh={refetch} /> : <ReportSkeleton />;
 }
 
 export function ReportCard({name, query}: ReportProps) {
