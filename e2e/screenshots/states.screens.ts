@@ -3,6 +3,8 @@ import {TAB_NAMES_BY_ROLE} from '../support/device.ts';
 import {createBusiness} from '../support/newBusiness.ts';
 import {defineLongTextScreenshots, defineScreenshots} from '../support/screenshots.ts';
 
+const THUMBNAIL_PREFETCH_MS = 4000;
+
 async function captureTabs({device, capture}, role = 'admin', {reloadsEachTab = false} = {}) {
   for (const tabName of TAB_NAMES_BY_ROLE[role]) {
     if (reloadsEachTab) {
@@ -29,6 +31,7 @@ defineScreenshots('empty', undefined, async context => {
 
 for (const role of Object.keys(TAB_NAMES_BY_ROLE)) {
   defineScreenshots(`loading/${role}`, undefined, async context => {
+    await context.device.page.route(/\/reports\/\w+\?/, () => undefined);
     await signInWithoutSync(context.device, role, () => undefined);
     // The held request times out after 15 s, which ends the loading state.
     await captureTabs(context, role, {reloadsEachTab: true});
@@ -40,6 +43,7 @@ for (const role of Object.keys(TAB_NAMES_BY_ROLE)) {
   });
 
   defineScreenshots(`offline/${role}`, role, async context => {
+    await context.device.page.waitForTimeout(THUMBNAIL_PREFETCH_MS);
     await context.device.goOffline();
     await captureTabs(context, role);
   });
@@ -81,6 +85,6 @@ defineScreenshots('not-permitted', 'sales', async ({device, capture, api}) => {
 
   await device.openTab('Orders');
   await api.admin.send('PATCH', `/users/${salesUser.id}`, {role: 'installer'});
-  await device.getByRole('tab', 'My Jobs').waitFor();
+  await device.expectText(/changed your role/);
   await capture('role-changed');
 });

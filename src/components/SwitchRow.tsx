@@ -21,8 +21,8 @@ export function SwitchRow({label, hint, value, onChange}: SwitchRowProps) {
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       <View
-        className={`h-7 w-12 justify-center rounded-full px-0.5 ${value ? 'items-end bg-primary' : 'items-start bg-secondary'}`}>
-        <View className="h-6 w-6 rounded-full bg-on-primary" />
+        className={`h-7 w-12 justify-center rounded-full px-0.5 ${value ? 'items-end bg-primary' : 'items-start border-2 border-secondary bg-muted'}`}>
+        <View className={`rounded-full ${value ? 'h-6 w-6 bg-on-primary' : 'ml-0.5 h-4 w-4 bg-secondary'}`} />
       </View>
     </Pressable>
   );

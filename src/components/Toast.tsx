@@ -40,7 +40,7 @@ export function ToastHost() {
   const {toast, topHostId, registerHost, dismissToast} = useRequiredContext(ToastStateContext, 'ToastStateContext');
   const hostId = useId();
   const insets = useSafeAreaInsets();
-  const {hasTwoPanes} = useLayout();
+  const {hasTwoPanes, isPhone} = useLayout();
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
   if (!toast || hostId !== topHostId) {
     return null;
@@ -49,7 +49,7 @@ export function ToastHost() {
   return (
     <View
       pointerEvents={action ? 'box-none' : 'none'}
-      className={`absolute ${hasTwoPanes ? 'w-[340px] items-start' : 'left-4 right-4 items-center'}`}
+      className={`absolute ${hasTwoPanes ? 'w-[340px] items-start' : isPhone ? 'left-3 right-3' : 'left-4 right-4 items-center'}`}
       style={hasTwoPanes ? {bottom: insets.bottom + 28, left: insets.left + 104} : {top: insets.top + 12}}>
       <View
         role="status"

@@ -11,6 +11,7 @@ import {ScreenStoreProvider} from './ScreenStoreProvider';
 import {TabBar} from './TabBar';
 import {listTabs} from './tabs';
 import {getTabRouteName} from './useOpenTab';
+import {useRoleChangeToast} from './useRoleChangeToast';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -37,6 +38,7 @@ export function MainTabs() {
   const {isPhone} = useLayout();
   const role = useAppSelector(state => selectCurrentUser(state).role);
   const tabs = useMemo(() => listTabs(role), [role]);
+  useRoleChangeToast(role);
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} tabs={tabs} />}

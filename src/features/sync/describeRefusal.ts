@@ -19,7 +19,7 @@ export function describeRefusal(problem: Problem | undefined, t: TFunction): str
   if (problem?.code !== 'validation_failed' || !problem.errors) {
     return describeError(problem, t);
   }
-  return Object.entries(problem.errors)
-    .map(([path, reason]) => t('sync.rejected.field', {field: formatFieldPath(path, t), reason}))
+  return Object.keys(problem.errors)
+    .map(path => t('sync.rejected.field', {field: formatFieldPath(path, t)}))
     .join('\n');
 }

@@ -2,6 +2,7 @@ import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isOpenSupply} from '../../../server/src/domain/supply';
+import {getNextFulfillmentAction} from '../../../server/src/domain/fulfillment';
 import {ChipGroup} from '../../components/Chips';
 import {selectOpenPickLists} from '../../features/orders/selectors';
 import {selectCurrentLocationId} from '../../features/session/selectors';
@@ -35,7 +36,7 @@ export function InventoryScreen({route}: ScreenProps<'Inventory'>) {
     purchaseOrders: useAppSelector(selectLocationPurchaseOrders),
   };
   const openCounts: Partial<Record<InventorySection, number>> = {
-    pick: useAppSelector(selectOpenPickLists).length,
+    pick: useAppSelector(selectOpenPickLists).filter(list => getNextFulfillmentAction(list) === 'pick').length,
     incoming: documents.incoming.length,
     transfers: documents.transfers.filter(isOpenSupply).length,
     purchaseOrders: documents.purchaseOrders.filter(isOpenSupply).length,

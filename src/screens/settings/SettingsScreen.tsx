@@ -12,7 +12,8 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {ScreenName, ScreenProps} from '../../navigation/screenDefinition';
 import type {Business} from '../../services/api.generated';
 import {Screen} from '../shared/Screen';
-import {SectionPlaceholder} from '../shared/SectionPlaceholder';
+import {LoadedContent} from '../shared/LoadedContent';
+import {UnavailableState} from '../shared/UnavailableState';
 import {SplitView} from '../shared/SplitView';
 import {BusinessPane} from './components/BusinessPane';
 import {LocationsPane} from './components/LocationsPane';
@@ -34,7 +35,6 @@ const LINKED_SCREENS = [
 ] satisfies {name: ScreenName; icon: IconName}[];
 
 function SectionContent({section}: {section: SettingsSection}) {
-  const {t} = useTranslation();
   const business = useAppSelector(selectBusiness);
   const {Pane} = SECTIONS[section];
   return (
@@ -42,9 +42,9 @@ function SectionContent({section}: {section: SettingsSection}) {
       {business?.wastePresets ? (
         <Pane business={business} />
       ) : (
-        <Card>
-          <SectionPlaceholder partitionName="businesses" emptyMessage={t('common.unavailable.title')} />
-        </Card>
+        <LoadedContent partitionName="businesses">
+          <UnavailableState />
+        </LoadedContent>
       )}
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {Card} from '../../components/Card';
 import {RowSkeletons} from '../../components/Skeleton';
 import {selectLoadStatus} from '../../features/records/selectors';
 import {useAppSelector} from '../../hooks/useStore';
@@ -10,5 +11,11 @@ export function LoadedContent({partitionName, children}: {partitionName: string;
   if (loadStatus === 'loaded') {
     return children;
   }
-  return loadStatus === 'loading' ? <RowSkeletons /> : <UnavailableState />;
+  return loadStatus === 'loading' ? (
+    <Card>
+      <RowSkeletons />
+    </Card>
+  ) : (
+    <UnavailableState />
+  );
 }

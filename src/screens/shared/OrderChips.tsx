@@ -30,6 +30,7 @@ export function OrderChips({customerId, orderId, onChange}: OrderChipsProps) {
     <View>
       <Text variant="strong">{t('calendar.form.order')}</Text>
       <ChipGroup<string | null>
+        isWrapped
         options={[{value: null, label: t('calendar.form.noOrder')}, ...options]}
         value={orderId}
         onChange={onChange}

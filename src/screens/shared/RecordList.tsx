@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
 import {RowSkeletons} from '../../components/Skeleton';
 import {selectLoadStatus} from '../../features/records/selectors';
@@ -49,7 +50,7 @@ export function RecordList<Item extends {id: string}>({
         onEndReachedThreshold={2}
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{disabled: true}}
         {...refreshProps}
         {...listProps}

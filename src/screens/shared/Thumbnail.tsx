@@ -1,13 +1,20 @@
 import {Image, View} from 'react-native';
-import {IconBox} from '../../components/Icon';
+import {Icon, IconBox} from '../../components/Icon';
 import {useRecord} from '../../features/records/hooks';
 import {useImageUri} from '../../hooks/useImageUri';
 
 export function Thumbnail({imageUrl, size = 48}: {imageUrl: string; size?: number}) {
   const uri = useImageUri(imageUrl, 'thumbnail');
   return (
-    <View aria-hidden className="overflow-hidden rounded-field bg-muted" style={{width: size, height: size}}>
-      {uri && <Image source={{uri}} style={{width: size, height: size}} />}
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-field bg-muted"
+      style={{width: size, height: size}}>
+      {uri ? (
+        <Image source={{uri}} style={{width: size, height: size}} />
+      ) : (
+        <Icon name="image-outline" color="secondary" />
+      )}
     </View>
   );
 }

@@ -14,7 +14,7 @@ const STYLES = `
 .pad-header { display: flex; align-items: center; justify-content: space-between; }
 .text-button, summary { padding: 10px 0 10px 16px; border: 0; background: none; color: var(--brand); font: inherit; font-weight: 700; cursor: pointer; }
 details.card { padding-block: 10px; }
-summary { padding-left: 0; color: inherit; }
+summary { padding-left: 0; list-style: none; }
 details form { padding: 8px 0 14px; }
 `;
 

@@ -14,6 +14,7 @@ import {useSubmitCommand} from '../../../hooks/useAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
 import {SyncBadge} from '../../shared/SyncBadge';
+import {EmptyRow} from '../../shared/EmptyRow';
 
 function formatRectangles({rectangles}: Room): string {
   return rectangles
@@ -42,11 +43,7 @@ export function JobSitesCard({customerId}: {customerId: string}) {
 
   return (
     <SectionCard title={t('cart.jobSites.title')}>
-      {jobSites.length === 0 && (
-        <Text color="secondary" className="px-4 pb-4">
-          {t('cart.jobSites.empty')}
-        </Text>
-      )}
+      {jobSites.length === 0 && <EmptyRow message={t('cart.jobSites.empty')} />}
       {jobSites.map(({id, address, rooms}) => (
         <Fragment key={id}>
           <View className="min-h-9 flex-row items-center gap-2 border-t border-border bg-muted px-4">

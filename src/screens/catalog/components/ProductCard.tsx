@@ -28,6 +28,7 @@ export const ProductCard = memo(function ProductCard({product}: {product: Produc
         aria-hidden
         className={`h-[124px] items-center justify-center ${imageUrl ? 'bg-muted' : 'bg-primary-tint'}`}>
         {uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
+        {imageUrl && !uri && <Icon name="image-outline" size={32} color="secondary" />}
         {!imageUrl && (
           <Icon name={product.kind === 'service' ? 'hammer-wrench' : 'texture-box'} size={40} color="primary-text" />
         )}

@@ -51,7 +51,7 @@ export function ItemsCard({order}: {order: Order}) {
       ))}
       {offersReserve && (
         <View className="items-end border-t border-border px-4 py-3">
-          <ReserveButton order={order} />
+          <ReserveButton order={order} variant="tinted" />
         </View>
       )}
       {order.jobSiteAddress ? <DetailRow label={t('orders.items.jobSite')} text={order.jobSiteAddress} /> : null}
