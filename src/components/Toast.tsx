@@ -22,10 +22,10 @@ interface ToastState {
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-const ICONS: Record<NonNullable<ToastOptions['tone']>, IconName> = {
-  success: 'check-circle-outline',
-  warning: 'alert-outline',
-  danger: 'alert-circle-outline',
+const APPEARANCES: Record<NonNullable<ToastOptions['tone']>, {icon: IconName; className: string}> = {
+  success: {icon: 'check-circle-outline', className: 'border-success bg-success-tint'},
+  warning: {icon: 'alert-outline', className: 'border-warning bg-warning-tint'},
+  danger: {icon: 'alert-circle-outline', className: 'border-danger bg-danger-tint'},
 };
 
 const ShowToastContext = createContext<(message: string, options?: ToastOptions) => void>(() => undefined);
@@ -53,8 +53,8 @@ export function ToastHost() {
       style={hasTwoPanes ? {bottom: insets.bottom + 28, left: insets.left + 104} : {top: insets.top + 12}}>
       <View
         role="status"
-        className="min-h-12 max-w-full flex-row items-center gap-2.5 rounded-button border border-border bg-card px-4 shadow-lg">
-        <Icon name={ICONS[tone]} color={tone} />
+        className={`min-h-12 max-w-full flex-row items-center gap-2.5 rounded-button border px-4 shadow-lg ${APPEARANCES[tone].className}`}>
+        <Icon name={APPEARANCES[tone].icon} color={tone} />
         <Text variant="strong" className="shrink py-3">
           {message}
         </Text>

@@ -48,3 +48,7 @@ test('splits the width only between blocks that overlap', () => {
     {laneIndex: 0, laneCount: 1},
   ]);
 });
+
+test('extends the grid to midnight for a late appointment that ends on the next day', () => {
+  expect(calculateHourRange([{appointment: {}, startMinute: 22 * 60, endMinute: null}]).endHour).toBe(24);
+});

@@ -4,6 +4,9 @@ import {getDayRange, getMinuteOfDay} from '../../../server/src/domain/wallClock'
 const DEFAULT_HOURS: HourRange = {startHour: 8, endHour: 18};
 /** A shorter block could not hold its label. */
 const MIN_BLOCK_MINUTES = 45;
+/** The least that the grid shows of an appointment that continues on the next day. */
+const CONTINUED_BLOCK_MINUTES = 180;
+const MINUTES_PER_DAY = 1440;
 
 export interface HourRange {
   startHour: number;
@@ -52,7 +55,7 @@ export function listDaySegments<Entity extends TimeRange>(
 export function calculateHourRange(segments: readonly DaySegment<unknown>[]): HourRange {
   const minutes = segments.flatMap(({startMinute, endMinute}) => [
     ...(startMinute === null ? [] : [startMinute, startMinute + MIN_BLOCK_MINUTES]),
-    ...(endMinute === null ? [] : [endMinute]),
+    endMinute ?? Math.min((startMinute ?? DEFAULT_HOURS.startHour * 60) + CONTINUED_BLOCK_MINUTES, MINUTES_PER_DAY),
   ]);
   return {
     startHour: Math.min(DEFAULT_HOURS.startHour, ...minutes.map(minute => Math.floor(minute / 60))),

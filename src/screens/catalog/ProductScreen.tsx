@@ -78,20 +78,33 @@ function ProductContent({product}: {product: Product}) {
       </View>
     );
   }
+  if (!canSell) {
+    return (
+      <View className="flex-1 flex-row gap-4">
+        <View className="flex-1">
+          <ProductGallery product={product} className="flex-1" />
+        </View>
+        <ScrollView className="flex-1" contentContainerClassName="gap-3">
+          <Card className="p-5">{priceAndFields}</Card>
+          <ProductDetails product={product} />
+        </ScrollView>
+      </View>
+    );
+  }
   return (
     <View className="flex-1 flex-row gap-4">
       <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
         <ProductGallery product={product} className="min-h-80 grow" />
         <ProductDetails product={product} />
       </ScrollView>
-      <Card className={canSell ? 'w-[460px]' : 'w-[380px] self-start'}>
+      <Card className="w-[460px]">
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow justify-between gap-3 px-5 pb-3 pt-5">
+          contentContainerClassName="grow justify-between gap-3 px-5 pt-5">
           {priceAndFields}
           {summary}
         </ScrollView>
-        {addButton && <View className="px-5 pb-5">{addButton}</View>}
+        <View className="px-5 pb-5 pt-3">{addButton}</View>
       </Card>
     </View>
   );

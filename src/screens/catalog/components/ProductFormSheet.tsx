@@ -148,7 +148,7 @@ export function ProductFormSheet({product, onCreated, onClose}: ProductFormSheet
                 control={control}
                 name={key}
                 label={t(`catalog.specs.${key}`)}
-                className="grow basis-32"
+                className={key === 'material' ? 'grow basis-52' : 'grow basis-28'}
                 onSubmit={key === SPEC_KEYS.at(-1) ? submit : undefined}
               />
             ))}
