@@ -9,13 +9,18 @@ import {ShortageSheet} from './ShortageSheet';
 export function ReserveButton({
   order,
   className,
+  isNoticeHidden,
   ...buttonProps
-}: {order: Order} & Pick<ButtonProps, 'variant' | 'isLarge' | 'className'>) {
+}: {order: Order; isNoticeHidden?: boolean} & Pick<ButtonProps, 'variant' | 'isLarge' | 'className'>) {
   const {t} = useTranslation();
   const {submitRequest, isRunning, refusal, dismissRefusal} = useReserveFlow(order.id);
   return (
     <>
-      <OnlineOnly reason={t('stock.reserve.offline')} recordId={order.id} className={className}>
+      <OnlineOnly
+        reason={t('stock.reserve.offline')}
+        recordId={order.id}
+        isNoticeHidden={isNoticeHidden}
+        className={className}>
         {isDisabled => (
           <Button
             {...buttonProps}

@@ -10,14 +10,13 @@ import {Text} from '../../../components/Text';
 import {formatDocumentNumber} from '../../../features/documents/documentNumber';
 import {isAwaitingHandover} from '../../../features/orders/selectors';
 import {useRecord} from '../../../features/records/hooks';
-import {selectIsOffline, selectRecordSyncStatus} from '../../../features/records/selectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
-import {useAppSelector} from '../../../hooks/useStore';
 import type {Order} from '../../../services/api.generated';
 import {joinDetails} from '../../../utils/formatters';
 import {ScheduleInstallButton} from '../../calendar/components/ScheduleInstallButton';
 import {ReserveButton} from '../../inventory/components/ReserveButton';
+import {OnlineOnlyNotice} from '../../shared/OnlineOnly';
 import {SyncBadge} from '../../shared/SyncBadge';
 import type {GoodsAction} from '../useFulfillment';
 import {FulfillmentTimeline} from './FulfillmentTimeline';
@@ -48,17 +47,13 @@ export function OrderHeaderCard({order}: {order: Order}) {
   const [goodsAction, setGoodsAction] = useState<GoodsAction>();
   const nextAction = getNextFulfillmentAction(order);
   // Reserve stock then carries an explanation, which does not fit beside the name.
-  const isReserveBlocked = useAppSelector(
-    state => selectIsOffline(state) || selectRecordSyncStatus(state, order.id) === 'rejected',
-  );
-  const isReserveBelow = !isPhone && isReserveBlocked && nextAction === 'reserve';
   const showsOpenAmount = isPhone || order.lines.length > MAX_LINES_ABOVE_PAYMENT;
   const canScheduleInstall = order.fulfillment !== 'cancelled' && order.fulfillment !== 'installed';
 
   const actions = (canScheduleInstall || nextAction !== null) && (
     <View className={isPhone ? 'flex-col-reverse gap-2' : 'flex-row items-end gap-2'}>
       {canScheduleInstall && <ScheduleInstallButton order={order} />}
-      {nextAction === 'reserve' && !isReserveBelow && <ReserveButton order={order} />}
+      {nextAction === 'reserve' && <ReserveButton order={order} isNoticeHidden={!isPhone} />}
       {(nextAction === 'pick' || nextAction === 'deliver') && (
         <Button label={t(`orders.actions.${nextAction}`)} onPress={() => setGoodsAction(nextAction)} />
       )}
@@ -98,7 +93,9 @@ export function OrderHeaderCard({order}: {order: Order}) {
         />
       )}
       {isPhone && actions}
-      {isReserveBelow && <ReserveButton order={order} />}
+      {!isPhone && nextAction === 'reserve' && (
+        <OnlineOnlyNotice reason={t('stock.reserve.offline')} recordId={order.id} />
+      )}
       {goodsAction && <FulfillSheet goods={order} action={goodsAction} onClose={() => setGoodsAction(undefined)} />}
     </Card>
   );
